@@ -1,0 +1,5 @@
+import type {RoutingClient} from '../src/clients/routingClient.js';
+
+export function createFakeRoutingClient(): RoutingClient {
+  return {};
+}

@@ -1,0 +1,3 @@
+import type {Job} from '../src/scheduler.js';
+
+export const simulatorJobs: Job[] = [];

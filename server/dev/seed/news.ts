@@ -1,0 +1,3 @@
+import type {SeedStep} from './seedStep.js';
+
+export const seedNews: SeedStep = () => Promise.resolve();

@@ -1,0 +1,3 @@
+import type {SeedStep} from './seedStep.js';
+
+export const seedPigeons: SeedStep = () => Promise.resolve();

@@ -1,0 +1,21 @@
+CREATE TABLE organizers (
+  id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
+  name text NOT NULL,
+  type text NOT NULL CHECK (type IN ('oneLoft', 'association', 'club')),
+  province text NOT NULL,
+  city text NOT NULL,
+  address_text text NOT NULL,
+  lat latitude NOT NULL,
+  lng longitude NOT NULL,
+  intro text NOT NULL DEFAULT '',
+  logo_url text REFERENCES uploads,
+  -- Null after the owner deletes their account; the organizer's results stay published.
+  owner_user_id uuid UNIQUE REFERENCES users ON DELETE SET NULL,
+  follower_count integer NOT NULL DEFAULT 0 CHECK (follower_count >= 0),
+  status text NOT NULL DEFAULT 'pending'
+    CHECK (status IN ('pending', 'approved', 'rejected', 'suspended')),
+  status_reason text,
+  created_at timestamptz(3) NOT NULL DEFAULT now()
+);
+
+ALTER TABLE users ADD FOREIGN KEY (organizer_id) REFERENCES organizers ON DELETE SET NULL;

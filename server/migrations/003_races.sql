@@ -1,0 +1,43 @@
+CREATE TABLE races (
+  id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
+  organizer_id uuid NOT NULL REFERENCES organizers,
+  name text NOT NULL,
+  kind text NOT NULL DEFAULT 'race' CHECK (kind IN ('race', 'training')),
+  status text NOT NULL DEFAULT 'draft'
+    CHECK (status IN ('draft', 'upcoming', 'live', 'finished', 'cancelled')),
+  release_site_name text,
+  release_lat latitude NOT NULL,
+  release_lng longitude NOT NULL,
+  end_lat latitude NOT NULL,
+  end_lng longitude NOT NULL,
+  release_at timestamptz(3) NOT NULL,
+  basketing_at timestamptz(3),
+  closing_at timestamptz(3),
+  time_zone text NOT NULL,
+  -- official_distance_m when it is set, otherwise the haversine distance.
+  distance_m integer NOT NULL CHECK (distance_m > 0),
+  official_distance_m integer CHECK (official_distance_m > 0),
+  neutralization_start_time time(0),
+  neutralization_end_time time(0),
+  speed_decimal_count integer NOT NULL DEFAULT 3 CHECK (speed_decimal_count IN (3, 4)),
+  prize_count integer CHECK (prize_count > 0),
+  -- The size of the basketing list when has_entry_list is true, otherwise typed by the organizer.
+  entry_count integer NOT NULL DEFAULT 0 CHECK (entry_count >= 0),
+  has_entry_list boolean NOT NULL DEFAULT false,
+  -- The next three columns change in the same transaction as the race's result_entries.
+  arrival_count integer NOT NULL DEFAULT 0 CHECK (arrival_count >= 0),
+  first_arrival_at timestamptz(3),
+  results_version integer NOT NULL DEFAULT 0,
+  created_at timestamptz(3) NOT NULL DEFAULT now(),
+  CHECK ((neutralization_start_time IS NULL) = (neutralization_end_time IS NULL))
+);
+CREATE INDEX races_status ON races (status, release_at, id);
+CREATE INDEX races_organizer ON races (organizer_id, release_at, id);
+
+-- Returns the offset of time_zone at instant, such as +08:00.
+CREATE FUNCTION format_utc_offset(instant timestamptz, time_zone text) RETURNS text
+LANGUAGE sql STABLE AS $$
+  SELECT CASE WHEN utc_offset < interval '0' THEN '-' ELSE '+' END
+    || to_char(greatest(utc_offset, -utc_offset), 'HH24:MI')
+  FROM (SELECT (instant AT TIME ZONE time_zone) - (instant AT TIME ZONE 'UTC')) AS difference (utc_offset)
+$$;

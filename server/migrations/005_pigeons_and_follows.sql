@@ -1,0 +1,37 @@
+CREATE TABLE pigeons (
+  id uuid PRIMARY KEY,
+  user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
+  ring_number text NOT NULL,
+  ring_key text COLLATE "C" GENERATED ALWAYS AS (replace(ring_number, '-', '')) STORED,
+  name text,
+  sex text NOT NULL DEFAULT 'unknown' CHECK (sex IN ('cock', 'hen', 'unknown')),
+  color text,
+  photo_url text REFERENCES uploads,
+  CONSTRAINT pigeons_unique_ring UNIQUE (user_id, ring_key)
+);
+CREATE INDEX pigeons_ring ON pigeons (ring_key);
+CREATE INDEX pigeons_photo ON pigeons (photo_url) WHERE photo_url IS NOT NULL;
+
+CREATE TABLE follows (
+  id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
+  user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
+  target_type text NOT NULL CHECK (target_type IN ('race', 'organizer', 'user')),
+  target_id uuid NOT NULL,
+  created_at timestamptz(3) NOT NULL DEFAULT now(),
+  UNIQUE (user_id, target_type, target_id)
+);
+CREATE INDEX follows_target ON follows (target_type, target_id);
+
+-- A trigger keeps the count exact when an account deletion cascades to its follows.
+CREATE FUNCTION update_follower_count() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  IF TG_OP = 'INSERT' AND NEW.target_type = 'organizer' THEN
+    UPDATE organizers SET follower_count = follower_count + 1 WHERE id = NEW.target_id;
+  ELSIF TG_OP = 'DELETE' AND OLD.target_type = 'organizer' THEN
+    UPDATE organizers SET follower_count = follower_count - 1 WHERE id = OLD.target_id;
+  END IF;
+  RETURN NULL;
+END
+$$;
+CREATE TRIGGER follows_count AFTER INSERT OR DELETE ON follows
+  FOR EACH ROW EXECUTE FUNCTION update_follower_count();

@@ -1,0 +1,7 @@
+export type ForecastClient = object;
+
+export function createMetNorwayClient(options: {
+  contact: string;
+}): ForecastClient {
+  return options;
+}

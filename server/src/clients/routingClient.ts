@@ -1,0 +1,5 @@
+export type RoutingClient = object;
+
+export function createOsrmClient(options: {url: string}): RoutingClient {
+  return options;
+}

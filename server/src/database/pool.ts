@@ -1,0 +1,39 @@
+import pg from 'pg';
+import type {Logger} from 'pino';
+
+/** The pool, or a client inside a transaction. */
+export type Database = Pick<pg.Pool, 'query'>;
+
+const CONNECTION_TIMEOUT_MS = 5000;
+
+const {INT8, TIMESTAMPTZ} = pg.types.builtins;
+const parseTimestamp = pg.types.getTypeParser(TIMESTAMPTZ) as (
+  text: string,
+) => Date;
+
+// Rows use the API's representations: count(*) is a number and a timestamp is an ISO 8601 string.
+const typeOverrides = new pg.TypeOverrides();
+typeOverrides.setTypeParser(INT8, Number);
+typeOverrides.setTypeParser(TIMESTAMPTZ, text =>
+  parseTimestamp(text).toISOString(),
+);
+
+export function createPool(
+  databaseUrl: string,
+  logger: Logger,
+  maxConnectionCount = 10,
+): pg.Pool {
+  const pool = new pg.Pool({
+    connectionString: databaseUrl,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    max: maxConnectionCount,
+    types: typeOverrides,
+  });
+  const logConnectionError = (error: Error): void => {
+    logger.warn({reason: error.message}, 'database connection lost');
+  };
+  // An unhandled 'error' event exits the process, and the pool's event covers idle clients only.
+  pool.on('error', logConnectionError);
+  pool.on('connect', client => client.on('error', logConnectionError));
+  return pool;
+}

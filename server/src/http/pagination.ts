@@ -1,0 +1,69 @@
+import {z} from 'zod';
+import {createFieldError} from './problem.js';
+import {createQueryNumberSchema} from './schemas.js';
+
+export interface Page<Item> {
+  items: Item[];
+  nextCursor: string | null;
+}
+
+type SortKey = (string | number)[];
+
+export const pageQuerySchema = z.object({
+  limit: createQueryNumberSchema(z.int().min(1).max(200)).default(50),
+  cursor: z.string().max(1000).optional(),
+});
+
+export type PageQuery = z.infer<typeof pageQuerySchema>;
+
+export function createPageSchema<Item extends z.ZodType>(
+  itemSchema: Item,
+): z.ZodObject<{
+  items: z.ZodArray<Item>;
+  nextCursor: z.ZodNullable<z.ZodString>;
+}> {
+  return z.object({
+    items: z.array(itemSchema),
+    nextCursor: z.string().nullable(),
+  });
+}
+
+/** `rows` must be selected with `LIMIT limit + 1`; the extra row shows that a next page exists. */
+export function createPage<Item>(
+  rows: Item[],
+  limit: number,
+  getSortKey: (item: Item) => SortKey,
+): Page<Item> {
+  const items = rows.slice(0, limit);
+  const lastItem = items.at(-1);
+  if (rows.length <= limit || lastItem === undefined) {
+    return {items, nextCursor: null};
+  }
+  return {
+    items,
+    nextCursor: Buffer.from(JSON.stringify(getSortKey(lastItem))).toString(
+      'base64url',
+    ),
+  };
+}
+
+/** Returns the sort key in `cursor`. A missing or empty cursor selects the first page and gives undefined. */
+export function decodeCursor<Key>(
+  cursor: string | undefined,
+  sortKeySchema: z.ZodType<Key>,
+): Key | undefined {
+  if (!cursor) {
+    return undefined;
+  }
+  try {
+    return sortKeySchema.parse(
+      JSON.parse(Buffer.from(cursor, 'base64url').toString()),
+    );
+  } catch {
+    throw createFieldError({
+      field: 'cursor',
+      code: 'invalid',
+      detail: `cursor must be a nextCursor of this list, received ${cursor}`,
+    });
+  }
+}

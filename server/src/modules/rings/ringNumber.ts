@@ -1,0 +1,51 @@
+const LAST_SIX_DIGIT_SERIAL_YEAR = 2014;
+const MAX_FOREIGN_RING_LENGTH = 32;
+const MIN_FOREIGN_DIGIT_COUNT = 5;
+
+const ALLOWED_TEXT_PATTERN = /^[A-Z\d\p{Script=Han}\p{Dash}\s./_·]+$/u;
+const GROUP_PATTERN = /[A-Z]+|\d+|\p{Script=Han}+/gu;
+// Year, province and serial, then an optional roster mark such as T or 幼.
+const SEPARATED_RING_PATTERN =
+  /^(?:CHN-)?((?:19|20)?\d\d)-(\d\d)-(\d{6,7})(?:-\D)?$/u;
+const UNSEPARATED_RING_PATTERN =
+  /^(?:CHN-)?((?:19|20)\d\d)-?(\d\d)-?(\d{7})(?:-\D)?$/u;
+
+function parseChineseRing(text: string): string | undefined {
+  const match =
+    SEPARATED_RING_PATTERN.exec(text) ?? UNSEPARATED_RING_PATTERN.exec(text);
+  if (!match) {
+    return undefined;
+  }
+  const [, yearDigits = '', province = '', serial = ''] = match;
+  const year = yearDigits.padStart(4, '20');
+  if (serial.length === 6 && Number(year) > LAST_SIX_DIGIT_SERIAL_YEAR) {
+    return undefined;
+  }
+  return `${year}-${province}-${serial.padStart(7, '0')}`;
+}
+
+function parseForeignRing(text: string): string | undefined {
+  const codes = text.split('-').filter(group => /^\D{2,5}$/u.test(group));
+  const digitCount = text.replace(/\D/g, '').length;
+  const isForeignRing =
+    codes.length > 0 &&
+    !codes.includes('CHN') &&
+    digitCount >= MIN_FOREIGN_DIGIT_COUNT &&
+    text.length <= MAX_FOREIGN_RING_LENGTH;
+  return isForeignRing ? text : undefined;
+}
+
+/** Returns the stored form of a typed ring number, or undefined when `input` is not a ring number. */
+export function normalizeRingNumber(input: string): string | undefined {
+  const text = input.normalize('NFKC').toUpperCase();
+  if (!ALLOWED_TEXT_PATTERN.test(text)) {
+    return undefined;
+  }
+  const hyphenatedText = text.match(GROUP_PATTERN)?.join('-') ?? '';
+  return parseChineseRing(hyphenatedText) ?? parseForeignRing(hyphenatedText);
+}
+
+/** Returns the value that matching and uniqueness use; equal to the `ring_key` columns. */
+export function getRingKey(ringNumber: string): string {
+  return ringNumber.replaceAll('-', '');
+}

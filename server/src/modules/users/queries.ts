@@ -1,0 +1,64 @@
+import type {Database} from '../../database/pool.js';
+import {getOnlyRow} from '../../database/rows.js';
+import type {ProfileUpdate, User} from './schemas.js';
+
+const USER_COLUMNS = `
+  id, auth_subject AS "authSubject", display_name AS "displayName", avatar_url AS "avatarUrl",
+  loft_lat AS "loftLat", loft_lng AS "loftLng", role, organizer_id AS "organizerId",
+  (SELECT status FROM organizers WHERE organizers.id = users.organizer_id) AS "organizerStatus",
+  created_at AS "createdAt"`;
+
+export async function getUser(
+  database: Database,
+  userId: string,
+): Promise<User> {
+  return getOnlyRow(
+    await database.query<User>(
+      `SELECT ${USER_COLUMNS} FROM users WHERE id = $1`,
+      [userId],
+    ),
+  );
+}
+
+export async function findOrCreateUser(
+  database: Database,
+  email: string,
+): Promise<User> {
+  return getOnlyRow(
+    await database.query<User>(
+      `INSERT INTO users (auth_subject) VALUES ($1)
+       ON CONFLICT (auth_subject) DO UPDATE SET auth_subject = excluded.auth_subject
+       RETURNING ${USER_COLUMNS}`,
+      [email],
+    ),
+  );
+}
+
+/** A field that is absent from `update` keeps its value; null clears it. */
+export async function updateProfile(
+  database: Database,
+  userId: string,
+  update: ProfileUpdate,
+): Promise<User> {
+  const {displayName, avatarUrl, loftLat, loftLng} = update;
+  return getOnlyRow(
+    await database.query<User>(
+      `UPDATE users SET
+         display_name = coalesce($2, display_name),
+         avatar_url = CASE WHEN $3 THEN $4 ELSE avatar_url END,
+         loft_lat = CASE WHEN $5 THEN $6 ELSE loft_lat END,
+         loft_lng = CASE WHEN $5 THEN $7 ELSE loft_lng END
+       WHERE id = $1
+       RETURNING ${USER_COLUMNS}`,
+      [
+        userId,
+        displayName,
+        avatarUrl !== undefined,
+        avatarUrl,
+        loftLat !== undefined,
+        loftLat,
+        loftLng,
+      ],
+    ),
+  );
+}

@@ -1,0 +1,3 @@
+import type {Job} from '../../scheduler.js';
+
+export const weatherJobs: Job[] = [];

@@ -1,0 +1,67 @@
+import {createAdapter} from '@socket.io/postgres-adapter';
+import type pg from 'pg';
+import type {Logger} from 'pino';
+import {Server} from 'socket.io';
+import type {Database} from '../database/pool.js';
+import {findCaller} from '../modules/auth/sessions.js';
+import {handleRaceRoomRequests} from './raceRooms.js';
+import {getSessionRoom, getUserRoom} from './rooms.js';
+import type {Realtime} from './types.js';
+
+/** One connection listens and one publishes; a larger pool reorders events. */
+export const ADAPTER_CONNECTION_COUNT = 2;
+
+interface RealtimeOptions {
+  database: Database;
+  adapterPool: pg.Pool;
+  logger: Logger;
+}
+
+/** The PostgreSQL adapter delivers each event to the sockets of every process. */
+export function createRealtime({
+  database,
+  adapterPool,
+  logger,
+}: RealtimeOptions): Realtime {
+  const realtime: Realtime = new Server({
+    serveClient: false,
+    transports: ['websocket'],
+    maxHttpBufferSize: 10_000,
+    adapter: createAdapter(adapterPool, {
+      // The adapter's default of 8000 drops a payload that is exactly at the NOTIFY limit.
+      payloadThreshold: 7900,
+      errorHandler: error => logger.warn({error}, 'Socket.IO adapter failed'),
+    }),
+  });
+
+  realtime.use((socket, next) => {
+    const token: unknown = socket.handshake.auth.token;
+    if (typeof token !== 'string') {
+      next();
+      return;
+    }
+    findCaller(database, token).then(
+      caller => {
+        socket.data.caller = caller;
+        next();
+      },
+      (error: unknown) => {
+        logger.error({error}, 'socket authentication failed');
+        // A client retries after a closed transport, but not after a middleware error.
+        socket.conn.close();
+      },
+    );
+  });
+
+  realtime.on('connection', socket => {
+    const {caller} = socket.data;
+    if (caller) {
+      void socket.join([
+        getUserRoom(caller.id),
+        getSessionRoom(caller.sessionId),
+      ]);
+    }
+    handleRaceRoomRequests(database, logger, socket);
+  });
+  return realtime;
+}

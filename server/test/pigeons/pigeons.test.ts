@@ -1,0 +1,94 @@
+import {randomUUID} from 'node:crypto';
+import {expect, it} from 'vitest';
+import {createPigeon} from '../factories/pigeons.js';
+import {createUpload} from '../factories/uploads.js';
+import {createUser} from '../factories/users.js';
+import {startTestServer} from '../support/testServer.js';
+
+const server = await startTestServer();
+
+it('stores the normalized ring number', async () => {
+  const user = await createUser(server);
+
+  const response = await user.api
+    .put(`/me/pigeons/${randomUUID()}`)
+    .send({ringNumber: '24.10.0123456'});
+
+  expect(response.body.ringNumber).toBe('2024-10-0123456');
+});
+
+it('names the field of an invalid ring number', async () => {
+  const user = await createUser(server);
+
+  const response = await user.api
+    .put(`/me/pigeons/${randomUUID()}`)
+    .send({ringNumber: '24-000965'});
+
+  expect(response.body.fieldErrors).toMatchObject([
+    {field: 'ringNumber', code: 'invalidRingNumber'},
+  ]);
+});
+
+it('returns 409 when the user has another pigeon with the ring', async () => {
+  const user = await createUser(server);
+  await createPigeon(user, {ringNumber: 'NL14-1234567'});
+
+  const response = await user.api
+    .put(`/me/pigeons/${randomUUID()}`)
+    .send({ringNumber: 'NL141234567'});
+
+  expect(response.body).toMatchObject({status: 409, code: 'duplicatePigeon'});
+});
+
+it.each(['put', 'delete'] as const)(
+  "returns 404 for %s on another user's pigeon",
+  async method => {
+    const pigeon = await createPigeon(await createUser(server));
+    const otherUser = await createUser(server);
+
+    const response = await otherUser.api[method](
+      `/me/pigeons/${pigeon.id}`,
+    ).send({ringNumber: '2024-10-0000001'});
+
+    expect(response.status).toBe(404);
+  },
+);
+
+it("refuses another user's upload as the photo", async () => {
+  const photoUrl = await createUpload(await createUser(server));
+  const user = await createUser(server);
+
+  const response = await user.api
+    .put(`/me/pigeons/${randomUUID()}`)
+    .send({ringNumber: '2024-10-0123456', photoUrl});
+
+  expect(response.body.fieldErrors).toMatchObject([
+    {field: 'photoUrl', code: 'invalidUpload'},
+  ]);
+});
+
+it('accepts a repeated deletion', async () => {
+  const user = await createUser(server);
+  const pigeon = await createPigeon(user);
+  await user.api.delete(`/me/pigeons/${pigeon.id}`);
+
+  const response = await user.api.delete(`/me/pigeons/${pigeon.id}`);
+
+  expect(response.status).toBe(204);
+});
+
+it('continues the list at the cursor', async () => {
+  const user = await createUser(server);
+  await createPigeon(user, {ringNumber: '2024-10-0000001'});
+  await createPigeon(user, {ringNumber: '2025-10-0000001'});
+  const firstPage = await user.api.get('/me/pigeons?limit=1');
+
+  const secondPage = await user.api.get(
+    `/me/pigeons?limit=1&cursor=${firstPage.body.nextCursor}`,
+  );
+
+  expect(secondPage.body).toMatchObject({
+    items: [{ringNumber: '2024-10-0000001'}],
+    nextCursor: null,
+  });
+});

@@ -1,0 +1,37 @@
+import {createAccountApi} from './accountApi';
+import {createConsoleApi} from './consoleApi';
+import {createFeedApi} from './feedApi';
+import {createImportApi} from './importApi';
+import {createOrganizerApi} from './organizerApi';
+import {createPigeonApi} from './pigeonApi';
+import {createRaceApi} from './raceApi';
+import {createRoutingApi} from './routingApi';
+import {createWeatherApi} from './weatherApi';
+
+/** An in-memory server for Jest. Each area holds records, which tests fill and read, and applies no rules. */
+export interface FakeApi {
+  account: ReturnType<typeof createAccountApi>;
+  races: ReturnType<typeof createRaceApi>;
+  console: ReturnType<typeof createConsoleApi>;
+  imports: ReturnType<typeof createImportApi>;
+  pigeons: ReturnType<typeof createPigeonApi>;
+  organizers: ReturnType<typeof createOrganizerApi>;
+  weather: ReturnType<typeof createWeatherApi>;
+  feed: ReturnType<typeof createFeedApi>;
+  routing: ReturnType<typeof createRoutingApi>;
+}
+
+export function createFakeApi(): FakeApi {
+  const races = createRaceApi();
+  return {
+    account: createAccountApi(),
+    races,
+    console: createConsoleApi(races.records),
+    imports: createImportApi(races.records),
+    pigeons: createPigeonApi(),
+    organizers: createOrganizerApi(),
+    weather: createWeatherApi(),
+    feed: createFeedApi(),
+    routing: createRoutingApi(),
+  };
+}

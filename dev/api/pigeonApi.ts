@@ -1,0 +1,54 @@
+import type {HttpHandler} from 'msw';
+import {v4 as createUuid} from 'uuid';
+import type * as Api from '../../src/services/api/generated';
+import {removeById, upsertById} from '../../src/utils/collections';
+import {FAKE_USER_ID} from './accountApi';
+import {createPage, handleOperation} from './handler';
+
+interface PigeonRecords {
+  pigeons: Api.Pigeon[];
+}
+
+export function createPigeon(fields: Partial<Api.Pigeon> = {}): Api.Pigeon {
+  return {
+    id: createUuid(),
+    userId: FAKE_USER_ID,
+    ringNumber: '2024-10-0123456',
+    name: null,
+    sex: 'unknown',
+    color: null,
+    photoUrl: null,
+    ...fields,
+  };
+}
+
+export function createPigeonApi(): {
+  records: PigeonRecords;
+  handlers: HttpHandler[];
+} {
+  const records: PigeonRecords = {pigeons: []};
+  const handlers = [
+    handleOperation<Api.ListMyPigeonsData, Api.ListMyPigeonsResponse>(
+      'get',
+      '/me/pigeons',
+      ({query}) => createPage(records.pigeons, query),
+    ),
+    handleOperation<Api.SavePigeonData, Api.Pigeon>(
+      'put',
+      '/me/pigeons/{id}',
+      ({path, body}) => {
+        const pigeon = createPigeon({...body, id: path.id});
+        records.pigeons = upsertById(records.pigeons, pigeon);
+        return pigeon;
+      },
+    ),
+    handleOperation<Api.DeletePigeonData>(
+      'delete',
+      '/me/pigeons/{id}',
+      ({path}) => {
+        records.pigeons = removeById(records.pigeons, path.id);
+      },
+    ),
+  ];
+  return {records, handlers};
+}

@@ -1,0 +1,6 @@
+import type {ReactNode} from 'react';
+import type {FakePlatform} from '../fakes/fakePlatform';
+
+export function LocationControls(_props: {platform: FakePlatform}): ReactNode {
+  return null;
+}

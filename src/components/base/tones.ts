@@ -1,0 +1,13 @@
+import type {ColorName} from '../../constants/colors';
+
+/** Background and foreground pairs with a contrast of at least 4.5:1. */
+export const TONES = {
+  primary: {className: 'bg-primary', color: 'onPrimary'},
+  positive: {className: 'bg-primarySubtle', color: 'textPositive'},
+  accent: {className: 'bg-secondarySubtle', color: 'textAccent'},
+  neutral: {className: 'bg-surfaceMuted', color: 'textSecondary'},
+  warning: {className: 'bg-warningSubtle', color: 'textWarning'},
+  danger: {className: 'bg-dangerSubtle', color: 'textDanger'},
+} satisfies Record<string, {className: string; color: ColorName}>;
+
+export type Tone = keyof typeof TONES;

@@ -1,0 +1,74 @@
+import Danger from 'iconsax-react-nativejs/dist/esm/Danger';
+import TickCircle from 'iconsax-react-nativejs/dist/esm/TickCircle';
+import type {ReactNode} from 'react';
+import {View} from 'react-native';
+import Toast, {
+  type ToastConfig,
+  type ToastConfigParams,
+} from 'react-native-toast-message';
+import {SHADOWS} from '../../constants/shadows';
+import {
+  TAB_BAR_HEIGHT,
+  useTabBarOffset,
+} from '../../hooks/device/useBottomInsets';
+import type {ToastOptions} from '../../services/toast';
+import {AppText} from '../base/AppText';
+import {ThemeScope} from '../base/ThemeScope';
+import {Touchable} from '../base/Touchable';
+import {Icon} from '../icons/Icon';
+
+function ToastMessage({
+  message,
+  tone = 'success',
+  action,
+}: ToastOptions): ReactNode {
+  const isError = tone === 'error';
+  return (
+    <ThemeScope colorScheme="dark" className="w-full px-4">
+      <View
+        style={SHADOWS.tabBar}
+        className="min-h-[52px] flex-row items-center gap-3 rounded-large border border-overlayBorder bg-overlay px-4">
+        <Icon
+          icon={isError ? Danger : TickCircle}
+          variant="Bold"
+          color={isError ? 'textDanger' : 'primary'}
+        />
+        <AppText variant="bodyMedium" className="flex-1 py-3">
+          {message}
+        </AppText>
+        {action && (
+          <Touchable
+            className="min-h-11 min-w-11 items-end justify-center"
+            onPress={() => {
+              Toast.hide();
+              action.onPress();
+            }}>
+            <AppText variant="bodyStrong" color="primary">
+              {action.label}
+            </AppText>
+          </Touchable>
+        )}
+      </View>
+    </ThemeScope>
+  );
+}
+
+const TOAST_CONFIG: ToastConfig = {
+  // The library keeps a hidden toast mounted, where screen readers would still find it.
+  message: ({props, isVisible}: ToastConfigParams<ToastOptions>) => (
+    <View aria-hidden={!isVisible} className="w-full">
+      <ToastMessage {...props} />
+    </View>
+  ),
+};
+
+export function ToastHost(): ReactNode {
+  const bottomOffset = useTabBarOffset() + TAB_BAR_HEIGHT + 12;
+  return (
+    <Toast
+      config={TOAST_CONFIG}
+      position="bottom"
+      bottomOffset={bottomOffset}
+    />
+  );
+}

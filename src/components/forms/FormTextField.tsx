@@ -1,0 +1,40 @@
+import type {ReactNode} from 'react';
+import {
+  Controller,
+  type Control,
+  type FieldPathByValue,
+  type FieldValues,
+} from 'react-hook-form';
+import {TextField, type TextFieldProps} from './TextField';
+
+interface FormTextFieldProps<
+  Values extends FieldValues,
+  Output,
+> extends TextFieldProps {
+  control: Control<Values, unknown, Output>;
+  name: FieldPathByValue<Values, string>;
+}
+
+/** A TextField bound to a react-hook-form field. */
+export function FormTextField<Values extends FieldValues, Output>({
+  control,
+  name,
+  ...fieldProps
+}: FormTextFieldProps<Values, Output>): ReactNode {
+  return (
+    <Controller
+      control={control}
+      name={name}
+      render={({field, fieldState}) => (
+        <TextField
+          ref={field.ref}
+          value={field.value}
+          onChangeText={field.onChange}
+          onBlur={field.onBlur}
+          errorMessage={fieldState.error?.message}
+          {...fieldProps}
+        />
+      )}
+    />
+  );
+}

@@ -1,0 +1,48 @@
+import type {ReactNode} from 'react';
+import {View} from 'react-native';
+import {AppText} from '../base/AppText';
+import {BackButton} from './BackButton';
+
+interface StackHeaderProps {
+  title?: string;
+  subtitle?: string;
+  /** Shown at the right. */
+  action?: ReactNode;
+}
+
+export function StackHeader({
+  title,
+  subtitle,
+  action,
+}: StackHeaderProps): ReactNode {
+  return (
+    <View className="min-h-14 flex-row items-center gap-2 px-4">
+      <BackButton />
+      <View className="flex-1">
+        {title !== undefined && (
+          <AppText
+            role="heading"
+            variant="titleSmall"
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.3}
+            className="text-center">
+            {title}
+          </AppText>
+        )}
+        {subtitle !== undefined && (
+          <AppText
+            variant="labelSmall"
+            color="textSecondary"
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.3}
+            className="text-center">
+            {subtitle}
+          </AppText>
+        )}
+      </View>
+      <View className="min-w-11 flex-row items-center justify-end gap-2">
+        {action}
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,55 @@
+import {useIsFocused} from '@react-navigation/native';
+import type {ReactNode} from 'react';
+import {StatusBar, StyleSheet, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useTheme} from '../../hooks/theme/useTheme';
+import {getPlatform} from '../../platform/appPlatform';
+import {AppText} from '../base/AppText';
+import {BackButton} from '../layout/BackButton';
+
+export const MAP_HEADER_HEIGHT = 56;
+
+/** The scrim, light status bar and controls over the top of a full-bleed map. Render it after the map. */
+export function MapHeader({
+  title,
+  action,
+}: {
+  title?: string;
+  action?: ReactNode;
+}): ReactNode {
+  const {Gradient} = getPlatform();
+  const {colors} = useTheme();
+  const top = useSafeAreaInsets().top + 6;
+  const isFocused = useIsFocused();
+  return (
+    <>
+      {isFocused && <StatusBar barStyle="light-content" />}
+      <View className="pointer-events-none absolute inset-x-0 top-0 h-[150px]">
+        <Gradient
+          colors={[colors.mapScrim, colors.mapScrimClear]}
+          direction="down"
+          style={StyleSheet.absoluteFill}
+        />
+        {title !== undefined && (
+          <View className="mx-[68px] h-11 justify-center" style={{top}}>
+            <AppText
+              role="heading"
+              variant="titleSmall"
+              color="onOverlay"
+              numberOfLines={1}
+              maxFontSizeMultiplier={1.3}
+              className="text-center">
+              {title}
+            </AppText>
+          </View>
+        )}
+      </View>
+      <View className="absolute left-4" style={{top}}>
+        <BackButton variant="overlay" />
+      </View>
+      <View className="absolute right-4 flex-row gap-2" style={{top}}>
+        {action}
+      </View>
+    </>
+  );
+}

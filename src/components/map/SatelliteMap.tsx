@@ -1,0 +1,102 @@
+import {clsx} from 'clsx';
+import {useEffect, useMemo, useState, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {useIsOnline} from '../../hooks/device/useIsOnline';
+import {useLayoutSize} from '../../hooks/device/useLayoutSize';
+import {getPlatform} from '../../platform/appPlatform';
+import type {MapViewProps} from '../../platform/views';
+import type {GeoPoint} from '../../utils/greatCircle';
+import {
+  fitCamera,
+  type MapCamera,
+  type Padding,
+} from '../../utils/mapProjection';
+import {AppText} from '../base/AppText';
+
+/** The map library reports no tile errors, so tiles that take this long count as failed. */
+const TILE_TIMEOUT_MS = 8000;
+const SIZE_BEFORE_LAYOUT = {width: 390, height: 400};
+
+export type MapViewport = MapCamera | {fitPoints: GeoPoint[]; padding: Padding};
+
+interface SatelliteMapProps extends Partial<
+  Omit<MapViewProps, 'camera' | 'onTilesLoaded'>
+> {
+  /** Memoize it: the map moves whenever its identity changes. */
+  viewport: MapViewport;
+  /** Where the notice about failed tiles appears. Without it a map, such as a thumbnail, shows none. */
+  noticeTop?: number;
+  className: string;
+}
+
+export function SatelliteMap({
+  viewport,
+  noticeTop,
+  className,
+  polylines = [],
+  markers = [],
+  isInteractive = true,
+  attributionInset = 0,
+  ...handlers
+}: SatelliteMapProps): ReactNode {
+  const {t} = useTranslation();
+  const {MapView} = getPlatform();
+  const isOnline = useIsOnline();
+  const [size = SIZE_BEFORE_LAYOUT, handleLayout] = useLayoutSize();
+  const [tileStatus, setTileStatus] = useState<'loading' | 'loaded' | 'failed'>(
+    'loading',
+  );
+  const camera = useMemo(
+    () =>
+      'fitPoints' in viewport
+        ? fitCamera(viewport.fitPoints, size, viewport.padding)
+        : viewport,
+    [viewport, size],
+  );
+
+  useEffect(() => {
+    if (tileStatus !== 'loading') {
+      return undefined;
+    }
+    const timer = setTimeout(() => setTileStatus('failed'), TILE_TIMEOUT_MS);
+    return () => clearTimeout(timer);
+  }, [tileStatus]);
+
+  // iOS reports the map as loaded even when every tile failed, so being offline also shows the notice.
+  const hasNotice =
+    noticeTop !== undefined && (tileStatus === 'failed' || !isOnline);
+  return (
+    <View
+      onLayout={handleLayout}
+      className={clsx(
+        'overflow-hidden bg-overlay',
+        !isInteractive && 'pointer-events-none',
+        className,
+      )}>
+      <MapView
+        camera={camera}
+        polylines={polylines}
+        markers={markers}
+        isInteractive={isInteractive}
+        attributionInset={attributionInset}
+        onTilesLoaded={() => setTileStatus('loaded')}
+        {...handlers}
+      />
+      {hasNotice && (
+        <View
+          className="pointer-events-none absolute inset-x-16 items-center"
+          style={{top: noticeTop}}>
+          <View className="rounded-medium border border-overlayBorder bg-overlayTranslucent px-3 py-1.5">
+            <AppText
+              variant="labelSmall"
+              color="onOverlay"
+              className="text-center">
+              {t('map.tilesUnavailable')}
+            </AppText>
+          </View>
+        </View>
+      )}
+    </View>
+  );
+}

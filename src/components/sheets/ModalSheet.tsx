@@ -1,0 +1,126 @@
+import {
+  BottomSheetBackdrop,
+  BottomSheetModal,
+  BottomSheetScrollView,
+  type BottomSheetBackdropProps,
+  type BottomSheetBackgroundProps,
+} from '@gorhom/bottom-sheet';
+import {useEffect, useRef, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Keyboard, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useHardwareBack} from '../../hooks/device/useHardwareBack';
+import {useKeyboardHeight} from '../../hooks/device/useKeyboardHeight';
+import {AppText} from '../base/AppText';
+
+const TOP_GAP = 24;
+const ANIMATION = {duration: 220};
+
+interface ModalSheetProps {
+  isOpen: boolean;
+  /** Called when the user dismisses the sheet; it must set `isOpen` to false. */
+  onClose: () => void;
+  title?: string;
+  /** Rendered at the app's root, outside the contexts of the screen. */
+  children: ReactNode;
+}
+
+function SheetBackdrop(props: BottomSheetBackdropProps): ReactNode {
+  const {t} = useTranslation();
+  return (
+    <BottomSheetBackdrop
+      {...props}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      opacity={0.6}
+      accessibilityLabel={t('common.dismiss')}
+      accessibilityHint=""
+    />
+  );
+}
+
+function SheetBackground({style}: BottomSheetBackgroundProps): ReactNode {
+  return (
+    <View
+      style={style}
+      className="pointer-events-none rounded-t-extraLarge bg-surfaceSheet"
+    />
+  );
+}
+
+function SheetHandle(): ReactNode {
+  return (
+    <View className="mb-3 mt-2 h-[5px] w-10 self-center rounded-full bg-borderControl opacity-60" />
+  );
+}
+
+/** A bottom sheet that is as tall as its content, scrolls past the screen's height and stays above the keyboard. */
+export function ModalSheet({
+  isOpen,
+  onClose,
+  title,
+  children,
+}: ModalSheetProps): ReactNode {
+  const sheetRef = useRef<BottomSheetModal>(null);
+  const isPresentedRef = useRef(false);
+  const insets = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardHeight();
+  useHardwareBack(isOpen, onClose);
+
+  useEffect(() => {
+    if (isOpen) {
+      Keyboard.dismiss();
+      sheetRef.current?.present();
+    } else if (isPresentedRef.current) {
+      sheetRef.current?.dismiss();
+    }
+    isPresentedRef.current = isOpen;
+  }, [isOpen]);
+
+  function handleDismiss(): void {
+    if (isPresentedRef.current) {
+      isPresentedRef.current = false;
+      onClose();
+    }
+  }
+
+  const paddingBottom = Math.max(
+    16,
+    keyboardHeight > 0 ? 0 : insets.bottom + 2,
+  );
+  return (
+    <BottomSheetModal
+      ref={sheetRef}
+      accessible={false}
+      accessibilityLabel={null}
+      accessibilityRole={null}
+      stackBehavior="push"
+      animationConfigs={ANIMATION}
+      topInset={insets.top + TOP_GAP}
+      bottomInset={keyboardHeight}
+      backdropComponent={SheetBackdrop}
+      handleComponent={SheetHandle}
+      backgroundComponent={SheetBackground}
+      onDismiss={handleDismiss}>
+      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+        <View
+          role="dialog"
+          aria-modal
+          aria-label={title}
+          onAccessibilityEscape={onClose}
+          className="gap-2.5 px-4"
+          style={{paddingBottom}}>
+          {title !== undefined && (
+            <AppText
+              role="heading"
+              variant="titleMedium"
+              className="px-1 text-center">
+              {title}
+            </AppText>
+          )}
+          {children}
+        </View>
+      </BottomSheetScrollView>
+    </BottomSheetModal>
+  );
+}

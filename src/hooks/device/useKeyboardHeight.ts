@@ -1,0 +1,24 @@
+import {useEffect, useState} from 'react';
+import {Keyboard, Platform} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+
+/** Returns the height of the screen that the keyboard covers, or 0 while it is hidden. */
+export function useKeyboardHeight(): number {
+  const insets = useSafeAreaInsets();
+  const [height, setHeight] = useState(0);
+  useEffect(() => {
+    // Android emits no "will" events.
+    const phase = Platform.OS === 'ios' ? 'Will' : 'Did';
+    const subscriptions = [
+      Keyboard.addListener(`keyboard${phase}Show`, event =>
+        setHeight(event.endCoordinates.height),
+      ),
+      Keyboard.addListener(`keyboard${phase}Hide`, () => setHeight(0)),
+    ];
+    return () => subscriptions.forEach(subscription => subscription.remove());
+  }, []);
+  // Android reports the height without the navigation bar below the keyboard.
+  return height > 0 && Platform.OS === 'android'
+    ? height + insets.bottom
+    : height;
+}

@@ -1,0 +1,3 @@
+export function useNavigationSessionLifecycle(): void {
+  return undefined;
+}

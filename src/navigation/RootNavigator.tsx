@@ -1,0 +1,46 @@
+import {createNativeStackNavigator} from '@react-navigation/native-stack';
+import type {ComponentType, ReactElement, ReactNode} from 'react';
+import {SignInRequired} from '../components/account/SignInRequired';
+import {useSessionServices} from '../hooks/account/useSessionServices';
+import {useApprovedOrganizerId} from '../hooks/account/useUserId';
+import {usePushNotifications} from '../hooks/notifications/usePushNotifications';
+import {useNavigationSessionLifecycle} from '../hooks/venueNavigation/useNavigationSessionLifecycle';
+import {STACK_ROUTES, type RootStackParamList} from './rootRoutes';
+import {TabNavigator} from './TabNavigator';
+
+const Stack = createNativeStackNavigator<RootStackParamList>();
+
+type RootStack = typeof Stack;
+
+// Gives useNavigation and ScreenProps their route types without an import from this directory.
+declare module '@react-navigation/core' {
+  interface RootNavigator extends RootStack {}
+}
+
+function renderSignedInLayout({children}: {children: ReactNode}): ReactElement {
+  return <SignInRequired>{children}</SignInRequired>;
+}
+
+export function RootNavigator(): ReactNode {
+  useSessionServices();
+  usePushNotifications();
+  useNavigationSessionLifecycle();
+  const isOrganizer = useApprovedOrganizerId() !== undefined;
+  const routes = STACK_ROUTES.filter(
+    ([, {access}]) => access !== 'organizer' || isOrganizer,
+  );
+  return (
+    <Stack.Navigator screenOptions={{headerShown: false}}>
+      <Stack.Screen name="Tabs" component={TabNavigator} />
+      {routes.map(([name, {screen, access}]) => (
+        <Stack.Screen
+          key={name}
+          name={name}
+          // RouteTable has checked each screen's props against its own parameters.
+          component={screen as ComponentType}
+          layout={access === 'user' ? renderSignedInLayout : undefined}
+        />
+      ))}
+    </Stack.Navigator>
+  );
+}

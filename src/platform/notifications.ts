@@ -1,0 +1,27 @@
+import type {Unsubscribe} from './device';
+
+export interface LocalNotification {
+  /** A notification replaces an earlier one with the same id. */
+  id: string;
+  title: string;
+  body: string;
+  /** The Android channel; its name appears in the system settings. */
+  channel: {id: string; name: string};
+  /** The path that a press opens, such as races/<id>. */
+  linkPath?: string;
+}
+
+export interface NotificationService {
+  /** Resolves with whether notifications are allowed. */
+  requestPermission(): Promise<boolean>;
+  showNotification(notification: LocalNotification): Promise<void>;
+  /** `timeMs` must be in the future. Delivery can be a few minutes late. */
+  scheduleNotification(
+    notification: LocalNotification,
+    timeMs: number,
+  ): Promise<void>;
+  /** Removes a shown or scheduled notification. */
+  cancelNotification(id: string): Promise<void>;
+  /** Also reports a press that occurred before the subscription, such as the one that launched the app. */
+  subscribeToPresses(listener: (linkPath: string) => void): Unsubscribe;
+}

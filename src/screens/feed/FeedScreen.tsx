@@ -1,0 +1,1 @@
+export {NotFoundScreen as FeedScreen} from '../notFound/NotFoundScreen';

@@ -1,0 +1,1 @@
+export {NotFoundScreen as HomeScreen} from '../notFound/NotFoundScreen';

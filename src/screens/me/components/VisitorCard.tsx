@@ -1,0 +1,27 @@
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {StandingPigeon} from '../../../components/artwork/StandingPigeon';
+import {AppText} from '../../../components/base/AppText';
+import {Card} from '../../../components/base/Card';
+import {Button} from '../../../components/buttons/Button';
+import {useRequireSignIn} from '../../../hooks/account/useRequireSignIn';
+
+export function VisitorCard(): ReactNode {
+  const {t} = useTranslation();
+  const requireSignIn = useRequireSignIn();
+  return (
+    <Card className="gap-4 p-4">
+      <View className="flex-row items-center gap-3">
+        <View className="flex-1 gap-1">
+          <AppText variant="titleMedium">{t('me.visitorTitle')}</AppText>
+          <AppText color="textSecondary">{t('signIn.invitation')}</AppText>
+        </View>
+        <View className="h-[104px] w-[104px] items-center justify-center rounded-full bg-primarySubtle">
+          <StandingPigeon width={96} />
+        </View>
+      </View>
+      <Button label={t('signIn.title')} onPress={() => void requireSignIn()} />
+    </Card>
+  );
+}

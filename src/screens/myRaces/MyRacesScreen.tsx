@@ -1,0 +1,1 @@
+export {NotFoundScreen as MyRacesScreen} from '../notFound/NotFoundScreen';

@@ -1,0 +1,3 @@
+export interface ScreenProps<Name extends keyof ReactNavigation.RootParamList> {
+  route: {params: ReactNavigation.RootParamList[Name]};
+}

@@ -1,0 +1,49 @@
+import {useNavigation} from '@react-navigation/native';
+import {useEffect, useState, type ReactNode} from 'react';
+import {Screen} from '../../components/layout/Screen';
+import {ScrollContent} from '../../components/layout/ScrollContent';
+import {StackHeader} from '../../components/layout/StackHeader';
+import {useIsSignedIn} from '../../hooks/account/useUserId';
+import {signInRequest} from '../../store/screenRequest';
+import {getUserId} from '../../store/sessionStore';
+import {CodeStep} from './components/CodeStep';
+import {DisplayNameStep} from './components/DisplayNameStep';
+import {EmailStep} from './components/EmailStep';
+
+type Step =
+  | {name: 'email' | 'code'; email: string}
+  | {name: 'displayName'; token: string};
+
+export function SignInScreen(): ReactNode {
+  const navigation = useNavigation();
+  const isSignedIn = useIsSignedIn();
+  const [step, setStep] = useState<Step>({name: 'email', email: ''});
+
+  useEffect(() => {
+    if (isSignedIn) {
+      navigation.goBack();
+    }
+  }, [isSignedIn, navigation]);
+  useEffect(() => () => signInRequest.settleRequest(getUserId()), []);
+
+  return (
+    <Screen header={<StackHeader />}>
+      <ScrollContent>
+        {step.name === 'email' && (
+          <EmailStep
+            initialEmail={step.email}
+            onCodeSent={email => setStep({name: 'code', email})}
+          />
+        )}
+        {step.name === 'code' && (
+          <CodeStep
+            email={step.email}
+            onChangeEmail={() => setStep({name: 'email', email: step.email})}
+            onNameRequired={token => setStep({name: 'displayName', token})}
+          />
+        )}
+        {step.name === 'displayName' && <DisplayNameStep token={step.token} />}
+      </ScrollContent>
+    </Screen>
+  );
+}

@@ -1,0 +1,52 @@
+import {t} from 'i18next';
+import Flag from 'iconsax-react-nativejs/dist/esm/Flag';
+import MinusCirlce from 'iconsax-react-nativejs/dist/esm/MinusCirlce';
+import {
+  deleteFollow,
+  saveFollow,
+  type Follow,
+} from '../../services/api/generated';
+import {listMyFollowsOptions} from '../../services/api/generated/@tanstack/react-query.gen';
+import {updateCachedItems, type OperationId} from '../../services/queryClient';
+import {upsertById} from '../../utils/collections';
+import {defineAction} from './actionDefinition';
+
+export interface FollowTarget extends Pick<Follow, 'targetType' | 'targetId'> {
+  targetName: string;
+}
+
+const AFFECTED_OPERATIONS: OperationId[] = ['listMyFollows'];
+
+export const followActions = {
+  saveFollow: defineAction({
+    sendRequest: ({targetType, targetId}: FollowTarget) =>
+      saveFollow({path: {targetType, targetId}}),
+    updateCache(_target, follow) {
+      updateCachedItems(listMyFollowsOptions().queryKey, follows =>
+        upsertById(follows, follow),
+      );
+    },
+    affectedOperations: AFFECTED_OPERATIONS,
+    describeAction: ({targetType, targetName}) => ({
+      icon: Flag,
+      title: t(`follow.saveAction.${targetType}`),
+      subject: targetName,
+    }),
+  }),
+
+  deleteFollow: defineAction({
+    sendRequest: ({targetType, targetId}: FollowTarget) =>
+      deleteFollow({path: {targetType, targetId}}),
+    updateCache({targetId}) {
+      updateCachedItems(listMyFollowsOptions().queryKey, follows =>
+        follows.filter(follow => follow.targetId !== targetId),
+      );
+    },
+    affectedOperations: AFFECTED_OPERATIONS,
+    describeAction: ({targetName}) => ({
+      icon: MinusCirlce,
+      title: t('follow.unfollow'),
+      subject: targetName,
+    }),
+  }),
+};

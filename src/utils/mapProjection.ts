@@ -1,0 +1,110 @@
+import {degreesToRadians, radiansToDegrees} from '@turf/helpers';
+import type {GeoPoint} from './greatCircle';
+
+/** Google Maps draws the Web Mercator world this wide at zoom 0. */
+const WORLD_SIZE = 256;
+const MAX_FITTED_ZOOM = 15;
+const MAX_MERCATOR_LAT = 85;
+
+export interface MapCamera {
+  center: GeoPoint;
+  zoom: number;
+  headingDeg?: number;
+}
+
+export interface Size {
+  width: number;
+  height: number;
+}
+
+export interface ScreenPoint {
+  x: number;
+  y: number;
+}
+
+export interface Padding {
+  top: number;
+  right: number;
+  bottom: number;
+  left: number;
+}
+
+function projectToWorld({lat, lng}: GeoPoint): ScreenPoint {
+  const latRad = degreesToRadians(
+    Math.max(-MAX_MERCATOR_LAT, Math.min(MAX_MERCATOR_LAT, lat)),
+  );
+  return {x: lng / 360, y: -Math.asinh(Math.tan(latRad)) / (2 * Math.PI)};
+}
+
+/** Returns `x` moved by whole world widths into the range -0.5 to 0.5. */
+function wrapWorldX(x: number): number {
+  return x - Math.round(x);
+}
+
+function unprojectFromWorld({x, y}: ScreenPoint): GeoPoint {
+  return {
+    lat: radiansToDegrees(Math.atan(Math.sinh(-y * 2 * Math.PI))),
+    lng: wrapWorldX(x) * 360,
+  };
+}
+
+/** Returns the position of `point` in a north-up map view of `size`. */
+export function projectPoint(
+  point: GeoPoint,
+  camera: MapCamera,
+  size: Size,
+): ScreenPoint {
+  const scale = WORLD_SIZE * 2 ** camera.zoom;
+  const center = projectToWorld(camera.center);
+  const {x, y} = projectToWorld(point);
+  return {
+    x: size.width / 2 + wrapWorldX(x - center.x) * scale,
+    y: size.height / 2 + (y - center.y) * scale,
+  };
+}
+
+/** The inverse of `projectPoint`. */
+export function unprojectPoint(
+  {x, y}: ScreenPoint,
+  camera: MapCamera,
+  size: Size,
+): GeoPoint {
+  const scale = WORLD_SIZE * 2 ** camera.zoom;
+  const center = projectToWorld(camera.center);
+  return unprojectFromWorld({
+    x: center.x + (x - size.width / 2) / scale,
+    y: center.y + (y - size.height / 2) / scale,
+  });
+}
+
+/** Returns the closest camera that shows every point inside `padding`. `points` must not be empty. */
+export function fitCamera(
+  points: GeoPoint[],
+  size: Size,
+  padding: Padding,
+): MapCamera {
+  const worldPoints = points.map(projectToWorld);
+  // Measuring from the first point keeps a line across the antimeridian contiguous.
+  const originX = worldPoints[0]?.x ?? 0;
+  const xValues = worldPoints.map(({x}) => originX + wrapWorldX(x - originX));
+  const yValues = worldPoints.map(({y}) => y);
+  const [minX, maxX] = [Math.min(...xValues), Math.max(...xValues)];
+  const [minY, maxY] = [Math.min(...yValues), Math.max(...yValues)];
+  const scale = Math.min(
+    Math.max(1, size.width - padding.left - padding.right) / (maxX - minX),
+    Math.max(1, size.height - padding.top - padding.bottom) / (maxY - minY),
+    WORLD_SIZE * 2 ** MAX_FITTED_ZOOM,
+  );
+  const center = unprojectFromWorld({
+    x: (minX + maxX + (padding.right - padding.left) / scale) / 2,
+    y: (minY + maxY + (padding.bottom - padding.top) / scale) / 2,
+  });
+  return {center, zoom: Math.log2(scale / WORLD_SIZE)};
+}
+
+/** Returns a regional view around `loft`, or around the North China Plain for a user without one. */
+export function getOverviewCamera(
+  loft: GeoPoint | null | undefined,
+): MapCamera {
+  return {center: loft ?? {lat: 38, lng: 116}, zoom: 6.5};
+}

@@ -1,0 +1,16 @@
+// English and Simplified Chinese group digits identically.
+const countFormat = new Intl.NumberFormat('en-US');
+
+export function formatCount(count: number): string {
+  return countFormat.format(count);
+}
+
+/** Result sheets print speeds without a thousands separator. */
+export function formatSpeed(speedMpm: number, decimalCount = 3): string {
+  return speedMpm.toFixed(decimalCount);
+}
+
+/** Returns the number of kilometres, without the unit. */
+export function formatKilometers(distanceM: number, decimalCount = 0): string {
+  return (distanceM / 1000).toFixed(decimalCount);
+}

@@ -29,3 +29,4 @@ CREATE TABLE result_entries (
 CREATE INDEX result_entries_rank ON result_entries (race_id, rank, id);
 CREATE INDEX result_entries_claim ON result_entries (claimed_by_user_id, race_id)
   WHERE claimed_by_user_id IS NOT NULL;
+CREATE INDEX result_entries_provisional ON result_entries (race_id, speed_mpm) WHERE is_provisional;

@@ -49,3 +49,12 @@ export function normalizeRingNumber(input: string): string | undefined {
 export function getRingKey(ringNumber: string): string {
   return ringNumber.replaceAll('-', '');
 }
+
+/** Returns the part of a ring key that `search` spells; empty when `search` has no letter or digit. */
+export function getRingKeyFragment(search: string): string {
+  const text =
+    normalizeRingNumber(search) ?? search.normalize('NFKC').toUpperCase();
+  return (text.match(GROUP_PATTERN) ?? [])
+    .filter(group => group !== 'CHN')
+    .join('');
+}

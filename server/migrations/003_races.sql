@@ -29,6 +29,9 @@ CREATE TABLE races (
   first_arrival_at timestamptz(3),
   results_version integer NOT NULL DEFAULT 0,
   created_at timestamptz(3) NOT NULL DEFAULT now(),
+  CHECK (basketing_at < release_at),
+  CHECK (closing_at > release_at),
+  CHECK (neutralization_start_time <> neutralization_end_time),
   CHECK ((neutralization_start_time IS NULL) = (neutralization_end_time IS NULL))
 );
 CREATE INDEX races_status ON races (status, release_at, id);

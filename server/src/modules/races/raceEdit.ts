@@ -1,0 +1,47 @@
+import {isBefore, isEqual, isFuture} from 'date-fns';
+import type {Database} from '../../database/pool.js';
+import {createFieldError} from '../../http/problem.js';
+import {assertRaceStatus, getScheduledStatus} from './lifecycle.js';
+import {resolveRaceFields} from './raceFields.js';
+import type {Race, RaceInput} from './schemas.js';
+import {updateRace, updateRaceStatus} from './writeQueries.js';
+
+function assertReleaseTime(race: Race, releaseAt: string): void {
+  if (race.firstArrivalAt && !isBefore(releaseAt, race.firstArrivalAt)) {
+    throw createFieldError({
+      field: 'releaseAt',
+      code: 'releaseAfterArrival',
+      detail: `releaseAt must be before the first arrival at ${race.firstArrivalAt}, received ${releaseAt}`,
+    });
+  }
+  if (race.status === 'finished' && isFuture(releaseAt)) {
+    throw createFieldError({
+      field: 'releaseAt',
+      code: 'releaseInFuture',
+      detail: `releaseAt of a finished race must be in the past, received ${releaseAt}`,
+    });
+  }
+}
+
+/** Replaces the race's fields. Until the first result, a published race's status follows its release time. */
+export async function editRace(
+  transaction: Database,
+  previousRace: Race,
+  input: RaceInput,
+): Promise<Race> {
+  assertRaceStatus(previousRace, ['draft', 'upcoming', 'live', 'finished']);
+  if (!isEqual(input.releaseAt, previousRace.releaseAt)) {
+    assertReleaseTime(previousRace, input.releaseAt);
+  }
+  const race = await updateRace(
+    transaction,
+    previousRace.id,
+    await resolveRaceFields(transaction, input),
+  );
+  if (race.arrivalCount > 0) {
+    return race;
+  }
+  return race.status === 'upcoming' || race.status === 'live'
+    ? updateRaceStatus(transaction, race, getScheduledStatus(race.releaseAt))
+    : race;
+}

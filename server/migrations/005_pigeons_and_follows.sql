@@ -35,3 +35,27 @@ END
 $$;
 CREATE TRIGGER follows_count AFTER INSERT OR DELETE ON follows
   FOR EACH ROW EXECUTE FUNCTION update_follower_count();
+
+-- A claim exists only while its user has a pigeon with the result's ring. The next two triggers enforce that.
+CREATE FUNCTION release_pigeon_claims() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  IF TG_OP = 'DELETE' OR OLD.ring_key <> NEW.ring_key THEN
+    UPDATE result_entries SET claimed_by_user_id = NULL
+    WHERE ring_key = OLD.ring_key AND claimed_by_user_id = OLD.user_id;
+  END IF;
+  RETURN NULL;
+END
+$$;
+CREATE TRIGGER pigeons_release_claims AFTER DELETE OR UPDATE OF ring_number ON pigeons
+  FOR EACH ROW EXECUTE FUNCTION release_pigeon_claims();
+
+CREATE FUNCTION release_result_claim() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  NEW.claimed_by_user_id = NULL;
+  RETURN NEW;
+END
+$$;
+-- A BEFORE trigger cannot read the generated column NEW.ring_key.
+CREATE TRIGGER result_entries_release_claim BEFORE UPDATE OF ring_number ON result_entries
+  FOR EACH ROW WHEN (OLD.ring_key <> replace(NEW.ring_number, '-', ''))
+  EXECUTE FUNCTION release_result_claim();

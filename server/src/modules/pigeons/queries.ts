@@ -71,3 +71,20 @@ export async function upsertPigeon(
     throw error;
   }
 }
+
+/** Adds the rings that the race's basketing list has under `ownerName`, and returns those that the user lacked. */
+export async function insertOwnerPigeons(
+  database: Database,
+  userId: string,
+  raceId: string,
+  ownerName: string,
+): Promise<Pigeon[]> {
+  const {rows} = await database.query<Pigeon>(
+    `INSERT INTO pigeons (id, user_id, ring_number)
+     SELECT gen_random_uuid(), $1, ring_number FROM race_entries WHERE race_id = $2 AND owner_name = $3
+     ON CONFLICT (user_id, ring_key) DO NOTHING
+     RETURNING ${PIGEON_COLUMNS}`,
+    [userId, raceId, ownerName],
+  );
+  return rows;
+}

@@ -1,10 +1,14 @@
+import {z} from 'zod';
 import {deleteOwnedRow} from '../../database/ownedRows.js';
+import {runTransaction} from '../../database/transaction.js';
 import {createPageSchema, pageQuerySchema} from '../../http/pagination.js';
 import {createNotFoundError} from '../../http/problem.js';
 import {defineRoute} from '../../http/route.js';
-import {idParamsSchema} from '../../http/schemas.js';
+import {createTextSchema, idParamsSchema} from '../../http/schemas.js';
+import {getVisibleRace} from '../races/queries.js';
 import {assertOwnUploads} from '../uploads/queries.js';
-import {listPigeons, upsertPigeon} from './queries.js';
+import {recordExistingMatches} from './matches.js';
+import {insertOwnerPigeons, listPigeons, upsertPigeon} from './queries.js';
 import {pigeonInputSchema, pigeonSchema} from './schemas.js';
 
 const listMyPigeonsRoute = defineRoute({
@@ -34,12 +38,48 @@ const savePigeonRoute = defineRoute({
   },
   async handler({caller, params, body}, {database}) {
     await assertOwnUploads(database, caller.id, 'photoUrl', [body.photoUrl]);
-    const pigeon = await upsertPigeon(database, caller.id, params.id, body);
-    if (!pigeon) {
-      throw createNotFoundError('pigeon', params.id);
-    }
-    return pigeon;
+    return runTransaction(database, async transaction => {
+      const pigeon = await upsertPigeon(
+        transaction,
+        caller.id,
+        params.id,
+        body,
+      );
+      if (!pigeon) {
+        throw createNotFoundError('pigeon', params.id);
+      }
+      await recordExistingMatches(transaction, [pigeon.id]);
+      return pigeon;
+    });
   },
+});
+
+const addOwnerPigeonsRoute = defineRoute({
+  method: 'put',
+  path: '/me/races/:id/pigeons',
+  operationId: 'addOwnerPigeons',
+  summary:
+    "Add the rings of one owner name in a basketing list to the caller's pigeons",
+  access: 'user',
+  params: idParamsSchema,
+  body: z.object({ownerName: createTextSchema(1, 500)}),
+  response: z.object({addedPigeons: z.array(pigeonSchema)}),
+  problems: {404: 'The race does not exist or is a draft.'},
+  handler: ({caller, params, body}, {database}) =>
+    runTransaction(database, async transaction => {
+      const race = await getVisibleRace(transaction, params.id);
+      const addedPigeons = await insertOwnerPigeons(
+        transaction,
+        caller.id,
+        race.id,
+        body.ownerName,
+      );
+      await recordExistingMatches(
+        transaction,
+        addedPigeons.map(pigeon => pigeon.id),
+      );
+      return {addedPigeons};
+    }),
 });
 
 const deletePigeonRoute = defineRoute({
@@ -57,5 +97,6 @@ const deletePigeonRoute = defineRoute({
 export const pigeonRoutes = [
   listMyPigeonsRoute,
   savePigeonRoute,
+  addOwnerPigeonsRoute,
   deletePigeonRoute,
 ];

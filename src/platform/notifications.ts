@@ -9,7 +9,11 @@ export interface LocalNotification {
   channel: {id: string; name: string};
   /** The path that a press opens, such as races/<id>. */
   linkPath?: string;
+  /** Buttons that act without opening the app. */
+  actions?: {id: string; label: string}[];
 }
+
+export type NotificationActionListener = (actionId: string) => Promise<void>;
 
 export interface NotificationService {
   /** Resolves with whether notifications are allowed. */
@@ -24,4 +28,12 @@ export interface NotificationService {
   cancelNotification(id: string): Promise<void>;
   /** Also reports a press that occurred before the subscription, such as the one that launched the app. */
   subscribeToPresses(listener: (linkPath: string) => void): Unsubscribe;
+  subscribeToActions(listener: NotificationActionListener): Unsubscribe;
+  /**
+   * Shows or silently updates the one persistent notification. On Android it runs the location
+   * foreground service, so the first call requires the location permission and the app in the foreground.
+   */
+  showOngoingNotification(notification: LocalNotification): Promise<void>;
+  /** Also stops the foreground service. */
+  cancelOngoingNotification(id: string): Promise<void>;
 }

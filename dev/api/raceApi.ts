@@ -44,11 +44,31 @@ export function createRace(fields: Partial<Api.Race> = {}): Api.Race {
   };
 }
 
+export function createResult(
+  fields: Partial<Api.ResultEntry> = {},
+): Api.ResultEntry {
+  return {
+    id: createUuid(),
+    raceId: createUuid(),
+    rank: 1,
+    isProvisional: false,
+    ringNumber: '2024-10-0123456',
+    ownerName: 'Li Wei',
+    arrivalAt: '2026-11-14T06:20:00.000Z',
+    speedMpm: 1000,
+    distanceM: null,
+    isSpeedPublished: false,
+    ...fields,
+  };
+}
+
 export function createRaceApi(): {
   records: RaceRecords;
   handlers: HttpHandler[];
 } {
   const records: RaceRecords = {races: [], results: []};
+  const getResultsVersion = (raceId: string): number =>
+    records.races.find(race => race.id === raceId)?.resultsVersion ?? 0;
   const handlers = [
     handleOperation<Api.ListRacesData, Api.ListRacesResponse>(
       'get',
@@ -67,6 +87,34 @@ export function createRaceApi(): {
       ({path}) =>
         records.races.find(race => race.id === path.id) ??
         createProblemResponse(404, 'notFound'),
+    ),
+    handleOperation<Api.ListResultsData, Api.ResultPage>(
+      'get',
+      '/races/{id}/results',
+      ({path, query}) => {
+        const results = records.results.filter(
+          ({raceId, ringNumber, ownerName}) =>
+            raceId === path.id &&
+            `${ringNumber} ${ownerName}`.includes(query.get('search') ?? ''),
+        );
+        return {
+          ...createPage(results, query),
+          resultsVersion: getResultsVersion(path.id),
+        };
+      },
+    ),
+    handleOperation<Api.GetArrivalCurveData, Api.ArrivalCurve>(
+      'get',
+      '/races/{id}/arrival-curve',
+      ({path}) => ({
+        points: records.results
+          .filter(result => result.raceId === path.id)
+          .map((result, index) => ({
+            time: result.arrivalAt,
+            arrivalCount: index + 1,
+          })),
+        resultsVersion: getResultsVersion(path.id),
+      }),
     ),
   ];
   return {records, handlers};

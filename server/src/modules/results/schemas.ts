@@ -1,5 +1,10 @@
 import {z} from 'zod';
-import {timestampSchema} from '../../http/schemas.js';
+import {createPageSchema, pageQuerySchema} from '../../http/pagination.js';
+import {
+  createQueryNumberSchema,
+  createTextSchema,
+  timestampSchema,
+} from '../../http/schemas.js';
 
 export const resultEntrySchema = z
   .object({
@@ -13,7 +18,45 @@ export const resultEntrySchema = z
     ownerName: z.string(),
     arrivalAt: timestampSchema,
     speedMpm: z.number(),
+    distanceM: z
+      .number()
+      .nullable()
+      .describe("The loft's own distance; null means the race's distance."),
+    isSpeedPublished: z
+      .boolean()
+      .describe('True when speedMpm comes from the imported file.'),
   })
   .meta({id: 'ResultEntry'});
 
+export const versionQuerySchema = z.object({
+  minVersion: createQueryNumberSchema(z.int().min(0))
+    .default(0)
+    .describe('The lowest acceptable resultsVersion.'),
+});
+
+export const resultListQuerySchema = pageQuerySchema.extend({
+  ...versionQuerySchema.shape,
+  search: createTextSchema(0, 100)
+    .optional()
+    .describe('Any part of a ring number or of an owner name.'),
+});
+
+export const resultPageSchema = createPageSchema(resultEntrySchema)
+  .extend({resultsVersion: z.int()})
+  .meta({id: 'ResultPage'});
+
+export const arrivalCurveSchema = z
+  .object({
+    points: z
+      .array(z.object({time: timestampSchema, arrivalCount: z.int()}))
+      .describe(
+        'The number of arrivals before each of up to 61 evenly spaced times; empty without arrivals.',
+      ),
+    resultsVersion: z.int(),
+  })
+  .meta({id: 'ArrivalCurve'});
+
+export type ArrivalCurve = z.infer<typeof arrivalCurveSchema>;
+export type ResultListQuery = z.infer<typeof resultListQuerySchema>;
+export type ResultPage = z.infer<typeof resultPageSchema>;
 export type ResultEntry = z.infer<typeof resultEntrySchema>;

@@ -1,0 +1,53 @@
+import type {QueryKey} from '@tanstack/react-query';
+import {useEffect, useEffectEvent} from 'react';
+import {getPlatform} from '../../platform/appPlatform';
+import {
+  addRealtimeListener,
+  joinRaceRoom,
+  type RealtimeEvent,
+} from '../../services/socket';
+import {scheduleRefetch} from '../../services/throttledRefetch';
+
+/**
+ * Joins the rooms of `raceIds` and refetches `queryKey`, at most once a second, after an event of one of
+ * those races, a reconnection or a return to the foreground.
+ * `applyEvent` returns true when it has updated the cache itself, which skips the refetch.
+ */
+export function useLiveRefetch(
+  raceIds: string[],
+  queryKey: QueryKey,
+  applyEvent?: (event: RealtimeEvent) => boolean,
+): void {
+  const handleEvent = useEffectEvent((event: RealtimeEvent) => {
+    if (
+      'raceId' in event &&
+      raceIds.includes(event.raceId) &&
+      !applyEvent?.(event)
+    ) {
+      scheduleRefetch(queryKey);
+    }
+  });
+  const handleAppState = useEffectEvent((isForeground: boolean) => {
+    if (isForeground) {
+      scheduleRefetch(queryKey);
+    }
+  });
+  useEffect(() => addRealtimeListener(event => handleEvent(event)), []);
+  useEffect(
+    () =>
+      getPlatform().appState.subscribe(isForeground =>
+        handleAppState(isForeground),
+      ),
+    [],
+  );
+
+  // A string compares by value, so a new array of the same ids does not rejoin the rooms.
+  const serializedRaceIds = [...raceIds].sort().join();
+  useEffect(() => {
+    const leaveFunctions = serializedRaceIds
+      .split(',')
+      .filter(Boolean)
+      .map(joinRaceRoom);
+    return () => leaveFunctions.forEach(leaveRoom => leaveRoom());
+  }, [serializedRaceIds]);
+}

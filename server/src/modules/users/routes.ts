@@ -1,7 +1,17 @@
+import {z} from 'zod';
 import {defineRoute} from '../../http/route.js';
+import {idParamsSchema} from '../../http/schemas.js';
+import {assertPermittedText} from '../moderation/prohibitedTerms.js';
+import {deleteUnusedImages} from '../uploads/cleanup.js';
 import {assertOwnUploads} from '../uploads/queries.js';
-import {getUser, updateProfile} from './queries.js';
-import {profileUpdateSchema, userSchema} from './schemas.js';
+import {deleteAccount} from './accountDeletion.js';
+import {renderDeletionPage} from './deletionPage.js';
+import {getPublicProfile, getUser, updateProfile} from './queries.js';
+import {
+  profileUpdateSchema,
+  publicProfileSchema,
+  userSchema,
+} from './schemas.js';
 
 const getMeRoute = defineRoute({
   method: 'get',
@@ -21,10 +31,56 @@ const updateMeRoute = defineRoute({
   access: 'user',
   body: profileUpdateSchema,
   response: userSchema,
-  async handler({caller, body}, {database}) {
+  async handler({caller, body}, {database, imageStorage}) {
     await assertOwnUploads(database, caller.id, 'avatarUrl', [body.avatarUrl]);
-    return updateProfile(database, caller.id, body);
+    await assertPermittedText(database, 'displayName', body.displayName ?? '');
+    const previousUser = await getUser(database, caller.id);
+    const user = await updateProfile(database, caller.id, body);
+    if (previousUser.avatarUrl !== user.avatarUrl) {
+      await deleteUnusedImages(database, imageStorage, [
+        previousUser.avatarUrl,
+      ]);
+    }
+    return user;
   },
 });
 
-export const userRoutes = [getMeRoute, updateMeRoute];
+const deleteMeRoute = defineRoute({
+  method: 'delete',
+  path: '/me',
+  operationId: 'deleteMe',
+  summary: "Delete the caller's account with its data and photos",
+  access: 'account',
+  handler: ({caller}, context) => deleteAccount(context, caller.id),
+});
+
+const getUserProfileRoute = defineRoute({
+  method: 'get',
+  path: '/users/:id',
+  operationId: 'getUserProfile',
+  summary: "Get a user's public profile",
+  access: 'public',
+  params: idParamsSchema,
+  response: publicProfileSchema,
+  problems: {404: 'The user does not exist.'},
+  handler: ({params}, {database}) => getPublicProfile(database, params.id),
+});
+
+const getDeletionPageRoute = defineRoute({
+  method: 'get',
+  path: '/account-deletion',
+  operationId: 'getDeletionPage',
+  summary: 'Get the web page on account deletion that a store listing links to',
+  access: 'public',
+  contentType: 'text/html',
+  response: z.string(),
+  handler: (_input, {operatorContact}) => renderDeletionPage(operatorContact),
+});
+
+export const userRoutes = [
+  getMeRoute,
+  updateMeRoute,
+  deleteMeRoute,
+  getUserProfileRoute,
+  getDeletionPageRoute,
+];

@@ -27,6 +27,24 @@ export const userSchema = z
     description: 'Private: sent only to the user that it describes.',
   });
 
+export const userSummarySchema = z
+  .object({
+    id: z.uuid(),
+    displayName: z.string(),
+    avatarUrl: z.string().nullable(),
+  })
+  .meta({id: 'UserSummary'});
+
+export const publicProfileSchema = z
+  .object({
+    ...userSummarySchema.shape,
+    postCount: z.int(),
+    likeCount: z.int().describe("The likes that the user's posts have."),
+    followerCount: z.int(),
+    createdAt: timestampSchema,
+  })
+  .meta({id: 'PublicProfile'});
+
 export const profileUpdateSchema = z
   .object({
     displayName: createTextSchema(1, 40),
@@ -43,3 +61,5 @@ export const profileUpdateSchema = z
 
 export type User = z.infer<typeof userSchema>;
 export type ProfileUpdate = z.infer<typeof profileUpdateSchema>;
+export type UserSummary = z.infer<typeof userSummarySchema>;
+export type PublicProfile = z.infer<typeof publicProfileSchema>;

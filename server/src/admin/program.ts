@@ -1,0 +1,47 @@
+import {Command} from 'commander';
+import {createImageStorage} from '../clients/imageStorage.js';
+import {isConnectionError} from '../database/errors.js';
+import {createPool} from '../database/pool.js';
+import {createLogger} from '../logger.js';
+import type {AdminContext} from './adminContext.js';
+import {registerNewsCommands} from './newsCommands.js';
+import {registerOrganizerCommands} from './organizerCommands.js';
+import {createAdminOutput, escapeControlCharacters} from './output.js';
+import {registerRoleCommands} from './roleCommands.js';
+
+export function createAdminProgram(context: AdminContext): Command {
+  const program = new Command('admin')
+    .description('Administer a Loftline server.')
+    .showHelpAfterError();
+  registerOrganizerCommands(program, context);
+  registerNewsCommands(program, context);
+  registerRoleCommands(program, context);
+  return program;
+}
+
+function describeFailure(error: unknown): string {
+  if (isConnectionError(error)) {
+    return 'cannot connect to the PostgreSQL server at DATABASE_URL';
+  }
+  return error instanceof Error ? error.message : String(error);
+}
+
+/** Runs the command in `process.argv`. A failure prints one line to standard error and sets exit code 1. */
+export async function runAdminProgram(
+  databaseUrl: string,
+  uploadDirectory: string,
+): Promise<void> {
+  const database = createPool(databaseUrl, createLogger('silent'));
+  try {
+    await createAdminProgram({
+      database,
+      imageStorage: createImageStorage(uploadDirectory),
+      ...createAdminOutput(line => console.log(line)),
+    }).parseAsync();
+  } catch (error) {
+    console.error(`error: ${escapeControlCharacters(describeFailure(error))}`);
+    process.exitCode = 1;
+  } finally {
+    await database.end();
+  }
+}

@@ -78,10 +78,24 @@ export async function getVisibleRace(
   return rows[0];
 }
 
-/**
- * Locks the race until `transaction` ends, which serializes every write to it, its entries and its results.
- * Throws a 403 problem for another organizer's published race.
- */
+/** Throws a 403 problem for another organizer's published race. */
+export async function getOwnRace(
+  database: Database,
+  raceId: string,
+  organizerId: string,
+): Promise<Race> {
+  const race = await getVisibleRace(database, raceId, organizerId);
+  if (race.organizerId !== organizerId) {
+    throw new ProblemError(
+      403,
+      'forbidden',
+      `race ${raceId} belongs to another organizer`,
+    );
+  }
+  return race;
+}
+
+/** Locks the race until `transaction` ends, which serializes every write to it, its entries and its results. */
 export async function lockOwnRace(
   transaction: Database,
   raceId: string,
@@ -91,13 +105,5 @@ export async function lockOwnRace(
     'SELECT 1 FROM races WHERE id = $1 AND organizer_id = $2 FOR NO KEY UPDATE',
     [raceId, organizerId],
   );
-  const race = await getVisibleRace(transaction, raceId, organizerId);
-  if (race.organizerId !== organizerId) {
-    throw new ProblemError(
-      403,
-      'forbidden',
-      `race ${raceId} belongs to another organizer`,
-    );
-  }
-  return race;
+  return getOwnRace(transaction, raceId, organizerId);
 }

@@ -1,29 +1,98 @@
+import {isAfter} from 'date-fns';
 import type {AppContext} from '../../context.js';
 import type {Database} from '../../database/pool.js';
 import {runTransaction} from '../../database/transaction.js';
 import {getRaceRoom} from '../../realtime/rooms.js';
 import type {Realtime} from '../../realtime/types.js';
+import {
+  notifyBasketed,
+  notifyFollowers,
+  publishNotifications,
+} from '../notifications/createNotifications.js';
 import {lockOwnRace} from './queries.js';
-import type {Race} from './schemas.js';
+import type {Race, RaceStatus} from './schemas.js';
+
+type FollowerNotificationType = Parameters<typeof notifyFollowers>[2];
+
+const NOTIFICATION_TYPES_BY_STATUS: Partial<
+  Record<RaceStatus, FollowerNotificationType>
+> = {
+  live: 'released',
+  finished: 'final',
+  cancelled: 'cancelled',
+};
+
+function getNotificationType(
+  previousRace: Race,
+  race: Race,
+): FollowerNotificationType | undefined {
+  if (
+    race.status === 'upcoming' &&
+    isAfter(race.releaseAt, previousRace.releaseAt)
+  ) {
+    return 'postponed';
+  }
+  return race.status === previousRace.status
+    ? undefined
+    : NOTIFICATION_TYPES_BY_STATUS[race.status];
+}
+
+/** Stores the notifications that the change causes and returns their recipients' ids. */
+async function notifyOfChange(
+  transaction: Database,
+  previousRace: Race,
+  race: Race,
+): Promise<string[]> {
+  const isPublication =
+    previousRace.status === 'draft' && race.status !== 'draft';
+  const ownerIds = isPublication
+    ? await notifyBasketed(transaction, race.id)
+    : [];
+  const type = getNotificationType(previousRace, race);
+  const followerIds = type
+    ? await notifyFollowers(transaction, [race.id], type)
+    : [];
+  return [...ownerIds, ...followerIds];
+}
 
 /** Also sent after an edit that keeps the status, so that open apps read the race again. */
-export function emitRaceStatus(realtime: Realtime, {id, status}: Race): void {
+export function emitRaceStatus(
+  realtime: Realtime,
+  {id, status}: Pick<Race, 'id' | 'status'>,
+): void {
   realtime.to(getRaceRoom(id)).emit('race:status', {id, status});
 }
 
-/** Runs `applyChange` under the race's lock and emits its events after the commit. */
+/** Commits `applyChange` and its notifications together under the race's lock, then emits their events. */
 export async function changeOwnRace(
   {database, realtime}: AppContext,
   raceId: string,
   organizerId: string,
   applyChange: (transaction: Database, race: Race) => Promise<Race>,
 ): Promise<Race> {
-  const race = await runTransaction(database, async transaction =>
-    applyChange(
-      transaction,
-      await lockOwnRace(transaction, raceId, organizerId),
-    ),
+  const {race, hasChangedResults, recipientIds} = await runTransaction(
+    database,
+    async transaction => {
+      const previousRace = await lockOwnRace(transaction, raceId, organizerId);
+      const changedRace = await applyChange(transaction, previousRace);
+      return {
+        race: changedRace,
+        hasChangedResults:
+          changedRace.resultsVersion !== previousRace.resultsVersion,
+        recipientIds: await notifyOfChange(
+          transaction,
+          previousRace,
+          changedRace,
+        ),
+      };
+    },
   );
   emitRaceStatus(realtime, race);
+  if (hasChangedResults) {
+    realtime
+      .to(getRaceRoom(raceId))
+      .emit('results:changed', {raceId, resultsVersion: race.resultsVersion});
+  }
+  publishNotifications(realtime, recipientIds);
   return race;
 }

@@ -1,6 +1,9 @@
+import {isDeepStrictEqual} from 'node:util';
 import {isBefore, isEqual, isFuture} from 'date-fns';
 import type {Database} from '../../database/pool.js';
 import {createFieldError} from '../../http/problem.js';
+import {recomputeRaceResults} from '../arrivals/recomputeRaceResults.js';
+import type {RaceTiming} from '../arrivals/speed.js';
 import {assertRaceStatus, getScheduledStatus} from './lifecycle.js';
 import {resolveRaceFields} from './raceFields.js';
 import type {Race, RaceInput} from './schemas.js';
@@ -23,6 +26,15 @@ function assertReleaseTime(race: Race, releaseAt: string): void {
   }
 }
 
+function getTiming({
+  releaseAt,
+  timeZone,
+  neutralization,
+  distanceM,
+}: Race): RaceTiming {
+  return {releaseAt, timeZone, neutralization, distanceM};
+}
+
 /** Replaces the race's fields. Until the first result, a published race's status follows its release time. */
 export async function editRace(
   transaction: Database,
@@ -39,7 +51,12 @@ export async function editRace(
     await resolveRaceFields(transaction, input),
   );
   if (race.arrivalCount > 0) {
-    return race;
+    return isDeepStrictEqual(getTiming(race), getTiming(previousRace))
+      ? race
+      : {
+          ...race,
+          resultsVersion: await recomputeRaceResults(transaction, race),
+        };
   }
   return race.status === 'upcoming' || race.status === 'live'
     ? updateRaceStatus(transaction, race, getScheduledStatus(race.releaseAt))

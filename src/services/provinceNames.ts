@@ -1,9 +1,13 @@
 import {t} from 'i18next';
 
-/** Translates one of China's provinces, which the API names in English. Any other region is returned unchanged. */
+/** Maps the English name by which the API knows each of China's provinces to its name in the user's language. */
+export function getProvinceNames(): Map<string, string> {
+  return new Map(Object.entries(t('provinces', {returnObjects: true})));
+}
+
+/** Translates one of China's provinces and returns any other region unchanged. */
 export function formatProvince(province: string): string {
-  const names = new Map(Object.entries(t('provinces', {returnObjects: true})));
-  return names.get(province) ?? province;
+  return getProvinceNames().get(province) ?? province;
 }
 
 /** Returns "Tongzhou, Beijing" in the order of the user's language, or one name when the city is the province. */

@@ -1,4 +1,6 @@
 import {NotFoundScreen} from '../../screens/notFound/NotFoundScreen';
+import {OrganizerApplicationScreen} from '../../screens/organizers/OrganizerApplicationScreen';
+import {OrganizerProfileFormScreen} from '../../screens/organizers/OrganizerProfileFormScreen';
 import type {RouteTable} from '../routeTable';
 
 export type OrganizerParamList = {
@@ -16,12 +18,12 @@ export const organizerRoutes: RouteTable<OrganizerParamList> = {
   OrganizerDirectory: {screen: NotFoundScreen, path: 'organizers'},
   OrganizerDetail: {screen: NotFoundScreen, path: 'organizers/:organizerId'},
   OrganizerApplication: {
-    screen: NotFoundScreen,
+    screen: OrganizerApplicationScreen,
     path: 'me/organizer-application',
     access: 'user',
   },
   OrganizerProfileForm: {
-    screen: NotFoundScreen,
+    screen: OrganizerProfileFormScreen,
     path: 'console/profile',
     access: 'organizer',
   },

@@ -1,0 +1,68 @@
+import {StackActions, useNavigation} from '@react-navigation/native';
+import type {ReactNode} from 'react';
+import {View} from 'react-native';
+import type {NewsSummary} from '../../services/api/generated';
+import {formatDay} from '../../services/timeFormat';
+import {AppText} from '../base/AppText';
+import {Card} from '../base/Card';
+import {Touchable} from '../base/Touchable';
+import {Skeleton, SkeletonBlock} from '../feedback/Skeleton';
+import {NewsCover} from './NewsCover';
+import {formatNewsSource} from './newsSource';
+
+interface NewsCardProps {
+  item: NewsSummary;
+  /** Shown at the right, as its own control. */
+  action?: ReactNode;
+}
+
+export function NewsCard({item, action}: NewsCardProps): ReactNode {
+  const navigation = useNavigation();
+  return (
+    <Card className="flex-row items-center pr-3">
+      <Touchable
+        className="flex-1 flex-row items-center gap-3 p-2"
+        // A push keeps the current article in the history when one links to another.
+        onPress={() =>
+          navigation.dispatch(
+            StackActions.push('NewsDetail', {newsId: item.id}),
+          )
+        }>
+        <NewsCover cover={item.coverUrl} />
+        <View className="flex-1 gap-1">
+          <AppText variant="headline" numberOfLines={3}>
+            {item.title}
+          </AppText>
+          <View className="flex-row flex-wrap gap-x-2">
+            <AppText
+              variant="labelSmall"
+              color="textAccent"
+              numberOfLines={1}
+              className="shrink">
+              {formatNewsSource(item)}
+            </AppText>
+            <AppText variant="labelSmall" color="textSecondary">
+              {formatDay(item.publishedAt)}
+            </AppText>
+          </View>
+        </View>
+      </Touchable>
+      {action}
+    </Card>
+  );
+}
+
+export function NewsCardSkeleton({count = 5}: {count?: number}): ReactNode {
+  return (
+    <Skeleton count={count}>
+      <Card className="flex-row items-center gap-3 p-2 pr-4">
+        <SkeletonBlock className="h-[88px] w-[104px] rounded-medium" />
+        <View className="flex-1 gap-2.5">
+          <SkeletonBlock className="h-4 w-full rounded-full" />
+          <SkeletonBlock className="h-4 w-3/5 rounded-full" />
+          <SkeletonBlock className="h-3 w-2/5 rounded-full" />
+        </View>
+      </Card>
+    </Skeleton>
+  );
+}

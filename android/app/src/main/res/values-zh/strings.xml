@@ -1,0 +1,3 @@
+<resources>
+    <string name="app_name">Loftline 赛鸽</string>
+</resources>

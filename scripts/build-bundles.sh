@@ -2,6 +2,8 @@
 # Builds the release bundle for each platform, compiles it to Hermes bytecode and checks its contents and size.
 set -euo pipefail
 
+# These bundles are only checked, never shipped, so placeholder settings suffice.
+export API_URL=https://api.example.com SENTRY_DSN=https://key@sentry.example.com/1
 output_directory=build/native
 max_bytecode_bytes=9500000
 case "$(uname)" in

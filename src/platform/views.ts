@@ -18,6 +18,8 @@ export interface MapMarker {
   content: ReactNode;
   /** The position in `content` that lies on `point`, from 0 to 1. Defaults to the centre. */
   anchor?: ScreenPoint;
+  /** Clockwise from north; such a marker turns with the map. */
+  rotationDeg?: number;
   accessibilityLabel?: string;
   onPress?: () => void;
   /** Makes the marker draggable; called during the drag and at its end. */

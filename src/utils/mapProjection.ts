@@ -48,32 +48,48 @@ function unprojectFromWorld({x, y}: ScreenPoint): GeoPoint {
   };
 }
 
-/** Returns the position of `point` in a north-up map view of `size`. */
+function rotateClockwise({x, y}: ScreenPoint, angleDeg: number): ScreenPoint {
+  const angleRad = degreesToRadians(angleDeg);
+  return {
+    x: x * Math.cos(angleRad) - y * Math.sin(angleRad),
+    y: x * Math.sin(angleRad) + y * Math.cos(angleRad),
+  };
+}
+
+/** Returns the position of `point` in a map view of `size`. */
 export function projectPoint(
   point: GeoPoint,
-  camera: MapCamera,
+  {center, zoom, headingDeg = 0}: MapCamera,
   size: Size,
 ): ScreenPoint {
-  const scale = WORLD_SIZE * 2 ** camera.zoom;
-  const center = projectToWorld(camera.center);
+  const scale = WORLD_SIZE * 2 ** zoom;
+  const worldCenter = projectToWorld(center);
   const {x, y} = projectToWorld(point);
+  const offset = rotateClockwise(
+    {x: wrapWorldX(x - worldCenter.x), y: y - worldCenter.y},
+    -headingDeg,
+  );
   return {
-    x: size.width / 2 + wrapWorldX(x - center.x) * scale,
-    y: size.height / 2 + (y - center.y) * scale,
+    x: size.width / 2 + offset.x * scale,
+    y: size.height / 2 + offset.y * scale,
   };
 }
 
 /** The inverse of `projectPoint`. */
 export function unprojectPoint(
   {x, y}: ScreenPoint,
-  camera: MapCamera,
+  {center, zoom, headingDeg = 0}: MapCamera,
   size: Size,
 ): GeoPoint {
-  const scale = WORLD_SIZE * 2 ** camera.zoom;
-  const center = projectToWorld(camera.center);
+  const scale = WORLD_SIZE * 2 ** zoom;
+  const worldCenter = projectToWorld(center);
+  const offset = rotateClockwise(
+    {x: x - size.width / 2, y: y - size.height / 2},
+    headingDeg,
+  );
   return unprojectFromWorld({
-    x: center.x + (x - size.width / 2) / scale,
-    y: center.y + (y - size.height / 2) / scale,
+    x: worldCenter.x + offset.x / scale,
+    y: worldCenter.y + offset.y / scale,
   });
 }
 

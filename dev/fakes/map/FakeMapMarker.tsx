@@ -25,7 +25,9 @@ export function FakeMapMarker({
   camera,
   size,
 }: FakeMapMarkerProps): ReactNode {
-  const {anchor = {x: 0.5, y: 0.5}, onDrag, onPress} = marker;
+  const {anchor = {x: 0.5, y: 0.5}, rotationDeg, onDrag, onPress} = marker;
+  const screenRotationDeg =
+    rotationDeg === undefined ? 0 : rotationDeg - (camera.headingDeg ?? 0);
   const position = projectPoint(marker.point, camera, size);
   const responder = useDragResponder<ScreenPoint>({
     origin: position,
@@ -42,6 +44,7 @@ export function FakeMapMarker({
     {translateY: position.y},
     {translateX: `${-anchor.x * 100}%` as const},
     {translateY: `${-anchor.y * 100}%` as const},
+    {rotate: `${screenRotationDeg}deg`},
   ];
   return (
     <View

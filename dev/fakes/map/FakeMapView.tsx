@@ -36,7 +36,7 @@ function isNearPath(tap: ScreenPoint, path: ScreenPoint[]): boolean {
   });
 }
 
-/** A north-up map that pans by dragging and zooms with the mouse wheel. */
+/** A map that pans by dragging and zooms with the mouse wheel. */
 export function FakeMapView({
   device,
   ...props

@@ -14,9 +14,13 @@ export function PositionFailureBanner({
   if (!failure) {
     return null;
   }
+  const {permissions} = getPlatform();
   const settingsLink = {
     label: t('common.settings'),
-    onPress: () => void getPlatform().permissions.openSettings(),
+    onPress: () =>
+      void (failure === 'servicesOff'
+        ? permissions.openLocationSettings()
+        : permissions.openSettings()),
   };
   return (
     <Banner

@@ -1,0 +1,95 @@
+import {useEffect, useRef, useState, type ReactNode} from 'react';
+import {StyleSheet} from 'react-native';
+import MapView, {PROVIDER_GOOGLE, type MapPressEvent} from 'react-native-maps';
+import type {MapViewProps} from '../views';
+import {convertToGeoPoint, convertToNativeCamera} from './mapCoordinates';
+import {NativeMapMarker} from './NativeMapMarker';
+import {NativeMapPolyline} from './NativeMapPolyline';
+
+const CAMERA_ANIMATION = {duration: 350};
+
+export function NativeMapView({
+  camera,
+  polylines,
+  markers,
+  isInteractive,
+  attributionInset,
+  onPress,
+  onCameraChange,
+  onTilesLoaded,
+}: MapViewProps): ReactNode {
+  const mapRef = useRef<MapView>(null);
+  const [isReady, setIsReady] = useState(false);
+
+  useEffect(() => {
+    if (isReady) {
+      mapRef.current?.animateCamera(
+        convertToNativeCamera(camera),
+        CAMERA_ANIMATION,
+      );
+    }
+  }, [camera, isReady]);
+
+  function handlePress({nativeEvent}: MapPressEvent): void {
+    // Android also sends a marker's press to the map.
+    if (nativeEvent.action !== 'marker-press') {
+      onPress?.(convertToGeoPoint(nativeEvent.coordinate));
+    }
+  }
+
+  async function reportCamera(isGesture: boolean): Promise<void> {
+    if (mapRef.current && onCameraChange) {
+      const {
+        center,
+        zoom = camera.zoom,
+        heading,
+      } = await mapRef.current.getCamera();
+      onCameraChange(
+        {center: convertToGeoPoint(center), zoom, headingDeg: heading},
+        isGesture,
+      );
+    }
+  }
+
+  return (
+    <MapView
+      ref={mapRef}
+      style={StyleSheet.absoluteFill}
+      provider={PROVIDER_GOOGLE}
+      // In China, Google's road layer is offset from WGS-84; its satellite layer is not.
+      mapType="satellite"
+      initialCamera={convertToNativeCamera(camera)}
+      // Equal top and bottom padding keeps the camera's centre at the centre of the view.
+      mapPadding={
+        isReady
+          ? {top: attributionInset, bottom: attributionInset, left: 0, right: 0}
+          : undefined
+      }
+      paddingAdjustmentBehavior="never"
+      scrollEnabled={isInteractive}
+      zoomEnabled={isInteractive}
+      rotateEnabled={false}
+      pitchEnabled={false}
+      showsCompass={false}
+      toolbarEnabled={false}
+      moveOnMarkerPress={false}
+      onMapReady={() => setIsReady(true)}
+      onMapLoaded={onTilesLoaded}
+      onPress={handlePress}
+      onRegionChangeComplete={(_region, {isGesture = false}) =>
+        void reportCamera(isGesture)
+      }>
+      {polylines.map((polyline, index) => (
+        <NativeMapPolyline
+          key={polyline.id}
+          polyline={polyline}
+          zIndex={index}
+        />
+      ))}
+      {isReady &&
+        markers.map((marker, index) => (
+          <NativeMapMarker key={marker.id} marker={marker} zIndex={index} />
+        ))}
+    </MapView>
+  );
+}

@@ -43,3 +43,9 @@ export async function fillField(label: string, text: string) {
 export async function setDeviceState(state: Partial<FakeDeviceState>) {
   await act(async () => platform.device.setState(state));
 }
+
+/** Presses a button of the open sheet that has the same name as one on the screen beneath it. */
+export async function pressSheetControl(name: string) {
+  const controls = await screen.findAllByRole('button', {name});
+  await act(async () => fireEvent.press(controls.at(-1)));
+}

@@ -61,10 +61,15 @@ export async function updateSessionUser(user: User): Promise<void> {
 export async function clearSession(): Promise<void> {
   const {tokenStorage, keyValueStorage} = getPlatform();
   currentToken = undefined;
+  // The data must be gone before the user changes, or it would be stored as the visitor's cache.
+  queryClient
+    .getQueryCache()
+    .getAll()
+    .forEach(query => query.reset());
   await useSessionStore.saveState({user: null});
   await tokenStorage.deleteToken();
-  void queryClient.resetQueries();
   await keyValueStorage.removeItem(QUERY_CACHE_KEY);
+  void queryClient.invalidateQueries();
 }
 
 /** Signs out even when the server is unreachable; the deleted token then expires unused. */

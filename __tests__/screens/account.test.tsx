@@ -1,0 +1,185 @@
+import {screen, waitFor} from '@testing-library/react-native';
+import {createUser, FAKE_USER_ID} from '../../dev/api/accountApi';
+import {createProblemResponse, handleOperation} from '../../dev/api/handler';
+import {createPigeon} from '../../dev/api/pigeonApi';
+import {
+  api,
+  apiServer,
+  platform,
+  requestLog,
+  storeSession,
+} from '../support/environment';
+import {
+  fillField,
+  pressControl,
+  pressSheetControl,
+  renderApp,
+  restartApp,
+  setDeviceState,
+} from '../support/renderApp';
+
+async function submitEmailAndCode() {
+  await pressControl('Sign in');
+  await fillField('Email', 'li.wei@example.com');
+  await pressControl('Email me a code');
+  await fillField('6-digit code', '482716');
+}
+
+async function signOut() {
+  await pressControl('Sign out');
+  await screen.findByText('Sign out of Loftline?');
+  await pressSheetControl('Sign out');
+  await screen.findByText('Is your bird home?');
+}
+
+describe('sign-in', () => {
+  it('returns a visitor to the screen that required it', async () => {
+    await renderApp('pigeons');
+
+    await submitEmailAndCode();
+
+    expect(await screen.findByText('No pigeons yet')).toBeOnTheScreen();
+  });
+
+  it('asks a new account for its display name', async () => {
+    api.account.records.user = createUser({displayName: ''});
+    await renderApp('me');
+    await submitEmailAndCode();
+
+    await fillField('Display name', 'East Ridge Loft');
+    await pressControl('Continue');
+
+    expect(await screen.findByText('East Ridge Loft')).toBeOnTheScreen();
+  });
+
+  it('explains an incorrect code', async () => {
+    apiServer.use(
+      handleOperation('post', '/auth/verify', () =>
+        createProblemResponse(422, 'codeIncorrect', 'code'),
+      ),
+    );
+    await renderApp('me');
+
+    await submitEmailAndCode();
+
+    expect(await screen.findByText(/That code is not right/)).toBeOnTheScreen();
+  });
+
+  it('says that it needs a connection while offline', async () => {
+    await renderApp('sign-in');
+
+    await setDeviceState({isOnline: false});
+
+    expect(
+      screen.getByText('You need a connection to sign in.'),
+    ).toBeOnTheScreen();
+  });
+});
+
+describe('session', () => {
+  it('gives the crash reporter the user id', async () => {
+    await storeSession();
+
+    await renderApp('me');
+
+    expect(platform.device.getState().crashUserId).toBe(FAKE_USER_ID);
+  });
+
+  it('deletes a Keychain token that survived a reinstall', async () => {
+    await platform.tokenStorage.writeToken('old-token');
+
+    await renderApp('me');
+
+    expect(await platform.tokenStorage.readToken()).toBeNull();
+  });
+
+  it('ends after a 401', async () => {
+    await storeSession();
+    apiServer.use(
+      handleOperation('get', '/me', () =>
+        createProblemResponse(401, 'unauthorized'),
+      ),
+    );
+
+    await renderApp('me');
+
+    expect(await screen.findByText('Is your bird home?')).toBeOnTheScreen();
+  });
+
+  it('is revoked on the server at sign-out', async () => {
+    await storeSession();
+    await renderApp('me');
+
+    await signOut();
+
+    await waitFor(() => expect(requestLog).toContain('DELETE /auth/session'));
+  });
+
+  it('leaves no private record in the stored cache after sign-out', async () => {
+    await storeSession();
+    api.pigeons.records.pigeons = [createPigeon({name: 'Silver Arrow'})];
+    await renderApp('me');
+    await screen.findByText('1');
+
+    await signOut();
+    await restartApp('me');
+
+    expect(
+      (await platform.keyValueStorage.getItem('queryCache')) ?? '',
+    ).not.toMatch(/Silver Arrow|li\.wei/);
+  });
+});
+
+describe('settings', () => {
+  it('follows a Chinese system language', async () => {
+    platform.device.setState({languageCode: 'zh'});
+
+    await renderApp('me');
+
+    expect(screen.getByText('爱鸽归巢了吗？')).toBeOnTheScreen();
+  });
+
+  it('keeps the dark appearance after a restart', async () => {
+    await renderApp('me');
+    await pressControl('Appearance');
+    await pressControl('Dark', 'radio');
+
+    await restartApp('me');
+
+    expect(screen.getByRole('button', {name: 'Sign in'})).toHaveStyle({
+      backgroundColor: '#f4f4f5',
+    });
+  });
+});
+
+describe('loft location', () => {
+  beforeEach(async () => {
+    await storeSession();
+    await renderApp('me');
+    await pressControl('My loft');
+  });
+
+  it('is saved from typed degrees, minutes and seconds', async () => {
+    await fillField('Latitude', '39°30′00″ N');
+    await fillField('Longitude', '116 15 0 E');
+
+    await pressControl('Use this point');
+
+    await waitFor(() =>
+      expect(api.account.records.user).toMatchObject({
+        loftLat: 39.5,
+        loftLng: 116.25,
+      }),
+    );
+  });
+
+  it('refuses an approximate position', async () => {
+    platform.location.store.setState({foregroundPermission: 'approximate'});
+
+    await pressControl('Use my position');
+
+    expect(
+      await screen.findByText('Turn on precise location to use your position.'),
+    ).toBeOnTheScreen();
+  });
+});

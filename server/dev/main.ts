@@ -1,6 +1,5 @@
 import {randomBytes} from 'node:crypto';
 import {rm} from 'node:fs/promises';
-import path from 'node:path';
 import {parseArgs} from 'node:util';
 import {createImageStorage} from '../src/clients/imageStorage.js';
 import {applyMigrations} from '../src/database/migrations.js';
@@ -21,6 +20,7 @@ import {createFakeMailer} from './fakeMailer.js';
 import {createFakeRoutingClient} from './fakeRoutingClient.js';
 import {simulatorJobs} from './raceSimulator.js';
 import {seedDatabaseIfEmpty} from './seed/index.js';
+import {getUploadDirectory} from './uploadDirectory.js';
 
 // With --temporary, the server creates a new database and drops it at exit. End-to-end tests use this.
 const {temporary: isTemporary} = parseArgs({
@@ -31,11 +31,7 @@ const databaseName = isTemporary
   ? `loftline_temporary_${port}`
   : getDatabaseName(DEVELOPMENT_DATABASE_URL);
 const databaseUrl = createDatabaseUrl(databaseName);
-const uploadDirectory = path.join(
-  import.meta.dirname,
-  '../.data',
-  databaseName,
-);
+const uploadDirectory = getUploadDirectory(databaseName);
 
 try {
   if (isTemporary) {

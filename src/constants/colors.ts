@@ -39,6 +39,9 @@ const LIGHT_PALETTE = {
   chartTailwind: '#66891b',
   chartHeadwind: '#c9640f',
   chartHeadwindFill: '#ffa75d',
+  skySun: '#f5a623',
+  skyCloud: '#7f889c',
+  skyRain: '#3d7fe0',
   loftMarker: '#7676ee',
   lineOutline: '#16181b8c',
   scrim: '#111215a3',
@@ -80,6 +83,9 @@ const DARK_PALETTE: Palette = {
   iconInactive: '#a0a2a8',
   chartTailwind: '#bcdc64',
   chartHeadwind: '#ffa75d',
+  skySun: '#ffc24b',
+  skyCloud: '#dfe3ec',
+  skyRain: '#8ab8ff',
 };
 
 export const PALETTES: Record<ColorScheme, Palette> = {

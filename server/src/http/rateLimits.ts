@@ -13,6 +13,7 @@ const RATE_LIMITS = {
   post: {requestCount: 30, windowS: 3600},
   comment: {requestCount: 120, windowS: 3600},
   report: {requestCount: 30, windowS: 3600},
+  forecastPointByClient: {requestCount: 200, windowS: 600},
   routeByClient: {requestCount: 120, windowS: 60},
 };
 

@@ -24,9 +24,9 @@ CREATE TABLE result_entries (
   -- True when speed_mpm comes from the imported file and is never recomputed.
   is_speed_published boolean NOT NULL DEFAULT false,
   claimed_by_user_id uuid REFERENCES users ON DELETE SET NULL,
-  UNIQUE (ring_key, race_id)
+  CONSTRAINT result_entries_unique_ring UNIQUE (ring_key, race_id)
 );
-CREATE INDEX result_entries_rank ON result_entries (race_id, rank, id);
+CREATE INDEX result_entries_rank ON result_entries (race_id, rank, ring_key);
 CREATE INDEX result_entries_claim ON result_entries (claimed_by_user_id, race_id)
   WHERE claimed_by_user_id IS NOT NULL;
 CREATE INDEX result_entries_provisional ON result_entries (race_id, speed_mpm) WHERE is_provisional;

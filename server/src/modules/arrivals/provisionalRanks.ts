@@ -1,4 +1,5 @@
 import type {Database} from '../../database/pool.js';
+import {getOnlyRow} from '../../database/rows.js';
 
 /**
  * Ranks the provisional rows by speed after the last given rank; equal speeds share a rank.
@@ -35,4 +36,19 @@ export async function rankProvisionalResults(
     [raceId, maxChangedSpeedMpm],
   );
   return rows.map(row => row.ringKey);
+}
+
+/** Returns the rank that a new provisional row with `speedMpm` would get. */
+export async function predictProvisionalRank(
+  database: Database,
+  raceId: string,
+  speedMpm: number,
+): Promise<number> {
+  const result = await database.query<{rank: number}>(
+    `SELECT 1
+       + (SELECT coalesce(max(rank), 0) FROM result_entries WHERE race_id = $1 AND NOT is_provisional)
+       + (SELECT count(*) FROM result_entries WHERE race_id = $1 AND is_provisional AND speed_mpm > $2) AS rank`,
+    [raceId, speedMpm],
+  );
+  return getOnlyRow(result).rank;
 }

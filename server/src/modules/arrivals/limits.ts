@@ -1,0 +1,27 @@
+import {millisecondsInDay} from 'date-fns/constants';
+
+export const MAX_RANK = 1_000_000;
+export const MAX_FLIGHT_DAY_COUNT = 14;
+const MAX_DISTANCE_RATIO = 3;
+
+export function findArrivalError(
+  arrivalMs: number,
+  releaseMs: number,
+): 'arrivalBeforeRelease' | 'arrivalOutOfRange' | undefined {
+  if (arrivalMs <= releaseMs) {
+    return 'arrivalBeforeRelease';
+  }
+  return arrivalMs - releaseMs > MAX_FLIGHT_DAY_COUNT * millisecondsInDay
+    ? 'arrivalOutOfRange'
+    : undefined;
+}
+
+export function isPlausibleDistance(
+  loftDistanceM: number,
+  raceDistanceM: number,
+): boolean {
+  return (
+    loftDistanceM >= raceDistanceM / MAX_DISTANCE_RATIO &&
+    loftDistanceM <= raceDistanceM * MAX_DISTANCE_RATIO
+  );
+}

@@ -1,0 +1,132 @@
+import type {AppContext} from '../../context.js';
+import {runTransaction} from '../../database/transaction.js';
+import {createFieldError} from '../../http/problem.js';
+import type {ResultEntry} from '../results/schemas.js';
+import {compareByRing, listRingKeys} from '../rings/compareByRing.js';
+import {getRingKey} from '../rings/ringNumber.js';
+import {
+  getResultEntry,
+  listResultEntries,
+  updateRingNumber,
+} from './queries.js';
+import {
+  lockRaceForResults,
+  publishChanges,
+  saveResultChanges,
+  type OwnRace,
+} from './resultChanges.js';
+import {
+  assertDistinctRings,
+  assertPossibleFlight,
+  createResultRow,
+} from './resultInput.js';
+import {isSameResult, listResultRows} from './resultRows.js';
+import type {ManualResults, ResultInput, SavedResults} from './schemas.js';
+import {createFlightCalculator} from './speed.js';
+
+type Context = Pick<AppContext, 'database' | 'realtime'>;
+
+/** Adds or updates rows by ring and tells open apps. Each `ringNumber` must be in its stored form. */
+export async function addManualResults(
+  {database, realtime}: Context,
+  ownRace: OwnRace,
+  {rows: inputs, onConflict = 'update'}: ManualResults,
+): Promise<SavedResults> {
+  const ringKeys = listRingKeys(inputs);
+  const {changes, addedEntry, ...savedResults} = await runTransaction(
+    database,
+    async transaction => {
+      const race = await lockRaceForResults(transaction, ownRace);
+      assertDistinctRings(inputs);
+      inputs.forEach((input, index) =>
+        assertPossibleFlight(race, input, `rows.${index}.`),
+      );
+
+      const storedRows = await listResultRows(transaction, race.id, ringKeys);
+      const storedRowsByRingKey = new Map(
+        storedRows.map(row => [getRingKey(row.ringNumber), row]),
+      );
+      const computeFlight = createFlightCalculator(race);
+      const rows = inputs.map(input =>
+        createResultRow(
+          input,
+          storedRowsByRingKey.get(getRingKey(input.ringNumber)),
+          computeFlight,
+        ),
+      );
+      const {addedRows, changedRows} = compareByRing(
+        rows,
+        storedRows,
+        isSameResult,
+      );
+      const [changedRow] = changedRows;
+      if (changedRow && onConflict === 'refuse') {
+        const field = `rows.${rows.indexOf(changedRow)}.ringNumber`;
+        const detail = `ringNumber ${changedRow.ringNumber} already has a result in the race`;
+        throw createFieldError({field, code: 'ringHasResult', detail}, 409);
+      }
+
+      const saved = await saveResultChanges(transaction, race.id, {
+        addedRows,
+        changedRows,
+      });
+      const items = await listResultEntries(transaction, race.id, ringKeys);
+      const isSingleAddition =
+        rows.length === 1 &&
+        addedRows.length === 1 &&
+        saved?.rerankedRingKeys.every(ringKey => ringKey === ringKeys[0]);
+      return {
+        items,
+        resultsVersion: saved?.resultsVersion ?? race.resultsVersion,
+        changes: saved,
+        addedEntry: isSingleAddition ? items[0] : undefined,
+      };
+    },
+  );
+  publishChanges(realtime, changes, addedEntry);
+  return savedResults;
+}
+
+export async function editResult(
+  {database, realtime}: Context,
+  id: string,
+  organizerId: string,
+  input: ResultInput,
+): Promise<ResultEntry> {
+  const {raceId} = await getResultEntry(database, id);
+  const {changes, entry} = await runTransaction(database, async transaction => {
+    const race = await lockRaceForResults(transaction, {raceId, organizerId});
+    assertPossibleFlight(race, input);
+    await updateRingNumber(transaction, id, input.ringNumber);
+    const [storedRow] = await listResultRows(
+      transaction,
+      raceId,
+      listRingKeys([input]),
+    );
+    const changedRows = [
+      createResultRow(input, storedRow, createFlightCalculator(race)),
+    ];
+    return {
+      changes: await saveResultChanges(transaction, raceId, {changedRows}),
+      // Throws, and so rolls back, when the row was deleted before the lock was granted.
+      entry: await getResultEntry(transaction, id),
+    };
+  });
+  publishChanges(realtime, changes);
+  return entry;
+}
+
+export async function deleteResult(
+  {database, realtime}: Context,
+  id: string,
+  organizerId: string,
+): Promise<void> {
+  const {raceId} = await getResultEntry(database, id);
+  const changes = await runTransaction(database, async transaction => {
+    await lockRaceForResults(transaction, {raceId, organizerId});
+    return saveResultChanges(transaction, raceId, {
+      removedRows: [await getResultEntry(transaction, id)],
+    });
+  });
+  publishChanges(realtime, changes);
+}

@@ -1,0 +1,114 @@
+import type {Database} from '../../database/pool.js';
+import {getRaceRoom} from '../../realtime/rooms.js';
+import type {Realtime} from '../../realtime/types.js';
+import {
+  notifyArrivals,
+  publishNotifications,
+} from '../notifications/createNotifications.js';
+import {assertRaceStatus} from '../races/lifecycle.js';
+import {lockOwnRace} from '../races/queries.js';
+import type {Race, RaceStatus} from '../races/schemas.js';
+import type {ResultEntry} from '../results/schemas.js';
+import {listRingKeys} from '../rings/compareByRing.js';
+import {rankProvisionalResults} from './provisionalRanks.js';
+import {countAddedArrivals, recountArrivals} from './raceTotals.js';
+import {
+  deleteResultRows,
+  insertResultRows,
+  updateResultRows,
+  type ResultRow,
+} from './resultRows.js';
+
+export const RESULT_RACE_STATUSES: RaceStatus[] = ['live', 'finished'];
+
+// Past this many rings, matching the whole race is cheaper than sending the list.
+const MAX_LISTED_RING_COUNT = 500;
+
+export interface OwnRace {
+  raceId: string;
+  organizerId: string;
+}
+
+interface ResultChanges {
+  addedRows?: ResultRow[];
+  changedRows?: ResultRow[];
+  removedRows?: {ringNumber: string}[];
+}
+
+/** What open apps must be told after the commit. */
+export interface SavedChanges {
+  raceId: string;
+  resultsVersion: number;
+  recipientIds: string[];
+}
+
+export async function lockRaceForResults(
+  transaction: Database,
+  {raceId, organizerId}: OwnRace,
+): Promise<Race> {
+  const race = await lockOwnRace(transaction, raceId, organizerId);
+  assertRaceStatus(race, RESULT_RACE_STATUSES);
+  return race;
+}
+
+/**
+ * Writes the rows with the provisional ranks, race totals and notifications that depend on them.
+ * The caller holds the race's lock. Returns undefined, and keeps the version, when there is nothing to write.
+ */
+export async function saveResultChanges(
+  transaction: Database,
+  raceId: string,
+  {addedRows = [], changedRows = [], removedRows = []}: ResultChanges,
+): Promise<(SavedChanges & {rerankedRingKeys: string[]}) | undefined> {
+  const isAdditionOnly = changedRows.length === 0 && removedRows.length === 0;
+  if (isAdditionOnly && addedRows.length === 0) {
+    return undefined;
+  }
+  await deleteResultRows(transaction, raceId, listRingKeys(removedRows));
+  await updateResultRows(transaction, raceId, changedRows);
+  await insertResultRows(transaction, raceId, addedRows);
+
+  const maxChangedSpeedMpm =
+    isAdditionOnly && addedRows.every(row => row.rank === null)
+      ? Math.max(...addedRows.map(row => row.speedMpm))
+      : Infinity;
+  const rerankedRingKeys = await rankProvisionalResults(
+    transaction,
+    raceId,
+    maxChangedSpeedMpm,
+  );
+  const resultsVersion = isAdditionOnly
+    ? await countAddedArrivals(transaction, raceId, addedRows)
+    : await recountArrivals(transaction, raceId);
+
+  const writtenRows = [...addedRows, ...changedRows];
+  const writtenRingKeys =
+    writtenRows.length <= MAX_LISTED_RING_COUNT
+      ? listRingKeys(writtenRows)
+      : undefined;
+  const recipientIds = await notifyArrivals(
+    transaction,
+    raceId,
+    writtenRingKeys,
+  );
+  return {raceId, resultsVersion, recipientIds, rerankedRingKeys};
+}
+
+/** Pass `addedEntry` when that one new row is the whole change, so that apps can insert it without a request. */
+export function publishChanges(
+  realtime: Realtime,
+  changes: SavedChanges | undefined,
+  addedEntry?: ResultEntry,
+): void {
+  if (!changes) {
+    return;
+  }
+  const {raceId, resultsVersion, recipientIds} = changes;
+  const room = realtime.to(getRaceRoom(raceId));
+  if (addedEntry) {
+    room.emit('result:added', {raceId, resultsVersion, entry: addedEntry});
+  } else {
+    room.emit('results:changed', {raceId, resultsVersion});
+  }
+  publishNotifications(realtime, recipientIds);
+}

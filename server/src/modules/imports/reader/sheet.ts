@@ -1,0 +1,31 @@
+export interface SheetRow {
+  /** The row number that a spreadsheet shows. */
+  lineNumber: number;
+  cells: string[];
+}
+
+export interface Sheet {
+  name: string;
+  /** The rows that are not empty. */
+  rows: SheetRow[];
+}
+
+// Soft hyphens, zero-width spaces and direction marks come with text that is copied from web pages.
+const INVISIBLE_CHARACTER_PATTERN =
+  /[\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060\ufeff]/g;
+// ="0123" and '=text are the two ways to make a spreadsheet treat a cell as text.
+const TEXT_FORMULA_PATTERN = /^="([^"]*)"$/;
+const FORMULA_GUARD_PATTERN = /^'(?='*[=+\-@＝＋－＠])/;
+
+/** Returns the text that a person sees in the cell. */
+export function cleanCell(cell: string): string {
+  return cell
+    .replace(INVISIBLE_CHARACTER_PATTERN, '')
+    .replace(TEXT_FORMULA_PATTERN, '$1')
+    .trim()
+    .replace(FORMULA_GUARD_PATTERN, '');
+}
+
+export function isFilled(cell: string): boolean {
+  return cleanCell(cell) !== '';
+}

@@ -5,26 +5,38 @@ import {
   deleteFollow,
   saveFollow,
   type Follow,
+  type Race,
 } from '../../services/api/generated';
 import {listMyFollowsOptions} from '../../services/api/generated/@tanstack/react-query.gen';
+import {updateMyRacePages} from '../../services/myRaceCache';
+import {createEmptyMyRace} from '../../services/myRaceChanges';
 import {updateCachedItems, type OperationId} from '../../services/queryClient';
 import {upsertById} from '../../utils/collections';
 import {defineAction} from './actionDefinition';
 
 export interface FollowTarget extends Pick<Follow, 'targetType' | 'targetId'> {
   targetName: string;
+  /** Lets My Races list a followed race before the server has answered. */
+  race?: Race;
 }
 
-const AFFECTED_OPERATIONS: OperationId[] = ['listMyFollows'];
+const AFFECTED_OPERATIONS: OperationId[] = ['listMyFollows', 'listMyRaces'];
 
 export const followActions = {
   saveFollow: defineAction({
     sendRequest: ({targetType, targetId}: FollowTarget) =>
       saveFollow({path: {targetType, targetId}}),
-    updateCache(_target, follow) {
+    updateCache({race}, follow) {
       updateCachedItems(listMyFollowsOptions().queryKey, follows =>
         upsertById(follows, follow),
       );
+      if (race) {
+        updateMyRacePages((page, pageIndex) =>
+          pageIndex === 0
+            ? {...page, items: [createEmptyMyRace(race), ...page.items]}
+            : page,
+        );
+      }
     },
     affectedOperations: AFFECTED_OPERATIONS,
     describeAction: ({targetType, targetName}) => ({
@@ -41,6 +53,10 @@ export const followActions = {
       updateCachedItems(listMyFollowsOptions().queryKey, follows =>
         follows.filter(follow => follow.targetId !== targetId),
       );
+      updateMyRacePages(page => ({
+        ...page,
+        items: page.items.filter(({race}) => race.id !== targetId),
+      }));
     },
     affectedOperations: AFFECTED_OPERATIONS,
     describeAction: ({targetName}) => ({

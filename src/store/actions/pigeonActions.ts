@@ -1,7 +1,9 @@
 import {t} from 'i18next';
+import AddCircle from 'iconsax-react-nativejs/dist/esm/AddCircle';
 import Edit2 from 'iconsax-react-nativejs/dist/esm/Edit2';
 import Trash from 'iconsax-react-nativejs/dist/esm/Trash';
 import {
+  addOwnerPigeons,
   deletePigeon,
   savePigeon,
   type Pigeon,
@@ -11,7 +13,14 @@ import {updateCachedItems, type OperationId} from '../../services/queryClient';
 import {removeById, upsertById} from '../../utils/collections';
 import {defineAction} from './actionDefinition';
 
-const AFFECTED_OPERATIONS: OperationId[] = ['listMyPigeons'];
+// A ring decides which entries, claims, follows and notifications are the user's.
+const AFFECTED_OPERATIONS: OperationId[] = [
+  'listMyPigeons',
+  'listMyRaces',
+  'getMyRace',
+  'listMyFollows',
+  'listMyNotifications',
+];
 
 export const pigeonActions = {
   savePigeon: defineAction({
@@ -31,6 +40,22 @@ export const pigeonActions = {
       subject: ringNumber,
     }),
     getEditPath: actionId => `pigeons/edit?actionId=${actionId}`,
+  }),
+
+  addOwnerPigeons: defineAction({
+    sendRequest: ({raceId, ownerName}: {raceId: string; ownerName: string}) =>
+      addOwnerPigeons({path: {id: raceId}, body: {ownerName}}),
+    updateCache(_payload, {addedPigeons}) {
+      updateCachedItems(listMyPigeonsOptions().queryKey, pigeons =>
+        addedPigeons.reduce(upsertById, pigeons),
+      );
+    },
+    affectedOperations: AFFECTED_OPERATIONS,
+    describeAction: ({ownerName}) => ({
+      icon: AddCircle,
+      title: t('ownerPigeons.action'),
+      subject: ownerName,
+    }),
   }),
 
   deletePigeon: defineAction({

@@ -1,0 +1,31 @@
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useClaimActions} from '../../hooks/myRaces/useClaims';
+import type {MyRace} from '../../services/api/generated';
+import {Button} from '../buttons/Button';
+import type {ButtonVariant} from '../buttons/buttonVariants';
+
+interface ClaimAllButtonProps {
+  myRace: MyRace;
+  variant?: ButtonVariant;
+}
+
+export function ClaimAllButton({
+  myRace: {race, claimableCount},
+  variant,
+}: ClaimAllButtonProps): ReactNode {
+  const {t} = useTranslation();
+  const {claimAllResults} = useClaimActions();
+  return (
+    <Button
+      label={t('claims.claimCount', {total: claimableCount})}
+      accessibilityLabel={t('claims.claimInRace', {
+        count: claimableCount,
+        raceName: race.name,
+      })}
+      variant={variant}
+      size="small"
+      onPress={() => claimAllResults(race)}
+    />
+  );
+}

@@ -1,0 +1,48 @@
+import {useMemo, type ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {useTheme} from '../../hooks/theme/useTheme';
+import {getPlatform} from '../../platform/appPlatform';
+import type {Race} from '../../services/api/generated';
+import {getRaceLine} from '../../utils/greatCircle';
+import {createLinePolylines} from '../map/linePolylines';
+import {LoftPin, ReleaseRing} from '../map/mapPins';
+import {SatelliteMap} from '../map/SatelliteMap';
+
+/** Keeps the line in the upper right corner, clear of the card's text and button. */
+const LINE_PADDING = {top: 30, right: 30, bottom: 104, left: 140};
+
+/** Fills the right of its parent with the race line, and fades into the card towards the left. */
+export function FeaturedRaceMap({race}: {race: Race}): ReactNode {
+  const {Gradient} = getPlatform();
+  const {colors} = useTheme();
+  const {releaseLat, releaseLng, endLat, endLng} = race;
+  const line = useMemo(
+    () => getRaceLine({releaseLat, releaseLng, endLat, endLng}),
+    [releaseLat, releaseLng, endLat, endLng],
+  );
+  const viewport = useMemo(
+    () => ({fitPoints: [line.start, line.end], padding: LINE_PADDING}),
+    [line],
+  );
+  return (
+    <View
+      aria-hidden
+      className="pointer-events-none absolute inset-y-0 right-0 w-[230px]">
+      <SatelliteMap
+        viewport={viewport}
+        isInteractive={false}
+        polylines={createLinePolylines(line)}
+        markers={[
+          {id: 'release', point: line.start, content: <ReleaseRing />},
+          {id: 'loft', point: line.end, content: <LoftPin size={26} />},
+        ]}
+        className="flex-1"
+      />
+      <Gradient
+        colors={[colors.overlay, colors.mapScrim, colors.mapScrimClear]}
+        direction="right"
+        style={StyleSheet.absoluteFill}
+      />
+    </View>
+  );
+}

@@ -1,4 +1,5 @@
 import {getVisibleRace} from '../../src/modules/races/queries.js';
+import type {RaceInput} from '../../src/modules/races/schemas.js';
 import type {TestServer} from '../support/testServer.js';
 
 /** Inserts a 500 km race that is released at 06:00 in Asia/Shanghai. */
@@ -21,3 +22,20 @@ export async function createRace(
   );
   return getVisibleRace(server.database, rows[0].id, organizerId);
 }
+
+/** Returns a request body with the same fields as `createRace`. */
+export function createRaceInput(fields: Partial<RaceInput> = {}) {
+  return {
+    name: 'Autumn Final',
+    releaseLat: 35.75,
+    releaseLng: 114.3,
+    endLat: 39.8,
+    endLng: 116.8,
+    releaseAt: '2026-11-14T06:00:00+08:00',
+    officialDistanceM: 500_000,
+    ...fields,
+  };
+}
+
+export const PAST_RELEASE_AT = '2025-11-15T06:00:00+08:00';
+export const FUTURE_RELEASE_AT = '2126-11-14T06:00:00+08:00';

@@ -8,24 +8,23 @@ import {
   notifyBasketed,
   notifyFollowers,
   publishNotifications,
+  type RaceNotificationKind,
 } from '../notifications/createNotifications.js';
 import {lockOwnRace} from './queries.js';
 import type {Race, RaceStatus} from './schemas.js';
 
-type FollowerNotificationType = Parameters<typeof notifyFollowers>[2];
-
-const NOTIFICATION_TYPES_BY_STATUS: Partial<
-  Record<RaceStatus, FollowerNotificationType>
+const NOTIFICATION_KINDS_BY_STATUS: Partial<
+  Record<RaceStatus, RaceNotificationKind>
 > = {
   live: 'released',
   finished: 'final',
   cancelled: 'cancelled',
 };
 
-function getNotificationType(
+function getNotificationKind(
   previousRace: Race,
   race: Race,
-): FollowerNotificationType | undefined {
+): RaceNotificationKind | undefined {
   if (
     race.status === 'upcoming' &&
     isAfter(race.releaseAt, previousRace.releaseAt)
@@ -34,7 +33,7 @@ function getNotificationType(
   }
   return race.status === previousRace.status
     ? undefined
-    : NOTIFICATION_TYPES_BY_STATUS[race.status];
+    : NOTIFICATION_KINDS_BY_STATUS[race.status];
 }
 
 /** Stores the notifications that the change causes and returns their recipients' ids. */
@@ -48,9 +47,9 @@ async function notifyOfChange(
   const ownerIds = isPublication
     ? await notifyBasketed(transaction, race.id)
     : [];
-  const type = getNotificationType(previousRace, race);
-  const followerIds = type
-    ? await notifyFollowers(transaction, [race.id], type)
+  const kind = getNotificationKind(previousRace, race);
+  const followerIds = kind
+    ? await notifyFollowers(transaction, [race.id], kind)
     : [];
   return [...ownerIds, ...followerIds];
 }

@@ -1,22 +1,52 @@
-import {NotFoundScreen} from '../../screens/notFound/NotFoundScreen';
+import {ComposeScreen} from '../../screens/feed/ComposeScreen';
+import {PhotoViewerScreen} from '../../screens/feed/PhotoViewerScreen';
+import {PostDetailScreen} from '../../screens/feed/PostDetailScreen';
+import {CommunityRulesScreen} from '../../screens/legal/CommunityRulesScreen';
+import {PrivacyNoticeScreen} from '../../screens/legal/PrivacyNoticeScreen';
+import {BlockedUsersScreen} from '../../screens/profile/BlockedUsersScreen';
+import {DeleteAccountScreen} from '../../screens/profile/DeleteAccountScreen';
+import {EditProfileScreen} from '../../screens/profile/EditProfileScreen';
+import {UserProfileScreen} from '../../screens/profile/UserProfileScreen';
 import type {RouteTable} from '../routeTable';
 
 export type FeedParamList = {
   Compose: {pigeonId?: string; text?: string; actionId?: string} | undefined;
-  PostDetail: {postId: string};
+  PostDetail: {postId: string; actionId?: string};
+  /** `photos` holds the relative URLs of uploads. */
+  PhotoViewer: {photos: string[]; initialIndex?: number};
   UserProfile: {userId: string};
   EditProfile: {actionId?: string} | undefined;
+  DeleteAccount: undefined;
   BlockedUsers: undefined;
   CommunityRules: undefined;
   PrivacyNotice: undefined;
 };
 
+/** Each URL is appended to the API's address, where any other text could name a different host. */
+function parseUploadUrls(text: string): string[] {
+  return text.split(',').filter(url => url.startsWith('/uploads/'));
+}
+
 export const feedRoutes: RouteTable<FeedParamList> = {
-  Compose: {screen: NotFoundScreen, path: 'compose', access: 'user'},
-  PostDetail: {screen: NotFoundScreen, path: 'posts/:postId'},
-  UserProfile: {screen: NotFoundScreen, path: 'users/:userId'},
-  EditProfile: {screen: NotFoundScreen, path: 'me/edit', access: 'user'},
-  BlockedUsers: {screen: NotFoundScreen, path: 'me/blocked', access: 'user'},
-  CommunityRules: {screen: NotFoundScreen, path: 'rules'},
-  PrivacyNotice: {screen: NotFoundScreen, path: 'privacy'},
+  Compose: {screen: ComposeScreen, path: 'compose', access: 'user'},
+  PostDetail: {screen: PostDetailScreen, path: 'posts/:postId'},
+  PhotoViewer: {
+    screen: PhotoViewerScreen,
+    path: 'photos/:photos',
+    parse: {photos: parseUploadUrls, initialIndex: Number},
+  },
+  UserProfile: {screen: UserProfileScreen, path: 'users/:userId'},
+  EditProfile: {screen: EditProfileScreen, path: 'me/edit', access: 'user'},
+  DeleteAccount: {
+    screen: DeleteAccountScreen,
+    path: 'me/delete',
+    access: 'user',
+  },
+  BlockedUsers: {
+    screen: BlockedUsersScreen,
+    path: 'me/blocked',
+    access: 'user',
+  },
+  CommunityRules: {screen: CommunityRulesScreen, path: 'rules'},
+  PrivacyNotice: {screen: PrivacyNoticeScreen, path: 'privacy'},
 };

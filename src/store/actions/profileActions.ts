@@ -14,7 +14,13 @@ export const profileActions = {
       [avatarUrl]: string[],
     ) => updateMe({body: {displayName, avatarUrl: avatarUrl ?? null}}),
     updateCache: (_payload, user) => updateSessionUser(user),
-    affectedOperations: ['getMe'],
+    affectedOperations: [
+      'getMe',
+      'getUserProfile',
+      'listPosts',
+      'getPost',
+      'listComments',
+    ],
     describeAction: ({displayName}) => ({
       icon: Profile,
       title: t('me.saveProfile'),

@@ -18,7 +18,7 @@ export function renderDeletionPage(contactEmail: string): string {
 <section lang="zh-Hans">
   <h1>注销 Loftline 账号</h1>
   <p>请在应用中依次打开“我的”“编辑资料”“注销账号”。如果已卸载应用，请用登录邮箱发邮件至 ${contactLink}。</p>
-  <p>您的资料、赛鸽、赛线、训放记录、关注、动态、评论和照片将被永久删除。主办方已公布的成绩会保留，但您的认领会被取消。</p>
+  <p>您的资料、赛鸽、赛线、训放记录、关注、动态、评论和照片将被永久删除。赛事机构已公布的成绩会保留，但您的认领会被取消。</p>
 </section>
 </html>
 `;

@@ -1,0 +1,98 @@
+import Slider from '@react-native-community/slider';
+import TickCircle from 'iconsax-react-nativejs/dist/esm/TickCircle';
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {AppText} from '../../../components/base/AppText';
+import {Badge} from '../../../components/base/Badge';
+import {Button} from '../../../components/buttons/Button';
+import {SHADOWS} from '../../../constants/shadows';
+import {useCurrentTimeMs} from '../../../hooks/device/useCurrentTimeMs';
+import {useTheme} from '../../../hooks/theme/useTheme';
+import {formatDayAndTime} from '../../../services/timeFormat';
+import type {HourSelection} from '../useHourSelection';
+import {HourStrip, type HourStripProps} from './HourStrip';
+
+const SLIDER_STYLE = {height: 46, marginHorizontal: 16};
+const THUMB_SIZE = 28;
+
+/** Marks the selected hour as the best of its day, or offers the nearest best hour that is still ahead. */
+function BestHourControl({
+  selection: {hours, hour, selectTimeMs},
+}: {
+  selection: HourSelection;
+}): ReactNode {
+  const {t} = useTranslation();
+  const nowMs = useCurrentTimeMs();
+  if (hour.estimate.isBest) {
+    return (
+      <Badge tone="positive" icon={TickCircle} label={t('weather.bestHour')} />
+    );
+  }
+  const [nearestBestHour] = hours
+    .filter(({estimate, timeMs}) => estimate.isBest && timeMs >= nowMs)
+    .sort(
+      (first, second) =>
+        Math.abs(first.timeMs - hour.timeMs) -
+        Math.abs(second.timeMs - hour.timeMs),
+    );
+  return (
+    nearestBestHour && (
+      <Button
+        label={t('weather.findBestHour')}
+        variant="outline"
+        size="small"
+        onPress={() => selectTimeMs(nearestBestHour.timeMs)}
+      />
+    )
+  );
+}
+
+export function HourPanel(props: HourStripProps): ReactNode {
+  const {t} = useTranslation();
+  const {colors} = useTheme();
+  const insets = useSafeAreaInsets();
+  const {hours, hour, estimate, isReleased, selectTimeMs} = props.selection;
+  const label = t(isReleased ? 'weather.forecastTime' : 'weather.releaseTime');
+  const timeText = formatDayAndTime(
+    !isReleased && estimate ? estimate.releaseAt : hour.timeMs,
+    props.utcOffset,
+  );
+  return (
+    <View
+      style={[SHADOWS.sheet, {paddingBottom: insets.bottom}]}
+      className="rounded-t-extraLarge bg-surfaceRaised pt-3.5">
+      <View className="min-h-11 flex-row items-center gap-2 px-5">
+        <View className="flex-1">
+          <AppText
+            variant="labelSmall"
+            color="textSecondary"
+            maxFontSizeMultiplier={1.3}>
+            {label}
+          </AppText>
+          <AppText variant="titleSmall" maxFontSizeMultiplier={1.3}>
+            {timeText}
+          </AppText>
+        </View>
+        {!isReleased && <BestHourControl selection={props.selection} />}
+      </View>
+      <HourStrip {...props} />
+      <Slider
+        aria-label={label}
+        aria-valuetext={timeText}
+        minimumValue={0}
+        maximumValue={hours.length - 1}
+        step={1}
+        value={hours.indexOf(hour)}
+        onValueChange={index => selectTimeMs((hours[index] ?? hour).timeMs)}
+        tapToSeek
+        thumbSize={THUMB_SIZE}
+        thumbTintColor={colors.action}
+        minimumTrackTintColor={colors.action}
+        maximumTrackTintColor={colors.divider}
+        style={SLIDER_STYLE}
+      />
+    </View>
+  );
+}

@@ -1,5 +1,28 @@
 import type {HttpHandler} from 'msw';
+import type {
+  DrivingRoute,
+  GetDrivingRouteData,
+} from '../../src/services/api/generated';
+import {createProblemResponse, handleOperation} from './handler';
 
-export function createRoutingApi(): {records: object; handlers: HttpHandler[]} {
-  return {records: {}, handlers: []};
+interface RoutingRecords {
+  /** The answer to every request. Without one the answer is the problem noRoute. */
+  route?: DrivingRoute;
+}
+
+export function createRoutingApi(): {
+  records: RoutingRecords;
+  handlers: HttpHandler[];
+} {
+  const records: RoutingRecords = {};
+  return {
+    records,
+    handlers: [
+      handleOperation<GetDrivingRouteData, DrivingRoute>(
+        'get',
+        '/route',
+        () => records.route ?? createProblemResponse(404, 'noRoute'),
+      ),
+    ],
+  };
 }

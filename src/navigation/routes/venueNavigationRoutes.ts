@@ -1,4 +1,4 @@
-import {NotFoundScreen} from '../../screens/notFound/NotFoundScreen';
+import {VenueNavigationScreen} from '../../screens/venueNavigation/VenueNavigationScreen';
 import type {RouteTable} from '../routeTable';
 
 export type VenueNavigationParamList = {
@@ -6,5 +6,5 @@ export type VenueNavigationParamList = {
 };
 
 export const venueNavigationRoutes: RouteTable<VenueNavigationParamList> = {
-  VenueNavigation: {screen: NotFoundScreen, path: 'navigation'},
+  VenueNavigation: {screen: VenueNavigationScreen, path: 'navigation'},
 };

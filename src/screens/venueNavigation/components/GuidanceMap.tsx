@@ -1,0 +1,108 @@
+import {useIsFocused} from '@react-navigation/native';
+import Gps from 'iconsax-react-nativejs/dist/esm/Gps';
+import Routing from 'iconsax-react-nativejs/dist/esm/Routing';
+import {useMemo, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StatusBar, StyleSheet, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {IconButton} from '../../../components/buttons/IconButton';
+import {BackButton} from '../../../components/layout/BackButton';
+import {MAP_PANEL_OVERLAP} from '../../../components/map/MapPanel';
+import {SatelliteMap} from '../../../components/map/SatelliteMap';
+import {useLayoutSize} from '../../../hooks/device/useLayoutSize';
+import {useTheme} from '../../../hooks/theme/useTheme';
+import {getPlatform} from '../../../platform/appPlatform';
+import type {NavigationSession} from '../../../store/venueNavigation/navigationSession';
+import {useNavigationViewport} from '../useNavigationViewport';
+import {useRouteOverlays} from '../useRouteOverlays';
+import {ManeuverCard} from './ManeuverCard';
+import {StepListButton} from './StepListButton';
+
+const CARD_GAP = 10;
+/** From the vehicle to the map's bottom edge. */
+const VEHICLE_BOTTOM_DISTANCE = MAP_PANEL_OVERLAP + 76;
+
+export function GuidanceMap({
+  session,
+}: {
+  session: NavigationSession;
+}): ReactNode {
+  const {t} = useTranslation();
+  const {Gradient} = getPlatform();
+  const {colors} = useTheme();
+  const isFocused = useIsFocused();
+  const [mapSize, handleMapLayout] = useLayoutSize();
+  const [cardSize, handleCardLayout] = useLayoutSize();
+  const cardTop = useSafeAreaInsets().top + 6;
+  const contentTop = cardTop + (cardSize?.height ?? 0) + CARD_GAP;
+  const padding = useMemo(
+    () => ({
+      top: contentTop + 32,
+      right: 84,
+      bottom: MAP_PANEL_OVERLAP + 48,
+      left: 84,
+    }),
+    [contentTop],
+  );
+  const vehicleOffset = mapSize
+    ? mapSize.height / 2 - VEHICLE_BOTTOM_DISTANCE
+    : 0;
+  const {viewport, isFollowing, showWholeRoute, startFollowing, stopFollowing} =
+    useNavigationViewport(session, padding, vehicleOffset);
+  const overlays = useRouteOverlays(session, isFollowing);
+
+  return (
+    <View className="flex-1" onLayout={handleMapLayout}>
+      {isFocused && <StatusBar barStyle="light-content" />}
+      <SatelliteMap
+        {...overlays}
+        viewport={viewport}
+        noticeTop={contentTop}
+        attributionInset={MAP_PANEL_OVERLAP}
+        onCameraChange={(_camera, isGesture) => {
+          if (isGesture) {
+            stopFollowing();
+          }
+        }}
+        className="flex-1"
+      />
+      <View className="pointer-events-none absolute inset-x-0 top-0 h-[150px]">
+        <Gradient
+          colors={[colors.mapScrim, colors.mapScrimClear]}
+          direction="down"
+          style={StyleSheet.absoluteFill}
+        />
+      </View>
+      <View
+        className="absolute inset-x-4"
+        style={{top: cardTop}}
+        onLayout={handleCardLayout}>
+        <ManeuverCard session={session} />
+      </View>
+      <View className="absolute left-4" style={{top: contentTop}}>
+        <BackButton variant="overlay" />
+      </View>
+      <View
+        className="absolute right-4 gap-2"
+        style={{bottom: MAP_PANEL_OVERLAP + 14}}>
+        {session.guidance && (
+          <>
+            <StepListButton guidance={session.guidance} />
+            <IconButton
+              icon={Routing}
+              label={t('navigation.showWholeRoute')}
+              variant="overlay"
+              onPress={showWholeRoute}
+            />
+          </>
+        )}
+        <IconButton
+          icon={Gps}
+          label={t('navigation.followPosition')}
+          variant={isFollowing ? 'overlay' : 'primary'}
+          onPress={startFollowing}
+        />
+      </View>
+    </View>
+  );
+}

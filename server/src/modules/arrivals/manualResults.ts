@@ -1,11 +1,10 @@
 import type {AppContext} from '../../context.js';
 import {runTransaction} from '../../database/transaction.js';
 import {createFieldError} from '../../http/problem.js';
-import type {ResultEntry} from '../results/schemas.js';
 import {compareByRing, listRingKeys} from '../rings/compareByRing.js';
 import {getRingKey} from '../rings/ringNumber.js';
 import {
-  getResultEntry,
+  getManagedResult,
   listResultEntries,
   updateRingNumber,
 } from './queries.js';
@@ -21,7 +20,12 @@ import {
   createResultRow,
 } from './resultInput.js';
 import {isSameResult, listResultRows} from './resultRows.js';
-import type {ManualResults, ResultInput, SavedResults} from './schemas.js';
+import type {
+  ManagedResult,
+  ManualResults,
+  ResultInput,
+  SavedResults,
+} from './schemas.js';
 import {createFlightCalculator} from './speed.js';
 
 type Context = Pick<AppContext, 'database' | 'realtime'>;
@@ -92,8 +96,8 @@ export async function editResult(
   id: string,
   organizerId: string,
   input: ResultInput,
-): Promise<ResultEntry> {
-  const {raceId} = await getResultEntry(database, id);
+): Promise<ManagedResult> {
+  const {raceId} = await getManagedResult(database, id);
   const {changes, entry} = await runTransaction(database, async transaction => {
     const race = await lockRaceForResults(transaction, {raceId, organizerId});
     assertPossibleFlight(race, input);
@@ -109,7 +113,7 @@ export async function editResult(
     return {
       changes: await saveResultChanges(transaction, raceId, {changedRows}),
       // Throws, and so rolls back, when the row was deleted before the lock was granted.
-      entry: await getResultEntry(transaction, id),
+      entry: await getManagedResult(transaction, id),
     };
   });
   publishChanges(realtime, changes);
@@ -121,11 +125,11 @@ export async function deleteResult(
   id: string,
   organizerId: string,
 ): Promise<void> {
-  const {raceId} = await getResultEntry(database, id);
+  const {raceId} = await getManagedResult(database, id);
   const changes = await runTransaction(database, async transaction => {
     await lockRaceForResults(transaction, {raceId, organizerId});
     return saveResultChanges(transaction, raceId, {
-      removedRows: [await getResultEntry(transaction, id)],
+      removedRows: [await getManagedResult(transaction, id)],
     });
   });
   publishChanges(realtime, changes);

@@ -7,12 +7,13 @@ import {listResults, RESULT_COLUMNS} from '../results/queries.js';
 import type {ResultEntry} from '../results/schemas.js';
 import type {ManagedResult} from './schemas.js';
 
-export async function getResultEntry(
+export async function getManagedResult(
   database: Database,
   id: string,
-): Promise<ResultEntry> {
-  const {rows} = await database.query<ResultEntry>(
-    `SELECT ${RESULT_COLUMNS} FROM result_entries WHERE id = $1`,
+): Promise<ManagedResult> {
+  const {rows} = await database.query<ManagedResult>(
+    `SELECT ${RESULT_COLUMNS}, claimed_by_user_id IS NOT NULL AS "isClaimed"
+     FROM result_entries WHERE id = $1`,
     [id],
   );
   if (!rows[0]) {

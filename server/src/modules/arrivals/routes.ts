@@ -4,11 +4,15 @@ import {defineRoute} from '../../http/route.js';
 import {idParamsSchema} from '../../http/schemas.js';
 import {searchPageQuerySchema} from '../entries/schemas.js';
 import {getOwnRace} from '../races/queries.js';
-import {resultEntrySchema} from '../results/schemas.js';
 import {formatResultsCsv} from './csvExport.js';
+import {MAX_PLAUSIBLE_SPEED_MPM} from './limits.js';
 import {addManualResults, deleteResult, editResult} from './manualResults.js';
 import {predictProvisionalRank} from './provisionalRanks.js';
-import {listManagedResults, listResultEntries} from './queries.js';
+import {
+  getManagedResult,
+  listManagedResults,
+  listResultEntries,
+} from './queries.js';
 import {assertPossibleFlight} from './resultInput.js';
 import {
   arrivalPreviewQuerySchema,
@@ -54,7 +58,7 @@ const updateResultRoute = defineRoute({
   access: 'organizer',
   params: idParamsSchema,
   body: resultInputSchema,
-  response: resultEntrySchema,
+  response: managedResultSchema,
   problems: {
     404: RESULT_NOT_FOUND,
     409: 'The race is cancelled, or another of its results has the ring.',
@@ -91,6 +95,22 @@ const listManagedResultsRoute = defineRoute({
   },
 });
 
+const getManagedResultRoute = defineRoute({
+  method: 'get',
+  path: '/results/:id',
+  operationId: 'getManagedResult',
+  summary: "Get a result of the caller's race and whether it is claimed",
+  access: 'organizer',
+  params: idParamsSchema,
+  response: managedResultSchema,
+  problems: {404: RESULT_NOT_FOUND},
+  async handler({caller, params}, {database}) {
+    const result = await getManagedResult(database, params.id);
+    await getOwnRace(database, result.raceId, caller.organizerId);
+    return result;
+  },
+});
+
 const previewArrivalRoute = defineRoute({
   method: 'get',
   path: '/races/:id/results/preview',
@@ -110,6 +130,7 @@ const previewArrivalRoute = defineRoute({
     );
     return {
       speedMpm,
+      isSpeedTooHigh: speedMpm > MAX_PLAUSIBLE_SPEED_MPM,
       rank: await predictProvisionalRank(database, race.id, speedMpm),
     };
   },
@@ -139,6 +160,7 @@ export const arrivalRoutes = [
   updateResultRoute,
   deleteResultRoute,
   listManagedResultsRoute,
+  getManagedResultRoute,
   previewArrivalRoute,
   exportResultsRoute,
 ];

@@ -58,7 +58,7 @@ export const arrivalPreviewQuerySchema = z.object({
 });
 
 export const arrivalPreviewSchema = z
-  .object({rank: z.int(), speedMpm: z.number()})
+  .object({rank: z.int(), speedMpm: z.number(), isSpeedTooHigh: z.boolean()})
   .meta({id: 'ArrivalPreview'});
 
 export const exportQuerySchema = z.object({

@@ -1,3 +1,4 @@
+import {MAX_PLAUSIBLE_SPEED_MPM} from '../arrivals/limits.js';
 import type {Race} from '../races/schemas.js';
 import {getRingKey} from '../rings/ringNumber.js';
 import type {ResultLine} from './resultLines.js';
@@ -5,7 +6,6 @@ import type {ImportError, ImportWarning} from './schemas.js';
 
 const RANK_ORDER_TOLERANCE = 0.01;
 const PUBLISHED_SPEED_TOLERANCE = 0.001;
-const MAX_PLAUSIBLE_SPEED_MPM = 3000;
 const MIN_LINE_COUNT_FOR_SECONDS_WARNING = 5;
 
 export interface RankedSpeed {

@@ -13,6 +13,7 @@ import {
   type FakeNotificationService,
 } from './fakeNotifications';
 import {createFakePickers, type FakePickers} from './fakePickers';
+import {createFakePushService, type FakePushService} from './fakePush';
 import {
   createFakeFileStorage,
   createFakeKeyValueStorage,
@@ -31,6 +32,7 @@ export interface FakePlatform extends AppPlatform {
   pickers: FakePickers;
   location: FakeLocationService;
   notifications: FakeNotificationService;
+  push: FakePushService;
 }
 
 interface FakePlatformOptions {
@@ -74,6 +76,7 @@ export function createFakePlatform({
     location,
     permissions: location,
     notifications: createFakeNotificationService(),
+    push: createFakePushService(),
     imagePicker: pickers,
     documentPicker: pickers,
     shareSheet: {

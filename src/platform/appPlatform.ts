@@ -16,6 +16,7 @@ import type {
 } from './files';
 import type {LocationService, PermissionService} from './location';
 import type {NotificationService} from './notifications';
+import type {PushService} from './push';
 import type {KeyValueStorage, TokenStorage} from './storage';
 import type {DateTimePickerProps, GradientProps, MapViewProps} from './views';
 
@@ -34,6 +35,7 @@ export interface AppPlatform {
   location: LocationService;
   permissions: PermissionService;
   notifications: NotificationService;
+  push: PushService;
   imagePicker: ImagePicker;
   documentPicker: DocumentPicker;
   shareSheet: ShareSheet;

@@ -2,6 +2,7 @@ import type {ReactNode} from 'react';
 import {View} from 'react-native';
 import {EmptyIllustration} from '../artwork/EmptyIllustration';
 import {AppText} from '../base/AppText';
+import {Card} from '../base/Card';
 import type {Tone} from '../base/tones';
 import {Button, type ButtonProps} from '../buttons/Button';
 import type {IconComponent} from '../icons/Icon';
@@ -41,5 +42,34 @@ export function EmptyState({
       </AppText>
       {action && <Button {...action} className="mt-6 min-w-48" />}
     </View>
+  );
+}
+
+/** An EmptyState in one card row. */
+export function CompactState({
+  title,
+  message,
+  icon,
+  tone,
+  action,
+}: EmptyStateProps & {icon: IconComponent}): ReactNode {
+  return (
+    <Card className="flex-row items-center gap-3 p-4">
+      <IconCircle icon={icon} tone={tone} size={44} />
+      <View className="flex-1">
+        <AppText variant="headline">{title}</AppText>
+        <AppText variant="label" color="textSecondary">
+          {message}
+        </AppText>
+        {action && (
+          <Button
+            {...action}
+            variant="outline"
+            size="small"
+            className="mt-2 self-start"
+          />
+        )}
+      </View>
+    </Card>
   );
 }

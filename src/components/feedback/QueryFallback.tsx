@@ -7,25 +7,31 @@ import {useTranslation} from 'react-i18next';
 import {getProblem} from '../../services/api/problem';
 import {describeError} from '../../services/errorMessages';
 import {OfflineGlyph} from '../icons/glyphs';
-import {EmptyState} from './EmptyState';
+import {CompactState, EmptyState} from './EmptyState';
 
 export type QueryStatus = Pick<
   UseQueryResult,
   'data' | 'error' | 'fetchStatus'
 > & {refetch: () => Promise<unknown>};
 
+interface QueryFallbackProps {
+  query: QueryStatus;
+  skeleton: ReactNode;
+  /** For one section among several on a screen. */
+  isCompact?: boolean;
+}
+
 /** The content for a query that has no data: its skeleton, the offline state, or the error with a retry. */
 export function QueryFallback({
   query,
   skeleton,
-}: {
-  query: QueryStatus;
-  skeleton: ReactNode;
-}): ReactNode {
+  isCompact = false,
+}: QueryFallbackProps): ReactNode {
   const {t} = useTranslation();
+  const State = isCompact ? CompactState : EmptyState;
   if (query.fetchStatus === 'paused') {
     return (
-      <EmptyState
+      <State
         icon={OfflineGlyph}
         tone="warning"
         title={t('offline.emptyTitle')}
@@ -38,7 +44,7 @@ export function QueryFallback({
   }
   if (getProblem(query.error)?.status === 404) {
     return (
-      <EmptyState
+      <State
         icon={SearchNormal1}
         title={t('states.notFoundTitle')}
         message={t('errors.notFound')}
@@ -46,7 +52,7 @@ export function QueryFallback({
     );
   }
   return (
-    <EmptyState
+    <State
       icon={Danger}
       tone="danger"
       title={t('states.loadFailedTitle')}

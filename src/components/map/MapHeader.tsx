@@ -9,7 +9,24 @@ import {BackButton} from '../layout/BackButton';
 
 export const MAP_HEADER_HEIGHT = 56;
 
-/** The scrim, light status bar and controls over the top of a full-bleed map. Render it after the map. */
+/** Darkens the top of a full-bleed map and makes the status bar light. Render it after the map. */
+export function MapScrim(): ReactNode {
+  const {Gradient} = getPlatform();
+  const {colors} = useTheme();
+  const isFocused = useIsFocused();
+  return (
+    <View className="pointer-events-none absolute inset-x-0 top-0 h-[150px]">
+      {isFocused && <StatusBar barStyle="light-content" />}
+      <Gradient
+        colors={[colors.mapScrim, colors.mapScrimClear]}
+        direction="down"
+        style={StyleSheet.absoluteFill}
+      />
+    </View>
+  );
+}
+
+/** The scrim and controls over the top of a full-bleed map. Render it after the map. */
 export function MapHeader({
   title,
   action,
@@ -17,33 +34,25 @@ export function MapHeader({
   title?: string;
   action?: ReactNode;
 }): ReactNode {
-  const {Gradient} = getPlatform();
-  const {colors} = useTheme();
   const top = useSafeAreaInsets().top + 6;
-  const isFocused = useIsFocused();
   return (
     <>
-      {isFocused && <StatusBar barStyle="light-content" />}
-      <View className="pointer-events-none absolute inset-x-0 top-0 h-[150px]">
-        <Gradient
-          colors={[colors.mapScrim, colors.mapScrimClear]}
-          direction="down"
-          style={StyleSheet.absoluteFill}
-        />
-        {title !== undefined && (
-          <View className="mx-[68px] h-11 justify-center" style={{top}}>
-            <AppText
-              role="heading"
-              variant="titleSmall"
-              color="onOverlay"
-              numberOfLines={1}
-              maxFontSizeMultiplier={1.3}
-              className="text-center">
-              {title}
-            </AppText>
-          </View>
-        )}
-      </View>
+      <MapScrim />
+      {title !== undefined && (
+        <View
+          className="pointer-events-none absolute inset-x-[68px] h-11 justify-center"
+          style={{top}}>
+          <AppText
+            role="heading"
+            variant="titleSmall"
+            color="onOverlay"
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.3}
+            className="text-center">
+            {title}
+          </AppText>
+        </View>
+      )}
       <View className="absolute left-4" style={{top}}>
         <BackButton variant="overlay" />
       </View>

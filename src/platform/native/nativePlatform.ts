@@ -28,7 +28,7 @@ import {tokenStorage} from './tokenStorage';
 const apiUrl = API_URL.replace(/\/$/, '');
 const isAndroid = Platform.OS === 'android';
 
-export const nativePlatform: AppPlatform = {
+export const nativePlatform: Omit<AppPlatform, 'push'> = {
   apiUrl,
   crashReporter: createCrashReporter(SENTRY_DSN),
   tokenStorage,

@@ -9,7 +9,9 @@ import {AppText} from '../../../components/base/AppText';
 import {TouchableCard} from '../../../components/base/Card';
 import {Touchable} from '../../../components/base/Touchable';
 import {Icon, type IconComponent} from '../../../components/icons/Icon';
+import {useSavedLines} from '../../../hooks/lines/useSavedLines';
 import {useMyPigeons} from '../../../hooks/pigeons/useMyPigeons';
+import {useTrainingReleases} from '../../../hooks/trainingReleases/useTrainingReleases';
 
 interface RecordTileProps {
   label: string;
@@ -42,6 +44,8 @@ export function RecordTiles(): ReactNode {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {pigeons, query: pigeonQuery} = useMyPigeons();
+  const {releases, query: releaseQuery} = useTrainingReleases();
+  const {lines, query: lineQuery} = useSavedLines();
   return (
     <View className="flex-row gap-2.5">
       <Touchable
@@ -59,13 +63,13 @@ export function RecordTiles(): ReactNode {
       <View className="flex-1 gap-2.5">
         <RecordTile
           label={t('me.trainingReleases')}
-          recordCount={undefined}
+          recordCount={releaseQuery.data ? releases.length : undefined}
           icon={Timer1}
           onPress={() => navigation.navigate('TrainingReleases')}
         />
         <RecordTile
           label={t('me.savedLines')}
-          recordCount={undefined}
+          recordCount={lineQuery.data ? lines.length : undefined}
           icon={Routing}
           onPress={() => navigation.navigate('SavedLines')}
         />

@@ -59,3 +59,12 @@ export function createPickedFile(fields = {}) {
     ...fields,
   };
 }
+
+/** Completes the pending write of the query cache, whose throttle reads both the timers and Date.now. */
+export async function flushQueryCache() {
+  const dateSpy = jest.spyOn(Date, 'now').mockReturnValue(Date.now() + 1000);
+  await jest.advanceTimersByTimeAsync(2000);
+  dateSpy.mockReturnValue(Date.now() + 1000);
+  await jest.advanceTimersByTimeAsync(2000);
+  dateSpy.mockRestore();
+}

@@ -10,7 +10,7 @@ import {App} from '../../App';
 import type {FakeDeviceState} from '../../dev/fakes/fakeDevice';
 import {LINK_PREFIX} from '../../src/constants/links';
 import {queryClient} from '../../src/services/queryClient';
-import {platform} from './environment';
+import {flushQueryCache, platform} from './environment';
 
 /** Launches the whole app from the link `linkPath`. Call `storeSession` first to be signed in. */
 export async function renderApp(linkPath: string) {
@@ -23,8 +23,7 @@ export async function renderApp(linkPath: string) {
 
 /** Discards what is in memory and launches again on the same fake phone. */
 export async function restartApp(linkPath: string) {
-  // Lets the throttled write of the query cache finish.
-  await act(() => jest.advanceTimersByTimeAsync(3000));
+  await act(flushQueryCache);
   screen.unmount();
   queryClient.clear();
   await renderApp(linkPath);

@@ -22,6 +22,7 @@ import {
   newsTextSchema,
   type NewsText,
 } from '../modules/news/schemas.js';
+import {deleteUnusedImages} from '../modules/uploads/cleanup.js';
 import {storeImage} from '../modules/uploads/imageFiles.js';
 import type {AdminContext} from './adminContext.js';
 
@@ -69,7 +70,7 @@ export function registerNewsCommands(
   program: Command,
   context: AdminContext,
 ): void {
-  const {database, printLine, printRecords} = context;
+  const {database, imageStorage, printLine, printRecords} = context;
   const news = program
     .command('news')
     .description('publish platform news and remove any news');
@@ -129,9 +130,11 @@ export function registerNewsCommands(
     .description("delete platform news, a guide or an organizer's news")
     .action(async (id: string) => {
       const newsId = parseInput(idParamsSchema, {id}).id;
-      if (!(await deleteNewsItem(database, newsId))) {
+      const imageUrls = await deleteNewsItem(database, newsId);
+      if (!imageUrls) {
         throw createNotFoundError('news item', newsId);
       }
+      await deleteUnusedImages(database, imageStorage, imageUrls);
       printLine(`Removed ${newsId}`);
     });
 }

@@ -4,6 +4,7 @@ import {isConnectionError} from '../database/errors.js';
 import {createPool} from '../database/pool.js';
 import {createLogger} from '../logger.js';
 import type {AdminContext} from './adminContext.js';
+import {registerGuideCommands} from './guideCommands.js';
 import {registerNewsCommands} from './newsCommands.js';
 import {registerOrganizerCommands} from './organizerCommands.js';
 import {createAdminOutput, escapeControlCharacters} from './output.js';
@@ -15,6 +16,7 @@ export function createAdminProgram(context: AdminContext): Command {
     .showHelpAfterError();
   registerOrganizerCommands(program, context);
   registerNewsCommands(program, context);
+  registerGuideCommands(program, context);
   registerRoleCommands(program, context);
   return program;
 }

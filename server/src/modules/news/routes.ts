@@ -2,6 +2,7 @@ import {runTransaction} from '../../database/transaction.js';
 import {createPageSchema} from '../../http/pagination.js';
 import {defineRoute} from '../../http/route.js';
 import {idParamsSchema} from '../../http/schemas.js';
+import {deleteUnusedImages} from '../uploads/cleanup.js';
 import {assertOwnUploads} from '../uploads/queries.js';
 import {
   assertOwnNewsItem,
@@ -74,9 +75,10 @@ const deleteNewsItemRoute = defineRoute({
   summary: 'Delete a news item',
   access: 'organizer',
   params: idParamsSchema,
-  async handler({caller, params}, {database}) {
+  async handler({caller, params}, {database, imageStorage}) {
     await assertOwnNewsItem(database, caller.organizerId, params.id);
-    await deleteNewsItem(database, params.id);
+    const imageUrls = await deleteNewsItem(database, params.id);
+    await deleteUnusedImages(database, imageStorage, imageUrls ?? []);
   },
 });
 

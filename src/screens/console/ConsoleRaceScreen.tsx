@@ -1,0 +1,68 @@
+import {useNavigation} from '@react-navigation/native';
+import Edit2 from 'iconsax-react-nativejs/dist/esm/Edit2';
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {IconButton} from '../../components/buttons/IconButton';
+import {QueryFallback} from '../../components/feedback/QueryFallback';
+import {Screen} from '../../components/layout/Screen';
+import {ScrollContent} from '../../components/layout/ScrollContent';
+import {StackHeader} from '../../components/layout/StackHeader';
+import {useApprovedOrganizerId} from '../../hooks/account/useUserId';
+import {useLiveRace} from '../../hooks/races/useLiveRace';
+import type {Race} from '../../services/api/generated';
+import {NotFoundScreen} from '../notFound/NotFoundScreen';
+import type {ScreenProps} from '../screenProps';
+import {RaceActions} from './components/RaceActions';
+import {RaceLinks} from './components/RaceLinks';
+import {RaceStatusCard, RaceStatusSkeleton} from './components/RaceStatusCard';
+import {ReleaseCard} from './components/ReleaseCard';
+
+function RaceCards({race}: {race: Race}): ReactNode {
+  return (
+    <>
+      <RaceStatusCard race={race} />
+      <ReleaseCard race={race} />
+      <RaceLinks race={race} />
+    </>
+  );
+}
+
+export function ConsoleRaceScreen({
+  route,
+}: ScreenProps<'ConsoleRace'>): ReactNode {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const {raceId} = route.params;
+  const organizerId = useApprovedOrganizerId();
+  const query = useLiveRace(raceId);
+  const race = query.data;
+  if (race && race.organizerId !== organizerId) {
+    return <NotFoundScreen />;
+  }
+  const editButton = race && race.status !== 'cancelled' && (
+    <IconButton
+      icon={Edit2}
+      label={t('console.editRace')}
+      onPress={() => navigation.navigate('RaceForm', {raceId})}
+    />
+  );
+  return (
+    <Screen
+      header={
+        <StackHeader
+          title={race?.name}
+          subtitle={t('me.organizerConsole')}
+          action={editButton}
+        />
+      }>
+      <ScrollContent onRefresh={() => query.refetch()}>
+        {race ? (
+          <RaceCards race={race} />
+        ) : (
+          <QueryFallback query={query} skeleton={<RaceStatusSkeleton />} />
+        )}
+      </ScrollContent>
+      {race && <RaceActions race={race} />}
+    </Screen>
+  );
+}

@@ -1,8 +1,13 @@
 CREATE EXTENSION IF NOT EXISTS pg_trgm;
 CREATE EXTENSION IF NOT EXISTS btree_gin;
 
+-- Makes each Chinese character a word. Otherwise a name of one or two characters has no trigram to look up.
+CREATE FUNCTION separate_han_characters(input text) RETURNS text
+LANGUAGE sql IMMUTABLE PARALLEL SAFE
+RETURN regexp_replace(input, '[\u3400-\u9fff]', ' \& ', 'g');
+
 CREATE INDEX result_entries_search ON result_entries
-  USING gin (race_id, ring_key gin_trgm_ops, owner_name gin_trgm_ops);
+  USING gin (race_id, ring_key gin_trgm_ops, separate_han_characters(owner_name) gin_trgm_ops);
 
 -- Arrivals per minute, so the cost of the arrival curve does not depend on the number of results.
 CREATE TABLE arrival_buckets (

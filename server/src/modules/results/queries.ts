@@ -1,10 +1,10 @@
 import {z} from 'zod';
-import {createSubstringPattern} from '../../database/likePattern.js';
 import type {Database} from '../../database/pool.js';
 import {createPage, decodeCursor, type Page} from '../../http/pagination.js';
 import {createNotFoundError} from '../../http/problem.js';
 import {createTextSchema} from '../../http/schemas.js';
-import {getRingKey, normalizeRingNumber} from '../rings/ringNumber.js';
+import {getRingKey} from '../rings/ringNumber.js';
+import {createSearchPatterns} from '../rings/searchPatterns.js';
 import type {ArrivalCurve, ResultEntry, ResultListQuery} from './schemas.js';
 
 /** Selects a ResultEntry from `result_entries`. */
@@ -33,13 +33,6 @@ export async function getResultsVersion(
   return rows[0].resultsVersion;
 }
 
-/** Returns what `search`, a whole ring in any spelling or a part of one, looks like inside `ring_key`. */
-function convertToRingKeyPart(search: string): string {
-  const text =
-    normalizeRingNumber(search) ?? search.normalize('NFKC').toUpperCase();
-  return text.replace(/^CHN|[\p{Dash}\s./_·]/gu, '') || search;
-}
-
 /** Lists results by rank, and tied results by ring. */
 export async function listResults(
   database: Database,
@@ -47,15 +40,14 @@ export async function listResults(
   {search, cursor, limit}: Omit<ResultListQuery, 'minVersion'>,
 ): Promise<Page<ResultEntry>> {
   const [cursorRank, cursorRingKey] = decodeCursor(cursor, sortKeySchema) ?? [];
-  const [ringPattern, ownerPattern] = search
-    ? [convertToRingKeyPart(search), search].map(createSubstringPattern)
-    : [];
+  const {ringPattern, ownerPattern} = createSearchPatterns(search);
   const {rows} = await database.query<ResultEntry>(
     `SELECT ${RESULT_COLUMNS}
      FROM result_entries
      WHERE race_id = $1
        AND ($2::integer IS NULL OR (rank, ring_key) > ($2, $3::text))
-       AND ($4::text IS NULL OR ring_key LIKE $4 OR owner_name ILIKE $5)
+       AND ($5::text IS NULL OR ring_key LIKE $4
+         OR separate_han_characters(owner_name) ILIKE separate_han_characters($5))
      ORDER BY rank, ring_key
      LIMIT $6`,
     [raceId, cursorRank, cursorRingKey, ringPattern, ownerPattern, limit + 1],

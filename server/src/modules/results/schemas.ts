@@ -1,10 +1,7 @@
 import {z} from 'zod';
-import {createPageSchema, pageQuerySchema} from '../../http/pagination.js';
-import {
-  createQueryNumberSchema,
-  createTextSchema,
-  timestampSchema,
-} from '../../http/schemas.js';
+import {createPageSchema} from '../../http/pagination.js';
+import {createQueryNumberSchema, timestampSchema} from '../../http/schemas.js';
+import {searchPageQuerySchema} from '../entries/schemas.js';
 
 export const resultEntrySchema = z
   .object({
@@ -34,12 +31,9 @@ export const versionQuerySchema = z.object({
     .describe('The lowest acceptable resultsVersion.'),
 });
 
-export const resultListQuerySchema = pageQuerySchema.extend({
-  ...versionQuerySchema.shape,
-  search: createTextSchema(0, 100)
-    .optional()
-    .describe('Any part of a ring number or of an owner name.'),
-});
+export const resultListQuerySchema = searchPageQuerySchema.extend(
+  versionQuerySchema.shape,
+);
 
 export const resultPageSchema = createPageSchema(resultEntrySchema)
   .extend({resultsVersion: z.int()})

@@ -1,7 +1,7 @@
 import type {UseQueryResult} from '@tanstack/react-query';
 import type {Race} from '../../services/api/generated';
 import {getRaceOptions} from '../../services/api/generated/@tanstack/react-query.gen';
-import {queryClient} from '../../services/queryClient';
+import {createOperationKey, queryClient} from '../../services/queryClient';
 import type {RealtimeEvent} from '../../services/socket';
 import {useLiveRefetch} from './useLiveRefetch';
 import {useRace} from './useRace';
@@ -38,6 +38,11 @@ export function useLiveRace(raceId: string): UseQueryResult<Race> {
     [raceId],
     getRaceOptions({path: {id: raceId}}).queryKey,
     applyArrival,
+  );
+  useLiveRefetch(
+    [raceId],
+    createOperationKey('listRaces'),
+    event => event.type !== 'raceStatus',
   );
   return useRace(raceId);
 }

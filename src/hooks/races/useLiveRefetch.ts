@@ -11,7 +11,7 @@ import {scheduleRefetch} from '../../services/throttledRefetch';
 /**
  * Joins the rooms of `raceIds` and refetches `queryKey`, at most once a second, after an event of one of
  * those races, a reconnection or a return to the foreground.
- * `applyEvent` returns true when it has updated the cache itself, which skips the refetch.
+ * `applyEvent` can update the cache itself, and returns true when the event needs no refetch.
  */
 export function useLiveRefetch(
   raceIds: string[],

@@ -1,3 +1,4 @@
+import {useIsFocused} from '@react-navigation/native';
 import {
   useInfiniteQuery,
   type UseInfiniteQueryResult,
@@ -6,6 +7,10 @@ import type {ListRacesData, Race} from '../../services/api/generated';
 import {listRacesInfiniteOptions} from '../../services/api/generated/@tanstack/react-query.gen';
 import {CURSOR_PAGING, selectItems} from '../../services/api/paging';
 
+/** A race moves from upcoming to live by the clock, without an action in this app. */
+const POLL_INTERVAL_MS = 60_000;
+
+/** A stale list is refetched when its screen regains focus. */
 export function useRaces(
   query: ListRacesData['query'],
 ): UseInfiniteQueryResult<Race[]> {
@@ -13,5 +18,9 @@ export function useRaces(
     ...listRacesInfiniteOptions({query}),
     ...CURSOR_PAGING,
     select: selectItems,
+    enabled: useIsFocused(),
+    refetchInterval:
+      (query?.status === 'upcoming' || query?.status === 'live') &&
+      POLL_INTERVAL_MS,
   });
 }

@@ -1,15 +1,18 @@
 import {useNavigation} from '@react-navigation/native';
 import Buildings from 'iconsax-react-nativejs/dist/esm/Buildings';
+import Map1 from 'iconsax-react-nativejs/dist/esm/Map1';
+import RowVertical from 'iconsax-react-nativejs/dist/esm/RowVertical';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button} from '../../components/buttons/Button';
+import {IconButton} from '../../components/buttons/IconButton';
 import {SegmentedControl} from '../../components/buttons/SegmentedControl';
 import {EmptyState} from '../../components/feedback/EmptyState';
-import {CardSeparator, QueryList} from '../../components/layout/QueryList';
 import {Screen} from '../../components/layout/Screen';
 import {TabHeader} from '../../components/layout/TabHeader';
-import {RaceCard, RaceCardSkeleton} from '../../components/races/RaceCard';
 import {useRaces} from '../../hooks/races/useRaces';
+import {RaceList} from './components/RaceList';
+import {RaceMap} from './components/RaceMap';
 
 const STATUSES = ['upcoming', 'live', 'finished'] as const;
 
@@ -17,19 +20,27 @@ export function RacesScreen(): ReactNode {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const [status, setStatus] = useState<(typeof STATUSES)[number]>('upcoming');
+  const [isMapShown, setIsMapShown] = useState(false);
   const query = useRaces({status});
-  const directoryButton = (
-    <Button
-      label={t('races.organizers')}
-      icon={Buildings}
-      variant="raised"
-      size="small"
-      onPress={() => navigation.navigate('OrganizerDirectory')}
-    />
+  const actions = (
+    <>
+      <IconButton
+        icon={isMapShown ? RowVertical : Map1}
+        label={t(isMapShown ? 'raceList.list' : 'raceList.map')}
+        variant="raised"
+        onPress={() => setIsMapShown(!isMapShown)}
+      />
+      <Button
+        label={t('races.organizers')}
+        icon={Buildings}
+        variant="raised"
+        size="small"
+        onPress={() => navigation.navigate('OrganizerDirectory')}
+      />
+    </>
   );
   return (
-    <Screen
-      header={<TabHeader title={t('tabs.Races')} action={directoryButton} />}>
+    <Screen header={<TabHeader title={t('tabs.Races')} action={actions} />}>
       <SegmentedControl
         options={STATUSES.map(value => ({
           value,
@@ -39,21 +50,25 @@ export function RacesScreen(): ReactNode {
         onChange={setStatus}
         className="mx-4 mb-2.5"
       />
-      <QueryList
-        key={status}
-        query={query}
-        items={query.data}
-        keyExtractor={race => race.id}
-        renderItem={({item}) => <RaceCard race={item} />}
-        ItemSeparatorComponent={CardSeparator}
-        skeleton={<RaceCardSkeleton />}
-        emptyState={
-          <EmptyState
-            title={t(`races.emptyTitle.${status}`)}
-            message={t('races.emptyMessage')}
-          />
-        }
-      />
+      {isMapShown && query.data?.length ? (
+        <RaceMap
+          races={query.data}
+          onLoadMore={
+            query.hasNextPage ? () => void query.fetchNextPage() : undefined
+          }
+        />
+      ) : (
+        <RaceList
+          key={status}
+          query={query}
+          emptyState={
+            <EmptyState
+              title={t(`races.emptyTitle.${status}`)}
+              message={t('races.emptyMessage')}
+            />
+          }
+        />
+      )}
     </Screen>
   );
 }

@@ -1,0 +1,64 @@
+import {useNavigation} from '@react-navigation/native';
+import MedalStar from 'iconsax-react-nativejs/dist/esm/MedalStar';
+import Routing from 'iconsax-react-nativejs/dist/esm/Routing';
+import Setting4 from 'iconsax-react-nativejs/dist/esm/Setting4';
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {Button} from '../../../components/buttons/Button';
+import {FollowButton} from '../../../components/follows/FollowButton';
+import {ScreenFooter} from '../../../components/layout/ScreenFooter';
+import {useApprovedOrganizerId} from '../../../hooks/account/useUserId';
+import type {Race} from '../../../services/api/generated';
+
+export function RaceActions({race}: {race: Race}): ReactNode {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const isOwner = useApprovedOrganizerId() === race.organizerId;
+  const isPublished = race.status !== 'draft';
+  const params = {raceId: race.id};
+  return (
+    <ScreenFooter>
+      {isPublished && (
+        <View className="flex-row gap-2">
+          <FollowButton
+            target={{
+              targetType: 'race',
+              targetId: race.id,
+              targetName: race.name,
+              race,
+            }}
+            className="grow"
+          />
+          <Button
+            label={t('raceDetail.drawMyLine')}
+            icon={Routing}
+            variant="outline"
+            size="medium"
+            className="shrink grow"
+            onPress={() => navigation.navigate('DrawLine', params)}
+          />
+        </View>
+      )}
+      <View className="flex-row gap-2">
+        {isOwner && (
+          <Button
+            label={t('raceDetail.manage')}
+            icon={Setting4}
+            variant="primary"
+            className="flex-1"
+            onPress={() => navigation.navigate('ConsoleRace', params)}
+          />
+        )}
+        {isPublished && (
+          <Button
+            label={t('results.title')}
+            icon={MedalStar}
+            className="flex-1"
+            onPress={() => navigation.navigate('Results', params)}
+          />
+        )}
+      </View>
+    </ScreenFooter>
+  );
+}

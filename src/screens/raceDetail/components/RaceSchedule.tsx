@@ -1,0 +1,70 @@
+import {clsx} from 'clsx';
+import type {ReactNode} from 'react';
+import {View} from 'react-native';
+import {AppText} from '../../../components/base/AppText';
+import {CheckGlyph} from '../../../components/icons/glyphs';
+import {Icon} from '../../../components/icons/Icon';
+import {formatDay} from '../../../services/timeFormat';
+import type {ScheduleStep} from '../scheduleSteps';
+
+function StepMarker({
+  isDone,
+  isFirst,
+  isLast,
+}: {
+  isDone: boolean;
+  isFirst: boolean;
+  isLast: boolean;
+}): ReactNode {
+  return (
+    <View className="items-center">
+      <View className={clsx('h-1.5 w-0.5', !isFirst && 'bg-divider')} />
+      <View
+        className={clsx(
+          'h-5 w-5 items-center justify-center rounded-full',
+          isDone ? 'bg-primary' : 'border-2 border-borderControl',
+        )}>
+        {isDone && <Icon icon={CheckGlyph} size={13} color="onPrimary" />}
+      </View>
+      <View className={clsx('w-0.5 flex-1', !isLast && 'bg-divider')} />
+    </View>
+  );
+}
+
+export function RaceSchedule({
+  steps,
+  utcOffset,
+}: {
+  steps: ScheduleStep[];
+  utcOffset: string;
+}): ReactNode {
+  return steps.map(({label, note, instant, timeText, isDone}, index) => (
+    <View key={label} accessible className="flex-row gap-2.5">
+      <StepMarker
+        isDone={isDone}
+        isFirst={index === 0}
+        isLast={index === steps.length - 1}
+      />
+      <View className="flex-1 py-[5px]">
+        <View className="flex-row flex-wrap items-baseline justify-between gap-x-2">
+          <AppText variant="bodyMedium" className="shrink">
+            {label}
+          </AppText>
+          <View className="shrink flex-row flex-wrap items-baseline gap-x-2">
+            <AppText variant="label" color="textSecondary">
+              {formatDay(instant, utcOffset)}
+            </AppText>
+            <AppText variant="bodyStrong" className="min-w-[42px] text-right">
+              {timeText}
+            </AppText>
+          </View>
+        </View>
+        {note !== undefined && (
+          <AppText variant="labelSmall" color="textAccent">
+            {note}
+          </AppText>
+        )}
+      </View>
+    </View>
+  ));
+}

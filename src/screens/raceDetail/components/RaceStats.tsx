@@ -1,0 +1,42 @@
+import {useNavigation} from '@react-navigation/native';
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StatGroup, type Stat} from '../../../components/base/StatGroup';
+import type {Race} from '../../../services/api/generated';
+import {formatDuration} from '../../../services/timeFormat';
+import {formatCount, formatKilometers} from '../../../utils/numberFormat';
+
+export function RaceStats({
+  race,
+  nowMs,
+}: {
+  race: Race;
+  nowMs: number;
+}): ReactNode {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const stats: Stat[] = [
+    {
+      label: t('raceDetail.distance'),
+      value: formatKilometers(race.distanceM, 3),
+      unit: t('units.km'),
+    },
+    {
+      label: t('raceDetail.entries'),
+      value: race.entryCount > 0 ? formatCount(race.entryCount) : '–',
+      onPress: race.hasEntryList
+        ? () => navigation.navigate('RaceEntries', {raceId: race.id})
+        : undefined,
+    },
+    race.status === 'upcoming'
+      ? {
+          label: t('raceDetail.releaseIn'),
+          value: formatDuration(Date.parse(race.releaseAt) - nowMs),
+        }
+      : {
+          label: t('raceDetail.birdsHome'),
+          value: formatCount(race.arrivalCount),
+        },
+  ];
+  return <StatGroup stats={stats} />;
+}

@@ -1,0 +1,49 @@
+import {useNavigation} from '@react-navigation/native';
+import Chart from 'iconsax-react-nativejs/dist/esm/Chart';
+import SearchNormal1 from 'iconsax-react-nativejs/dist/esm/SearchNormal1';
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {ListGroup, ListRow} from '../../../components/base/ListRow';
+import {ModalSheet} from '../../../components/sheets/ModalSheet';
+import type {RaceEntry} from '../../../services/api/generated';
+
+interface EntrySheetProps {
+  entry: RaceEntry;
+  isOpen: boolean;
+  onClose: () => void;
+  onSearchOwner: (ownerName: string) => void;
+}
+
+export function EntrySheet({
+  entry: {ringNumber, ownerName},
+  isOpen,
+  onClose,
+  onSearchOwner,
+}: EntrySheetProps): ReactNode {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <ModalSheet isOpen={isOpen} onClose={onClose} title={ringNumber}>
+      <ListGroup>
+        <ListRow
+          icon={Chart}
+          label={t('results.history')}
+          onPress={() => {
+            onClose();
+            navigation.navigate('PigeonDetail', {ringNumber});
+          }}
+        />
+        <ListRow
+          icon={SearchNormal1}
+          tone="positive"
+          label={t('raceEntries.ownerBirds', {owner: ownerName})}
+          description={t('raceEntries.ownerBirdsHint')}
+          onPress={() => {
+            onClose();
+            onSearchOwner(ownerName);
+          }}
+        />
+      </ListGroup>
+    </ModalSheet>
+  );
+}

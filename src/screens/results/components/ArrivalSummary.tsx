@@ -1,0 +1,109 @@
+import Cup from 'iconsax-react-nativejs/dist/esm/Cup';
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {AppText} from '../../../components/base/AppText';
+import {Badge} from '../../../components/base/Badge';
+import {Card} from '../../../components/base/Card';
+import {LineChart} from '../../../components/charts/LineChart';
+import {SkeletonBlock} from '../../../components/feedback/Skeleton';
+import {RaceStatusBadge} from '../../../components/races/RaceStatusBadge';
+import {useCurrentTimeMs} from '../../../hooks/device/useCurrentTimeMs';
+import {useArrivalCurve} from '../../../hooks/results/useArrivalCurve';
+import type {Race, ResultEntry} from '../../../services/api/generated';
+import {formatCount} from '../../../utils/numberFormat';
+import {createArrivalChart} from '../arrivalChart';
+
+interface ArrivalSummaryProps {
+  race: Race;
+  myResults: ResultEntry[];
+}
+
+function PrizeBadge({
+  race: {status, prizeCount, arrivalCount},
+}: {
+  race: Race;
+}): ReactNode {
+  const {t} = useTranslation();
+  if (status !== 'live' || prizeCount === null) {
+    return null;
+  }
+  const count = prizeCount - arrivalCount;
+  return count > 0 ? (
+    <Badge
+      icon={Cup}
+      tone="warning"
+      label={t('results.prizesLeft', {count, total: formatCount(count)})}
+    />
+  ) : (
+    <Badge icon={Cup} tone="neutral" label={t('results.noPrizesLeft')} />
+  );
+}
+
+function ArrivalChart({race, myResults}: ArrivalSummaryProps): ReactNode {
+  const {t} = useTranslation();
+  const nowMs = useCurrentTimeMs();
+  const {data: curve, isLoading, isFetched} = useArrivalCurve(race);
+  if (!curve) {
+    return (
+      isLoading &&
+      !isFetched && (
+        <SkeletonBlock className="mb-1 mt-2 h-[84px] rounded-medium" />
+      )
+    );
+  }
+  return (
+    <View>
+      <LineChart
+        {...createArrivalChart({race, curve, myResults, nowMs})}
+        height={96}
+        isSmooth
+        yAxisSide="right"
+        formatYTick={count =>
+          Number.isInteger(count) ? formatCount(count) : ''
+        }
+        accessibilityLabel={t('results.curveLabel', {
+          total: formatCount(race.arrivalCount),
+        })}
+      />
+      {myResults.length > 0 && (
+        <View className="absolute left-0 top-1 flex-row items-center gap-1.5 rounded-full bg-surfaceRaised px-1.5">
+          <View className="h-2.5 w-2.5 rounded-full border border-onPrimary bg-primary" />
+          <AppText
+            variant="labelSmall"
+            color="textSecondary"
+            allowFontScaling={false}>
+            {t('results.yourBirds')}
+          </AppText>
+        </View>
+      )}
+    </View>
+  );
+}
+
+export function ArrivalSummary({
+  race,
+  myResults,
+}: ArrivalSummaryProps): ReactNode {
+  const {t} = useTranslation();
+  return (
+    <Card className="px-4 pb-2 pt-2.5">
+      <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+        <AppText variant="titleLarge">
+          {formatCount(race.arrivalCount)}{' '}
+          <AppText
+            variant="label"
+            color="textSecondary"
+            className="tracking-normal">
+            {race.entryCount >= race.arrivalCount
+              ? t('results.ofTotalHome', {total: formatCount(race.entryCount)})
+              : t('results.home')}
+          </AppText>
+        </AppText>
+        <PrizeBadge race={race} />
+        {race.status !== 'live' && <RaceStatusBadge status={race.status} />}
+      </View>
+      <ArrivalChart race={race} myResults={myResults} />
+    </Card>
+  );
+}

@@ -1,0 +1,159 @@
+import type {FlashListRef} from '@shopify/flash-list';
+import {useRef, useState, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {Banner} from '../../../components/feedback/Banner';
+import {QueryList} from '../../../components/layout/QueryList';
+import {ResultTableSkeleton} from '../../../components/results/ResultTableSkeleton';
+import {ModalSheet} from '../../../components/sheets/ModalSheet';
+import {useIsSignedIn} from '../../../hooks/account/useUserId';
+import {useMyRace} from '../../../hooks/myRaces/useMyRace';
+import {useLiveResults} from '../../../hooks/results/useLiveResults';
+import {useSearchText} from '../../../hooks/results/useSearchText';
+import type {Race, ResultEntry} from '../../../services/api/generated';
+import {
+  filterMyItems,
+  isResultEntry,
+  type ResultFilter,
+  type ResultItem,
+} from '../resultItems';
+import {useResultSheet} from '../useResultSheet';
+import {ArrivalSummary} from './ArrivalSummary';
+import {ClaimAllBanner} from './ClaimAllBanner';
+import {ResultControls} from './ResultControls';
+import {ResultDetails} from './ResultDetails';
+import {ResultRow} from './ResultRow';
+import {ResultsEmptyState} from './ResultsEmptyState';
+import {ScrollToTopButton} from './ScrollToTopButton';
+import {ColumnHeaders, PendingRow} from './tableParts';
+import {TableRow} from './TableRow';
+
+interface ResultListProps {
+  race: Race;
+  initialFilter: ResultFilter;
+  initialSearch: string | undefined;
+  refetchRace: () => Promise<unknown>;
+}
+
+export function ResultList({
+  race,
+  initialFilter,
+  initialSearch,
+  refetchRace,
+}: ResultListProps): ReactNode {
+  const {t} = useTranslation();
+  const listRef = useRef<FlashListRef<ResultItem>>(null);
+  const isSignedIn = useIsSignedIn();
+  const [filter, setFilter] = useState(initialFilter);
+  const {searchText, setSearchText, search} = useSearchText(initialSearch);
+  const myRace = useMyRace(race.id);
+  const results = useLiveResults({
+    raceId: race.id,
+    search: filter === 'all' ? search : '',
+    resultsVersion: race.resultsVersion,
+  });
+  const items: ResultItem[] =
+    filter === 'all'
+      ? (results.entries ?? [])
+      : filterMyItems([...myRace.results, ...myRace.pendingEntries], search);
+  const sheet = useResultSheet(items);
+
+  function renderRow(item: ResultItem): ReactNode {
+    if (!isResultEntry(item)) {
+      return <PendingRow entry={item} raceStatus={race.status} />;
+    }
+    const myResult = myRace.results.find(result => result.id === item.id);
+    return (
+      <ResultRow
+        entry={item}
+        myResult={myResult}
+        isRecent={results.recentIds.includes(item.id)}
+        releaseAt={race.releaseAt}
+        utcOffset={race.utcOffset}
+        speedDecimalCount={race.speedDecimalCount}
+        onPress={sheet.openSheet}
+        onClaim={myResult && myRace.claimResult}
+      />
+    );
+  }
+
+  const header = (
+    <View className="gap-2.5">
+      {race.arrivalCount > 0 && (
+        <ArrivalSummary race={race} myResults={myRace.results} />
+      )}
+      <ResultControls
+        searchText={searchText}
+        filter={filter}
+        onSearchTextChange={setSearchText}
+        onFilterChange={setFilter}
+      />
+      {myRace.claimableCount > 1 && (
+        <ClaimAllBanner
+          claimableCount={myRace.claimableCount}
+          onClaimAll={() => myRace.claimAllResults(race)}
+        />
+      )}
+      {items.length > 0 && <ColumnHeaders race={race} />}
+    </View>
+  );
+
+  return (
+    <>
+      {results.hasRefetchFailed && (
+        <View className="px-4 pb-2.5">
+          <Banner message={t('results.outOfDate')} />
+        </View>
+      )}
+      <View className="flex-1">
+        <QueryList
+          ref={listRef}
+          query={filter === 'mine' && isSignedIn ? myRace.query : results.query}
+          items={items}
+          keyExtractor={item =>
+            isResultEntry(item) ? item.id : item.ringNumber
+          }
+          renderItem={({item, index}) => (
+            <TableRow items={items} index={index} prizeCount={race.prizeCount}>
+              {renderRow(item)}
+            </TableRow>
+          )}
+          ListHeaderComponent={header}
+          keyboardDismissMode="on-drag"
+          // Near the top, a new leader must come into view; further down, the visible rows must stay in place.
+          maintainVisibleContentPosition={{disabled: !results.isScrolled}}
+          onViewableItemsChanged={results.onViewableItemsChanged}
+          onRefresh={() =>
+            Promise.all([
+              refetchRace(),
+              results.refresh(),
+              isSignedIn && myRace.query.refetch(),
+            ])
+          }
+          skeleton={<ResultTableSkeleton />}
+          emptyState={
+            <ResultsEmptyState race={race} filter={filter} search={search} />
+          }
+        />
+        {results.isScrolled && (
+          <ScrollToTopButton
+            onPress={() => listRef.current?.scrollToOffset({offset: 0})}
+          />
+        )}
+      </View>
+      <ModalSheet
+        isOpen={sheet.isOpen}
+        onClose={sheet.closeSheet}
+        title={sheet.entry?.ringNumber}>
+        {sheet.entry && (
+          <ResultDetails
+            race={race}
+            entry={sheet.entry}
+            myRace={myRace}
+            onClose={sheet.closeSheet}
+          />
+        )}
+      </ModalSheet>
+    </>
+  );
+}

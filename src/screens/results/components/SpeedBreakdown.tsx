@@ -1,0 +1,115 @@
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {AppText} from '../../../components/base/AppText';
+import {Card} from '../../../components/base/Card';
+import {Divider} from '../../../components/base/Divider';
+import type {Race, ResultEntry} from '../../../services/api/generated';
+import {formatExactDuration} from '../../../services/arrivalFormat';
+import {
+  formatDay,
+  formatForeignOffset,
+  formatInstant,
+} from '../../../services/timeFormat';
+import {
+  formatCount,
+  formatKilometers,
+  formatSpeed,
+} from '../../../utils/numberFormat';
+
+const MS_PER_MINUTE = 60_000;
+
+function BreakdownRow({
+  label,
+  value,
+}: {
+  label: string;
+  value: string;
+}): ReactNode {
+  return (
+    <View
+      accessible
+      aria-label={`${label}: ${value}`}
+      className="flex-row flex-wrap justify-between gap-x-3 py-1">
+      <AppText color="textSecondary">{label}</AppText>
+      <AppText variant="bodyStrong">{value}</AppText>
+    </View>
+  );
+}
+
+export function SpeedBreakdown({
+  race,
+  entry,
+}: {
+  race: Race;
+  entry: ResultEntry;
+}): ReactNode {
+  const {t} = useTranslation();
+  const {utcOffset} = race;
+  const distanceM = entry.distanceM ?? race.distanceM;
+  const elapsedMs = Date.parse(entry.arrivalAt) - Date.parse(race.releaseAt);
+  // A computed speed is unrounded, so it gives back the server's flight time without repeating the night rules.
+  const flightTimeMs = entry.isSpeedPublished
+    ? elapsedMs
+    : Math.round((distanceM / entry.speedMpm) * MS_PER_MINUTE);
+  const neutralizedMs = elapsedMs - flightTimeMs;
+  const formatTime = (instant: string): string =>
+    [
+      `${formatDay(instant, utcOffset)} ·`,
+      formatInstant(instant, 'timeWithSeconds', utcOffset),
+      formatForeignOffset(instant, utcOffset),
+    ]
+      .filter(Boolean)
+      .join(' ');
+  return (
+    <Card className="px-4 py-3">
+      <View className="flex-row flex-wrap items-baseline gap-x-1.5">
+        <AppText variant="display">
+          {formatSpeed(entry.speedMpm, race.speedDecimalCount)}
+        </AppText>
+        <AppText variant="bodyMedium" color="textSecondary">
+          {t('units.mpm')}
+        </AppText>
+      </View>
+      <AppText variant="label" color="textAccent">
+        {entry.isSpeedPublished
+          ? t('results.breakdown.published')
+          : t('results.breakdown.formula', {
+              meters: formatCount(distanceM),
+              minutes: Number((flightTimeMs / MS_PER_MINUTE).toFixed(5)),
+            })}
+      </AppText>
+      <Divider className="mb-2 mt-3" />
+      <BreakdownRow
+        label={t(
+          entry.distanceM === null
+            ? 'raceDetail.distance'
+            : 'results.breakdown.loftDistance',
+        )}
+        value={`${formatKilometers(distanceM, 3)} ${t('units.km')}`}
+      />
+      <BreakdownRow
+        label={t('results.breakdown.released')}
+        value={formatTime(race.releaseAt)}
+      />
+      <BreakdownRow
+        label={t('results.breakdown.arrived')}
+        value={formatTime(entry.arrivalAt)}
+      />
+      {neutralizedMs > 0 && (
+        <BreakdownRow
+          label={t('raceDetail.nightHours')}
+          value={`− ${formatExactDuration(neutralizedMs)}`}
+        />
+      )}
+      <BreakdownRow
+        label={t(
+          entry.isSpeedPublished
+            ? 'results.breakdown.elapsedTime'
+            : 'results.breakdown.flightTime',
+        )}
+        value={formatExactDuration(flightTimeMs)}
+      />
+    </Card>
+  );
+}

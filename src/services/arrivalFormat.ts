@@ -1,0 +1,37 @@
+import {t} from 'i18next';
+import type {Race} from './api/generated';
+import {computeDayOffset, formatInstant} from './timeFormat';
+
+/** Returns "14:20:00" in the race's time, after the weekday when the arrival is not on the release day. */
+export function formatArrivalTime(
+  arrivalAt: string,
+  {releaseAt, utcOffset}: Pick<Race, 'releaseAt' | 'utcOffset'>,
+): string {
+  const time = formatInstant(arrivalAt, 'timeWithSeconds', utcOffset);
+  return computeDayOffset(arrivalAt, utcOffset) ===
+    computeDayOffset(releaseAt, utcOffset)
+    ? time
+    : `${formatInstant(arrivalAt, 'weekday', utcOffset)} ${time}`;
+}
+
+/** Returns "8 h 20 min 3.125 s". */
+export function formatExactDuration(durationMs: number): string {
+  return t('results.exactDuration', {
+    hours: Math.floor(durationMs / 3_600_000),
+    minutes: Math.floor(durationMs / 60_000) % 60,
+    seconds: (durationMs % 60_000) / 1000,
+  });
+}
+
+/** Returns the state of a basketed pigeon that has no result. */
+export function formatPendingStatus(status: Race['status']): string {
+  switch (status) {
+    case 'live':
+      return t('results.pending.flying');
+    case 'finished':
+    case 'cancelled':
+      return t('results.pending.notClocked');
+    default:
+      return t('results.pending.basketed');
+  }
+}

@@ -6,6 +6,8 @@ import type {InboxNotification} from './api/generated';
 import {formatPigeonLabels} from './pigeonLabels';
 import {formatDayAndTime} from './timeFormat';
 
+type MessageSource = Omit<InboxNotification, 'id' | 'isRead' | 'createdAt'>;
+
 /** The other kinds open Race Detail. */
 const LINK_SUFFIXES: Partial<Record<InboxNotification['kind'], string>> = {
   arrived: '/results?filter=mine',
@@ -23,7 +25,7 @@ function formatDetail({
   bestRank,
   releaseAt,
   utcOffset,
-}: InboxNotification): string {
+}: MessageSource): string {
   switch (kind) {
     case 'basketed':
     case 'postponed':
@@ -45,11 +47,7 @@ function formatDetail({
   }
 }
 
-function formatTitle({
-  kind,
-  pigeonLabels,
-  pigeonCount,
-}: InboxNotification): string {
+function formatTitle({kind, pigeonLabels, pigeonCount}: MessageSource): string {
   // Chinese has no singular plural form, so the title that names one pigeon is a key of its own.
   return (kind === 'basketed' || kind === 'arrived') && pigeonCount > 1
     ? t(`inbox.titles.${kind}Many`, {total: formatCount(pigeonCount)})
@@ -57,9 +55,7 @@ function formatTitle({
 }
 
 /** Returns the translated text and the link that the inbox and the system notification share. */
-export function convertToPushMessage(
-  notification: InboxNotification,
-): PushMessage {
+export function convertToPushMessage(notification: MessageSource): PushMessage {
   const {kind, raceId, raceName} = notification;
   return {
     title: formatTitle(notification),

@@ -18,7 +18,7 @@ export function ClaimAllButton({
   const {claimAllResults} = useClaimActions();
   return (
     <Button
-      label={t('claims.claimCount', {total: claimableCount})}
+      label={t('claims.claimCount', {count: claimableCount})}
       accessibilityLabel={t('claims.claimInRace', {
         count: claimableCount,
         raceName: race.name,

@@ -12,8 +12,7 @@ const MAX_SHOWN_COUNT = 99;
 export function InboxButton(): ReactNode {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const unreadCount =
-    useMyRacesQuery().data?.pages[0]?.unreadNotificationCount ?? 0;
+  const unreadCount = useMyRacesQuery().data?.[0]?.unreadNotificationCount ?? 0;
   return (
     <View>
       <IconButton

@@ -7,6 +7,7 @@ import type {FollowTarget} from '../../store/actions/followActions';
 import {useIsSignedIn} from '../account/useUserId';
 import {useDispatchAction} from '../actionQueue/useDispatchAction';
 import {usePendingActions} from '../actionQueue/useQueuedActions';
+import {usePushRegistration} from '../notifications/usePushRegistration';
 
 export function useFollow(target: FollowTarget): {
   isFollowing: boolean;
@@ -26,6 +27,7 @@ export function useFollow(target: FollowTarget): {
     .filter(action => action.payload.targetId === target.targetId)
     .at(-1);
   const isFollowing = lastAction ? lastAction.type === 'saveFollow' : isStored;
+  usePushRegistration(isFollowing && target.targetType === 'race');
 
   return {
     isFollowing,

@@ -1,7 +1,6 @@
 import {useEffect, useMemo} from 'react';
 import type {MyRace, Race} from '../../services/api/generated';
 import {listMyRacesInfiniteQueryKey} from '../../services/api/generated/@tanstack/react-query.gen';
-import {selectItems} from '../../services/api/paging';
 import {incrementArrivalCount} from '../../services/myRaceCache';
 import {
   applyClaimToRace,
@@ -66,13 +65,13 @@ export function useMyRaces(): {
   const followActions = usePendingActions('saveFollow', 'deleteFollow');
   const claimChanges = usePendingClaimChanges();
   const myRaces = useMemo(() => {
-    const storedRaces = query.data ? selectItems(query.data) : [];
+    const storedRaces = query.data?.flatMap(page => page.items) ?? [];
     return applyFollowActions(
       storedRaces.map(myRace => claimChanges.reduce(applyClaimToRace, myRace)),
       followActions,
     ).sort(compareMyRaces);
   }, [query.data, followActions, claimChanges]);
-  const latestLiveRace = query.data?.pages[0]?.latestLiveRace ?? undefined;
+  const latestLiveRace = query.data?.[0]?.latestLiveRace ?? undefined;
 
   const activeRaces = [
     ...(latestLiveRace ? [latestLiveRace] : []),

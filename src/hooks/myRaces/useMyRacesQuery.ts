@@ -1,6 +1,5 @@
 import {
   useInfiniteQuery,
-  type InfiniteData,
   type UseInfiniteQueryResult,
 } from '@tanstack/react-query';
 import type {MyRacePage} from '../../services/api/generated';
@@ -9,13 +8,14 @@ import {CURSOR_PAGING} from '../../services/api/paging';
 import {ESSENTIAL_QUERY_META} from '../../services/queryCachePersistence';
 import {useIsSignedIn} from '../account/useUserId';
 
-export type MyRacesQuery = UseInfiniteQueryResult<InfiniteData<MyRacePage>>;
+export type MyRacesQuery = UseInfiniteQueryResult<MyRacePage[]>;
 
 /** The one request behind My Races, Home's live card and the unread count. It is disabled for a visitor. */
 export function useMyRacesQuery(): MyRacesQuery {
   return useInfiniteQuery({
     ...listMyRacesInfiniteOptions(),
     ...CURSOR_PAGING,
+    select: ({pages}) => pages,
     enabled: useIsSignedIn(),
     meta: ESSENTIAL_QUERY_META,
   });

@@ -17,7 +17,7 @@ export function PigeonFormScreen({
   route,
 }: ScreenProps<'PigeonForm'>): ReactNode {
   const {t} = useTranslation();
-  const {pigeonId, actionId} = route.params ?? {};
+  const {pigeonId, actionId, ringNumber = ''} = route.params ?? {};
   const {pigeons, query} = useMyPigeons();
   const failedAction = useFailedAction('savePigeon', actionId);
   const pigeon = failedAction
@@ -35,7 +35,11 @@ export function PigeonFormScreen({
           <QueryFallback query={query} skeleton={<RowSkeleton count={3} />} />
         </ScrollContent>
       ) : (
-        <PigeonForm pigeon={pigeon} failedActionId={actionId} />
+        <PigeonForm
+          pigeon={pigeon}
+          initialRingNumber={ringNumber}
+          failedActionId={actionId}
+        />
       )}
     </Screen>
   );

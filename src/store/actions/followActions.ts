@@ -20,7 +20,14 @@ export interface FollowTarget extends Pick<Follow, 'targetType' | 'targetId'> {
   race?: Race;
 }
 
-const AFFECTED_OPERATIONS: OperationId[] = ['listMyFollows', 'listMyRaces'];
+const AFFECTED_OPERATIONS: OperationId[] = [
+  'listMyFollows',
+  'listMyRaces',
+  'listPosts',
+  'getUserProfile',
+  'getOrganizer',
+  'listOrganizers',
+];
 
 export const followActions = {
   saveFollow: defineAction({

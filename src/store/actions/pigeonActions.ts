@@ -13,13 +13,15 @@ import {updateCachedItems, type OperationId} from '../../services/queryClient';
 import {removeById, upsertById} from '../../utils/collections';
 import {defineAction} from './actionDefinition';
 
-// A ring decides which entries, claims, follows and notifications are the user's.
+// A ring decides which entries, claims, follows and notifications are the user's, and posts show a tagged pigeon.
 const AFFECTED_OPERATIONS: OperationId[] = [
   'listMyPigeons',
   'listMyRaces',
   'getMyRace',
   'listMyFollows',
   'listMyNotifications',
+  'listPosts',
+  'getPost',
 ];
 
 export const pigeonActions = {

@@ -9,23 +9,29 @@ import {ChevronRightGlyph} from '../../../components/icons/glyphs';
 import {Icon} from '../../../components/icons/Icon';
 import {PigeonPhoto} from '../../../components/pigeons/PigeonPhoto';
 import type {MyPigeon} from '../../../hooks/pigeons/useMyPigeons';
+import {formatPigeonTraits} from '../pigeonTraits';
 
 export function PigeonCard({pigeon}: {pigeon: MyPigeon}): ReactNode {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const traits = [
-    pigeon.sex !== 'unknown' && t(`pigeons.sexes.${pigeon.sex}`),
-    pigeon.color,
-  ]
-    .filter(Boolean)
-    .join(' · ');
-  const detailLines = [pigeon.name && pigeon.ringNumber, traits].filter(
-    Boolean,
-  );
+  const detailLines = [
+    pigeon.name && pigeon.ringNumber,
+    formatPigeonTraits(pigeon),
+  ].filter(Boolean);
+
+  function openPigeon(): void {
+    // The server has not checked a queued ring, so it has no career yet.
+    if (pigeon.isQueued) {
+      navigation.navigate('PigeonForm', {pigeonId: pigeon.id});
+    } else {
+      navigation.navigate('PigeonDetail', {ringNumber: pigeon.ringNumber});
+    }
+  }
+
   return (
     <TouchableCard
       className="flex-row items-center gap-3 p-2 pr-4"
-      onPress={() => navigation.navigate('PigeonForm', {pigeonId: pigeon.id})}>
+      onPress={openPigeon}>
       <PigeonPhoto photo={pigeon.photo} size={72} />
       <View className="flex-1">
         <AppText variant="headline" numberOfLines={2}>

@@ -1,4 +1,5 @@
 import {zodResolver} from '@hookform/resolvers/zod';
+import {StackActions, useNavigation} from '@react-navigation/native';
 import Trash from 'iconsax-react-nativejs/dist/esm/Trash';
 import {useState, type ReactNode} from 'react';
 import {Controller, useForm} from 'react-hook-form';
@@ -37,19 +38,23 @@ const formSchema = z.object({
 interface PigeonFormProps {
   /** Undefined for a new pigeon. */
   pigeon: MyPigeon | undefined;
+  /** Fills the ring field of a new pigeon. */
+  initialRingNumber: string;
   failedActionId: string | undefined;
 }
 
 export function PigeonForm({
   pigeon,
+  initialRingNumber,
   failedActionId,
 }: PigeonFormProps): ReactNode {
   const {t} = useTranslation();
+  const navigation = useNavigation();
   const [id] = useState(() => pigeon?.id ?? createUuid());
   const form = useForm({
     resolver: zodResolver(formSchema),
     defaultValues: {
-      ringNumber: pigeon?.ringNumber ?? '',
+      ringNumber: pigeon?.ringNumber ?? initialRingNumber,
       name: pigeon?.name ?? '',
       sex: pigeon?.sex ?? 'unknown',
       color: pigeon?.color ?? '',
@@ -85,7 +90,8 @@ export function PigeonForm({
     });
     if (isConfirmed) {
       dispatchAction({type: 'deletePigeon', payload: {id, ringNumber}});
-      closeForm();
+      // Going back would show the deleted pigeon's detail screen.
+      closeForm(() => navigation.dispatch(StackActions.popTo('MyPigeons')));
     }
   }
 

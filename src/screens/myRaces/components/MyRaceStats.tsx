@@ -1,0 +1,70 @@
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StatGroup, type Stat} from '../../../components/base/StatGroup';
+import {useCurrentTimeMs} from '../../../hooks/device/useCurrentTimeMs';
+import type {MyRace} from '../../../services/api/generated';
+import {formatDuration} from '../../../services/timeFormat';
+import {formatCount} from '../../../utils/numberFormat';
+
+export function MyRaceStats({
+  myRace: {race, entryCount, arrivalCount, bestRank},
+}: {
+  myRace: MyRace;
+}): ReactNode {
+  const {t} = useTranslation();
+  const nowMs = useCurrentTimeMs();
+
+  /** Omits a `total` that the organizer has left at 0 or typed too low. */
+  function createShareStat(label: string, part: number, total: number): Stat {
+    const hasTotal = total > 0 && total >= part;
+    return {
+      label,
+      value: formatCount(part),
+      unit: hasTotal
+        ? t('myRaces.ofTotal', {total: formatCount(total)})
+        : undefined,
+    };
+  }
+
+  function listProgressStats(): Stat[] {
+    if (race.status === 'cancelled') {
+      return [];
+    }
+    if (race.status === 'upcoming') {
+      return [
+        {
+          label: t('myRaces.releaseIn'),
+          value: formatDuration(Date.parse(race.releaseAt) - nowMs),
+        },
+      ];
+    }
+    if (entryCount === 0) {
+      return [
+        createShareStat(
+          t('myRaces.allArrivals'),
+          race.arrivalCount,
+          race.entryCount,
+        ),
+      ];
+    }
+    return [
+      createShareStat(t('myRaces.arrivals'), arrivalCount, entryCount),
+      bestRank === null
+        ? {label: t('myRaces.bestRank'), value: '–'}
+        : createShareStat(
+            t('myRaces.bestRank'),
+            bestRank,
+            Math.max(race.entryCount, race.arrivalCount),
+          ),
+    ];
+  }
+
+  return (
+    <StatGroup
+      stats={[
+        {label: t('myRaces.entries'), value: formatCount(entryCount)},
+        ...listProgressStats(),
+      ]}
+    />
+  );
+}

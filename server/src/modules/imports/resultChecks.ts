@@ -120,6 +120,20 @@ export function listSecondsWarnings(lines: ResultLine[]): ImportWarning[] {
   ];
 }
 
+/** A failed lookup formula reads as an empty cell, which would silently select the race's distance. */
+export function listDistanceWarnings(lines: ResultLine[]): ImportWarning[] {
+  const incompleteLines = lines.filter(line => line.distanceM === null);
+  if (incompleteLines.length === lines.length) {
+    return [];
+  }
+  return incompleteLines.map(line => ({
+    lineNumber: line.lineNumber,
+    column: 'distance',
+    code: 'distanceMissing',
+    value: line.ringNumber,
+  }));
+}
+
 export function listBasketingWarnings(
   lines: ResultLine[],
   entries: {ringNumber: string}[],

@@ -19,6 +19,7 @@ import {summarizeImport} from './report.js';
 import {
   checkRankOrder,
   listBasketingWarnings,
+  listDistanceWarnings,
   listSecondsWarnings,
   listSpeedWarnings,
   type RankedSpeed,
@@ -87,6 +88,7 @@ export const resultImporter: Importer = {
     const warnings = [
       ...table.warnings,
       ...listSecondsWarnings(lines),
+      ...listDistanceWarnings(lines),
       ...listBasketingWarnings(
         lines,
         await listEntryRows(transaction, race.id),

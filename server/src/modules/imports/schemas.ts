@@ -77,6 +77,7 @@ const importWarningSchema = issueSchema
       'otherSheetsIgnored',
       'footerIgnored',
       'secondsMissing',
+      'distanceMissing',
       'notBasketed',
       'speedMismatch',
       'speedTooHigh',

@@ -2,8 +2,7 @@ import {isPlausibleDistance, MAX_RANK} from '../../arrivals/limits.js';
 
 // Chinese sheets print the first three ranks as titles.
 const RANK_TITLES = ['冠军', '亚军', '季军'];
-const RANK_PATTERN =
-  /^(?:第|#|no\.?|=)?\s*([\d.,'’ ]+?)\s*(?:名|\.|st|nd|rd|th|e)?$/;
+const RANK_PATTERN = /^(?:第|#|no\.?|=)?\s*(\d.*?)\s*(?:名|\.|st|nd|rd|th|e)?$/;
 const DISTANCE_PATTERN = /^(.*?)\s*(km|公里|千米|m|米)?$/;
 const SPEED_UNIT_PATTERN = /\s*(m\/min|mpm|米\/分钟?)$/;
 const GROUPED_NUMBER_PATTERN =
@@ -16,7 +15,7 @@ function normalizeNumberText(text: string): string {
 
 /** Reads a point or a comma as the decimal mark. */
 function parseDecimal(text: string): number | undefined {
-  return /^\d+([.,]\d+)?$/.test(text)
+  return /^\d+([.,]\d+)?(e\+?\d+)?$/.test(text)
     ? Number(text.replace(',', '.'))
     : undefined;
 }

@@ -22,7 +22,6 @@ export interface Header {
 }
 
 const MAX_COLUMN_COUNT = 1000;
-const MAX_HEADER_LENGTH = 200;
 
 const NAMES_BY_COLUMN: Record<ImportColumn, string[]> = {
   rank: ['rank', 'position', 'pos', '名次', '排名', '获得名次'],
@@ -75,7 +74,7 @@ function splitHeaderText(text: string): {name: string; unit: string} {
 function parseHeader(row: SheetRow, {required, optional}: ColumnSet): Header {
   const candidates = row.cells
     .slice(0, MAX_COLUMN_COUNT)
-    .map(cell => cleanCell(cell.slice(0, MAX_HEADER_LENGTH)))
+    .map(cleanCell)
     .map((text, index) => ({text, index, ...splitHeaderText(text)}));
   const cells = [...required, ...optional].flatMap(column => {
     const matches = candidates.filter(({name}) =>

@@ -10,6 +10,8 @@ export interface Sheet {
   rows: SheetRow[];
 }
 
+// Far longer than any valid value; it bounds the time that the parsers' patterns can take.
+const MAX_CELL_LENGTH = 500;
 // Soft hyphens, zero-width spaces and direction marks come with text that is copied from web pages.
 const INVISIBLE_CHARACTER_PATTERN =
   /[\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060\ufeff]/g;
@@ -20,6 +22,7 @@ const FORMULA_GUARD_PATTERN = /^'(?='*[=+\-@＝＋－＠])/;
 /** Returns the text that a person sees in the cell. */
 export function cleanCell(cell: string): string {
   return cell
+    .slice(0, MAX_CELL_LENGTH)
     .replace(INVISIBLE_CHARACTER_PATTERN, '')
     .replace(TEXT_FORMULA_PATTERN, '$1')
     .trim()

@@ -57,25 +57,21 @@ function isRepeatedHeader(row: SheetRow, header: Header): boolean {
   );
 }
 
-/** A total or a signature starts with a word and has nothing like a ring's serial number. */
-function isFooter(row: SheetRow, header: Header, columns: ColumnSet): boolean {
-  const text = row.cells.filter(isFilled).join(' ');
-  return (
-    /^\P{N}*\p{L}/u.test(text) &&
-    !/\p{N}{5}/u.test(getCell(header, row, 'ring')) &&
-    columns.required.filter(column => getCell(header, row, column) === '')
-      .length *
-      2 >=
-      columns.required.length
-  );
+/** A total or a signature has no ring serial, and starts with a label and a colon, or with a word and names no owner. */
+function isFooter(row: SheetRow, header: Header): boolean {
+  const firstCell = cleanCell(row.cells.find(isFilled) ?? '');
+  const isLabel =
+    /^\p{L}\P{N}*[:：]/u.test(firstCell) ||
+    (/^\P{N}/u.test(firstCell) && getCell(header, row, 'owner') === '');
+  return isLabel && !/\p{N}{5}/u.test(getCell(header, row, 'ring'));
 }
 
-function createTable(sheet: Sheet, header: Header, columns: ColumnSet): Table {
+function createTable(sheet: Sheet, header: Header): Table {
   const rows = sheet.rows.filter(
     row => row.lineNumber > header.lineNumber && !isRepeatedHeader(row, header),
   );
   const footerRows = rows.splice(
-    rows.findLastIndex(row => !isFooter(row, header, columns)) + 1,
+    rows.findLastIndex(row => !isFooter(row, header)) + 1,
   );
   if (rows.length === 0) {
     throw createFileProblem(
@@ -131,7 +127,7 @@ export async function readTable(
   if (headerErrors.length > 0) {
     throw createLinesProblem(headerErrors);
   }
-  const table = createTable(sheet, header, columns);
+  const table = createTable(sheet, header);
   if (secondBest?.missingColumnCount === 0) {
     table.warnings.push({
       lineNumber: header.lineNumber,

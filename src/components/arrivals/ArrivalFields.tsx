@@ -1,0 +1,121 @@
+import {useState, type ReactNode} from 'react';
+import {useFormState, useWatch} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import type {ArrivalForm} from '../../hooks/arrivals/arrivalForm';
+import type {Race, RaceEntry} from '../../services/api/generated';
+import {FormTextField} from '../forms/FormTextField';
+import {ArrivalDayField} from './ArrivalDayField';
+import {ArrivalTimeField} from './ArrivalTimeField';
+import {EntrySuggestions} from './EntrySuggestions';
+
+const MIN_SEARCH_LENGTH = 3;
+
+interface FieldsProps {
+  form: ArrivalForm;
+  race: Race;
+}
+
+/** Ring, owner and time, with completion from the basketing list. */
+export function ArrivalFields({
+  form,
+  race,
+  onSubmit,
+}: FieldsProps & {onSubmit: () => void}): ReactNode {
+  const {t} = useTranslation();
+  const {control} = form;
+  const [ringText, time] = useWatch({control, name: ['ringNumber', 'time']});
+  const {dirtyFields} = useFormState({control});
+  const [completedRing, setCompletedRing] = useState<string>();
+  const search = ringText.trim();
+  const isSearching =
+    race.hasEntryList &&
+    dirtyFields.ringNumber &&
+    search.length >= MIN_SEARCH_LENGTH &&
+    search !== completedRing;
+
+  function completeFromEntry({ringNumber, ownerName}: RaceEntry): void {
+    setCompletedRing(ringNumber);
+    form.setValue('ringNumber', ringNumber, {
+      shouldDirty: true,
+      shouldValidate: true,
+    });
+    form.setValue('ownerName', ownerName, {
+      shouldDirty: true,
+      shouldValidate: true,
+    });
+    form.setFocus('time');
+  }
+
+  return (
+    <>
+      <FormTextField
+        control={control}
+        name="ringNumber"
+        label={t('pigeons.ringNumber')}
+        placeholder={
+          race.hasEntryList ? t('arrivals.ringPlaceholder') : undefined
+        }
+        autoCapitalize="characters"
+        autoCorrect={false}
+        keyboardType="numbers-and-punctuation"
+        enterKeyHint="next"
+        onSubmitEditing={() => form.setFocus('ownerName')}
+      />
+      {isSearching && (
+        <EntrySuggestions
+          raceId={race.id}
+          search={search}
+          onSelect={completeFromEntry}
+        />
+      )}
+      <View className="flex-row flex-wrap gap-2">
+        <FormTextField
+          control={control}
+          name="ownerName"
+          label={t('arrivals.owner')}
+          autoCapitalize="words"
+          autoCorrect={false}
+          enterKeyHint="next"
+          className="grow basis-[160px]"
+          onSubmitEditing={() => form.setFocus('time')}
+        />
+        <ArrivalTimeField
+          form={form}
+          race={race}
+          className={
+            time.includes('.') ? 'grow basis-[152px]' : 'grow basis-[128px]'
+          }
+          onSubmit={onSubmit}
+        />
+      </View>
+    </>
+  );
+}
+
+export function OptionalArrivalFields({form, race}: FieldsProps): ReactNode {
+  const {t} = useTranslation();
+  return (
+    <>
+      <ArrivalDayField form={form} race={race} />
+      <View className="flex-row flex-wrap gap-2">
+        <FormTextField
+          control={form.control}
+          name="distanceM"
+          label={t('arrivals.distance')}
+          placeholder={String(race.distanceM)}
+          keyboardType="decimal-pad"
+          className="grow basis-[160px]"
+        />
+        <FormTextField
+          control={form.control}
+          name="rank"
+          label={t('arrivals.rank')}
+          placeholder={t('arrivals.rankPlaceholder')}
+          keyboardType="number-pad"
+          className="grow basis-[128px]"
+        />
+      </View>
+    </>
+  );
+}

@@ -1,0 +1,53 @@
+import {Fragment, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {useEntrySuggestions} from '../../hooks/arrivals/useEntrySuggestions';
+import type {RaceEntry} from '../../services/api/generated';
+import {AppText} from '../base/AppText';
+import {Badge} from '../base/Badge';
+import {Touchable} from '../base/Touchable';
+
+interface EntrySuggestionsProps {
+  raceId: string;
+  search: string;
+  onSelect: (entry: RaceEntry) => void;
+}
+
+export function EntrySuggestions({
+  raceId,
+  search,
+  onSelect,
+}: EntrySuggestionsProps): ReactNode {
+  const {t} = useTranslation();
+  const entries = useEntrySuggestions(raceId, search);
+  if (entries.length === 0) {
+    return null;
+  }
+  return (
+    <View className="rounded-medium bg-secondarySubtle px-3.5 pt-2">
+      <AppText aria-live="polite" variant="badge" color="textAccent">
+        {t('arrivals.suggestions')}
+      </AppText>
+      {entries.map((entry, index) => (
+        <Fragment key={entry.ringNumber}>
+          {index > 0 && <View className="h-px bg-border" />}
+          <Touchable
+            className="min-h-12 flex-row flex-wrap content-center items-center gap-x-2.5 py-1.5"
+            onPress={() => onSelect(entry)}>
+            <AppText variant="bodyStrong">{entry.ringNumber}</AppText>
+            <AppText
+              variant="label"
+              color="textSecondary"
+              numberOfLines={1}
+              className="min-w-14 flex-1">
+              {entry.ownerName}
+            </AppText>
+            {entry.arrivalAt !== null && (
+              <Badge label={t('arrivals.alreadyHome')} tone="primary" />
+            )}
+          </Touchable>
+        </Fragment>
+      ))}
+    </View>
+  );
+}

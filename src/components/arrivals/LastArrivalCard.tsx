@@ -1,0 +1,47 @@
+import {useNavigation} from '@react-navigation/native';
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {useManagedResult} from '../../hooks/arrivals/useManagedResults';
+import type {Race, ResultEntry} from '../../services/api/generated';
+import {getProblem} from '../../services/api/problem';
+import {formatInstant} from '../../services/timeFormat';
+import {AppText} from '../base/AppText';
+import {TouchableCard} from '../base/Card';
+import {ChevronRightGlyph} from '../icons/glyphs';
+import {Icon} from '../icons/Icon';
+
+/** Confirms the last saved arrival and opens it for correction. It follows later edits and the row's deletion. */
+export function LastArrivalCard({
+  race,
+  savedResult,
+}: {
+  race: Race;
+  savedResult: ResultEntry;
+}): ReactNode {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const query = useManagedResult(savedResult.id);
+  const {id, rank, ringNumber, arrivalAt} = query.data ?? savedResult;
+  if (getProblem(query.error)?.status === 404) {
+    return null;
+  }
+  return (
+    <TouchableCard
+      className="min-h-16 flex-row items-center gap-2.5 px-4 py-2.5"
+      onPress={() =>
+        navigation.navigate('ConsoleResult', {raceId: race.id, resultId: id})
+      }>
+      <View className="flex-1">
+        <AppText aria-live="polite" variant="labelSmall" color="textSecondary">
+          {t('arrivals.lastAdded', {rank})}
+        </AppText>
+        <AppText variant="bodyStrong">{ringNumber}</AppText>
+      </View>
+      <AppText variant="bodyMedium">
+        {formatInstant(arrivalAt, 'timeWithSeconds', race.utcOffset)}
+      </AppText>
+      <Icon icon={ChevronRightGlyph} size={18} color="textSecondary" />
+    </TouchableCard>
+  );
+}

@@ -1,0 +1,134 @@
+import Trash from 'iconsax-react-nativejs/dist/esm/Trash';
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {
+  ArrivalFields,
+  OptionalArrivalFields,
+} from '../../../components/arrivals/ArrivalFields';
+import {ResultSummary} from '../../../components/arrivals/ResultSummary';
+import {AppText} from '../../../components/base/AppText';
+import {Card} from '../../../components/base/Card';
+import {Button} from '../../../components/buttons/Button';
+import {Banner} from '../../../components/feedback/Banner';
+import {OfflineGlyph} from '../../../components/icons/glyphs';
+import {ScreenFooter} from '../../../components/layout/ScreenFooter';
+import {ScrollContent} from '../../../components/layout/ScrollContent';
+import {
+  convertToResultInput,
+  setArrivalError,
+  useArrivalForm,
+} from '../../../hooks/arrivals/arrivalForm';
+import {
+  useDeleteResult,
+  useUpdateResult,
+} from '../../../hooks/arrivals/useResultMutations';
+import {useIsOnline} from '../../../hooks/device/useIsOnline';
+import {useDiscardGuard} from '../../../hooks/forms/useDiscardGuard';
+import type {ManagedResult, Race} from '../../../services/api/generated';
+import {showErrorToast, showToast} from '../../../services/toast';
+import {requestConfirmation} from '../../../store/confirmationStore';
+import {ClaimCard} from './ClaimCard';
+
+export function ResultForm({
+  race,
+  result,
+}: {
+  race: Race;
+  result: ManagedResult;
+}): ReactNode {
+  const {t} = useTranslation();
+  const isOnline = useIsOnline();
+  const form = useArrivalForm(race, result);
+  const closeForm = useDiscardGuard(form.formState.isDirty);
+  const update = useUpdateResult();
+  const deletion = useDeleteResult();
+  const path = {id: result.id};
+
+  function closeWithToast(message: string): void {
+    showToast({message});
+    closeForm();
+  }
+
+  const saveResult = form.handleSubmit(values =>
+    update.mutate(
+      {path, body: convertToResultInput(values, race)},
+      {
+        onSuccess: () => closeWithToast(t('consoleResults.saved')),
+        onError: error => setArrivalError(form, error),
+      },
+    ),
+  );
+
+  async function deleteResult(): Promise<void> {
+    const isConfirmed = await requestConfirmation({
+      title: t('consoleResults.deleteTitle'),
+      message: t('consoleResults.deleteMessage', {
+        ringNumber: result.ringNumber,
+      }),
+      confirmLabel: t('common.delete'),
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      deletion.mutate(
+        {path},
+        {
+          onSuccess: () => closeWithToast(t('consoleResults.deleted')),
+          onError: showErrorToast,
+        },
+      );
+    }
+  }
+
+  return (
+    <>
+      <ScrollContent>
+        <Card className="py-1 pl-2.5 pr-4">
+          <ResultSummary
+            race={race}
+            ringNumber={result.ringNumber}
+            ownerName={result.ownerName}
+            result={result}
+            isProvisional={result.isProvisional}
+          />
+        </Card>
+        {result.isClaimed && (
+          <ClaimCard resultId={result.id} isDisabled={!isOnline} />
+        )}
+        <Card className="gap-2.5 p-4">
+          <ArrivalFields
+            form={form}
+            race={race}
+            onSubmit={() => void saveResult()}
+          />
+          <OptionalArrivalFields form={form} race={race} />
+          {result.isSpeedPublished && (
+            <AppText variant="labelSmall" color="textSecondary">
+              {t('consoleResults.publishedSpeedHint')}
+            </AppText>
+          )}
+        </Card>
+        <Button
+          label={t('consoleResults.delete')}
+          icon={Trash}
+          variant="dangerOutline"
+          size="medium"
+          isDisabled={!isOnline}
+          isLoading={deletion.isPending}
+          onPress={() => void deleteResult()}
+        />
+      </ScrollContent>
+      <ScreenFooter>
+        <Banner tone="danger" message={form.formState.errors.root?.message} />
+        {!isOnline && (
+          <Banner icon={OfflineGlyph} message={t('offline.needsConnection')} />
+        )}
+        <Button
+          label={t('consoleResults.save')}
+          isDisabled={!isOnline}
+          isLoading={update.isPending}
+          onPress={() => void saveResult()}
+        />
+      </ScreenFooter>
+    </>
+  );
+}

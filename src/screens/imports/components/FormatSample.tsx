@@ -1,0 +1,102 @@
+import {clsx} from 'clsx';
+import {millisecondsInDay} from 'date-fns/constants';
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {ScrollView, View} from 'react-native';
+import {AppText} from '../../../components/base/AppText';
+import {Card} from '../../../components/base/Card';
+import {CheckGlyph} from '../../../components/icons/glyphs';
+import {IconCircle} from '../../../components/icons/IconCircle';
+import {splitInstant} from '../../../hooks/arrivals/arrivalForm';
+import type {ImportColumn} from '../../../services/api/generated';
+import type {StepProps} from './stepProps';
+
+function SampleColumn({
+  column,
+  values,
+  isFirst,
+}: {
+  column: ImportColumn;
+  values: string[];
+  isFirst: boolean;
+}): ReactNode {
+  const {t} = useTranslation();
+  return (
+    <View
+      accessible
+      className={clsx('grow', !isFirst && 'border-l border-divider')}>
+      <AppText
+        variant="badge"
+        color="textAccent"
+        className="bg-secondarySubtle px-2 py-2">
+        {t(`imports.columns.${column}`)}
+      </AppText>
+      {values.map(value => (
+        <View key={value} className="border-t border-divider px-2 py-2">
+          <AppText variant="labelSmall">{value}</AppText>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+export function FormatSample({
+  race,
+  target,
+}: Pick<StepProps, 'race' | 'target'>): ReactNode {
+  const {t} = useTranslation();
+  const isResults = target === 'results';
+  const nextDay = splitInstant(
+    Date.parse(race.releaseAt) + millisecondsInDay,
+    race,
+  ).day;
+  const notes = isResults
+    ? [
+        t('imports.notes.layout'),
+        t('imports.notes.arrival', {nextDay}),
+        t('imports.notes.optionalColumns'),
+      ]
+    : [t('imports.notes.layout'), t('imports.notes.basketing')];
+  return (
+    <Card className="gap-3 p-4">
+      <AppText role="heading" variant="headline">
+        {t('imports.sampleTitle')}
+      </AppText>
+      <View className="overflow-hidden rounded-small border border-divider bg-surfaceRaised">
+        <ScrollView horizontal contentContainerClassName="grow">
+          {isResults && (
+            <SampleColumn column="rank" values={['1', '2']} isFirst />
+          )}
+          <SampleColumn
+            column="ring"
+            values={['2026-01-0123456', '2026-03-0772415']}
+            isFirst={!isResults}
+          />
+          <SampleColumn
+            column="owner"
+            values={[
+              t('imports.firstSampleOwner'),
+              t('imports.secondSampleOwner'),
+            ]}
+            isFirst={false}
+          />
+          {isResults && (
+            <SampleColumn
+              column="arrival"
+              values={['13:20:05', '13:24:02']}
+              isFirst={false}
+            />
+          )}
+        </ScrollView>
+      </View>
+      {notes.map(note => (
+        <View key={note} className="flex-row gap-2.5">
+          <IconCircle icon={CheckGlyph} tone="positive" size={22} />
+          <AppText variant="label" color="textSecondary" className="flex-1">
+            {note}
+          </AppText>
+        </View>
+      ))}
+    </Card>
+  );
+}

@@ -4,10 +4,8 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useLatestNews} from '../../hooks/news/useNews';
-import {AppText} from '../base/AppText';
-import {Card} from '../base/Card';
+import {CompactState} from '../feedback/EmptyState';
 import {QueryFallback} from '../feedback/QueryFallback';
-import {IconCircle} from '../icons/IconCircle';
 import {SectionHeader} from '../layout/SectionHeader';
 import {NewsCard, NewsCardSkeleton} from './NewsCard';
 
@@ -27,17 +25,17 @@ export function LatestNews(): ReactNode {
       <View className="gap-2.5">
         {query.data === undefined && (
           <QueryFallback
+            isCompact
             query={query}
             skeleton={<NewsCardSkeleton count={2} />}
           />
         )}
         {query.data?.length === 0 && (
-          <Card className="flex-row items-center gap-3 p-4">
-            <IconCircle icon={DocumentText} size={44} />
-            <AppText color="textSecondary" className="flex-1">
-              {t('news.emptyMessage')}
-            </AppText>
-          </Card>
+          <CompactState
+            icon={DocumentText}
+            title={t('news.emptyTitle')}
+            message={t('news.emptyMessage')}
+          />
         )}
         {query.data?.map(item => (
           <NewsCard key={item.id} item={item} />

@@ -1,5 +1,10 @@
-import {NotFoundScreen} from '../../screens/notFound/NotFoundScreen';
+import {ConsoleNewsScreen} from '../../screens/news/ConsoleNewsScreen';
+import {NewsDetailScreen} from '../../screens/news/NewsDetailScreen';
+import {NewsFormScreen} from '../../screens/news/NewsFormScreen';
+import {NewsListScreen} from '../../screens/news/NewsListScreen';
 import {OrganizerApplicationScreen} from '../../screens/organizers/OrganizerApplicationScreen';
+import {OrganizerDetailScreen} from '../../screens/organizers/OrganizerDetailScreen';
+import {OrganizerDirectoryScreen} from '../../screens/organizers/OrganizerDirectoryScreen';
 import {OrganizerProfileFormScreen} from '../../screens/organizers/OrganizerProfileFormScreen';
 import type {RouteTable} from '../routeTable';
 
@@ -15,8 +20,11 @@ export type OrganizerParamList = {
 };
 
 export const organizerRoutes: RouteTable<OrganizerParamList> = {
-  OrganizerDirectory: {screen: NotFoundScreen, path: 'organizers'},
-  OrganizerDetail: {screen: NotFoundScreen, path: 'organizers/:organizerId'},
+  OrganizerDirectory: {screen: OrganizerDirectoryScreen, path: 'organizers'},
+  OrganizerDetail: {
+    screen: OrganizerDetailScreen,
+    path: 'organizers/:organizerId',
+  },
   OrganizerApplication: {
     screen: OrganizerApplicationScreen,
     path: 'me/organizer-application',
@@ -27,15 +35,15 @@ export const organizerRoutes: RouteTable<OrganizerParamList> = {
     path: 'console/profile',
     access: 'organizer',
   },
-  NewsList: {screen: NotFoundScreen, path: 'news'},
-  NewsDetail: {screen: NotFoundScreen, path: 'news/:newsId'},
+  NewsList: {screen: NewsListScreen, path: 'news'},
+  NewsDetail: {screen: NewsDetailScreen, path: 'news/:newsId'},
   ConsoleNews: {
-    screen: NotFoundScreen,
+    screen: ConsoleNewsScreen,
     path: 'console/news',
     access: 'organizer',
   },
   NewsForm: {
-    screen: NotFoundScreen,
+    screen: NewsFormScreen,
     path: 'console/news/edit',
     access: 'organizer',
   },

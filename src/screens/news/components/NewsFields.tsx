@@ -1,0 +1,56 @@
+import type {ReactNode} from 'react';
+import {Controller, type Control} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import {Card} from '../../../components/base/Card';
+import {FormTextField} from '../../../components/forms/FormTextField';
+import {PhotoField} from '../../../components/forms/PhotoField';
+import {NewsCover} from '../../../components/news/NewsCover';
+import type {NewsDraft} from '../../../hooks/news/useSaveNewsItem';
+import {NewsImagesField} from './NewsImagesField';
+
+export function NewsFields({
+  control,
+}: {
+  control: Control<NewsDraft>;
+}): ReactNode {
+  const {t} = useTranslation();
+  return (
+    <>
+      <Card className="gap-3 p-4">
+        <FormTextField
+          control={control}
+          name="title"
+          label={t('newsEditor.headline')}
+        />
+        <FormTextField
+          control={control}
+          name="body"
+          label={t('newsEditor.body')}
+          hint={t('newsEditor.bodyHint')}
+          multiline
+        />
+      </Card>
+      <Card className="gap-3 p-4">
+        <Controller
+          control={control}
+          name="cover"
+          render={({field}) => (
+            <PhotoField
+              label={t('newsEditor.cover')}
+              value={field.value}
+              onChange={field.onChange}
+              preview={<NewsCover cover={field.value} />}
+            />
+          )}
+        />
+        <Controller
+          control={control}
+          name="images"
+          render={({field}) => (
+            <NewsImagesField value={field.value} onChange={field.onChange} />
+          )}
+        />
+      </Card>
+    </>
+  );
+}

@@ -1,0 +1,74 @@
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {ScrollView, View} from 'react-native';
+import {AppText} from '../../../components/base/AppText';
+import {FilterChip} from '../../../components/buttons/FilterChip';
+import {SearchField} from '../../../components/forms/SearchField';
+import type {DirectoryFilter} from '../../../hooks/organizers/useOrganizerDirectory';
+import {
+  zListOrganizersQuery,
+  zOrganizerType,
+} from '../../../services/api/generated/zod.gen';
+import {formatCount} from '../../../utils/numberFormat';
+import {ProvinceFilter} from './ProvinceFilter';
+
+const TYPE_OPTIONS = [undefined, ...zOrganizerType.options];
+const MAX_SEARCH_LENGTH =
+  zListOrganizersQuery.shape.search.unwrap().maxLength ?? undefined;
+
+interface DirectoryFiltersProps {
+  filter: DirectoryFilter;
+  /** Undefined until the directory has loaded. */
+  totalCount: number | undefined;
+  onChange: (filter: DirectoryFilter) => void;
+}
+
+export function DirectoryFilters({
+  filter,
+  totalCount,
+  onChange,
+}: DirectoryFiltersProps): ReactNode {
+  const {t} = useTranslation();
+  return (
+    <View className="pb-2.5">
+      <SearchField
+        placeholder={t('organizers.search')}
+        value={filter.search}
+        maxLength={MAX_SEARCH_LENGTH}
+        onChangeText={search => onChange({...filter, search})}
+        className="mx-4"
+      />
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled">
+        <View role="radiogroup" className="flex-row gap-1.5 px-4 py-2.5">
+          {TYPE_OPTIONS.map(type => (
+            <FilterChip
+              key={type ?? 'all'}
+              label={t(
+                type ? `organizers.types.${type}` : 'organizers.allTypes',
+              )}
+              isSelected={type === filter.type}
+              onPress={() => onChange({...filter, type})}
+            />
+          ))}
+        </View>
+      </ScrollView>
+      <View className="flex-row items-center justify-between gap-3 pl-5 pr-4">
+        <AppText variant="label" color="textSecondary" aria-live="polite">
+          {totalCount !== undefined && (
+            <>
+              <AppText variant="bodyStrong">{formatCount(totalCount)}</AppText>{' '}
+              {t('organizers.organizerUnit', {count: totalCount})}
+            </>
+          )}
+        </AppText>
+        <ProvinceFilter
+          value={filter.provinces}
+          onChange={provinces => onChange({...filter, provinces})}
+        />
+      </View>
+    </View>
+  );
+}

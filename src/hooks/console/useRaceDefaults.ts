@@ -48,7 +48,7 @@ export function useRaceDefaults(
 export function fetchRaceDefaults(
   release: LocalRelease,
 ): Promise<RaceDefaults> {
-  return queryClient.fetchQuery({
+  return queryClient.query({
     ...getRaceDefaultsOptions({query: createQuery(release)}),
     networkMode: 'always',
     retry: false,

@@ -2,6 +2,8 @@ import {useNavigation} from '@react-navigation/native';
 import Edit2 from 'iconsax-react-nativejs/dist/esm/Edit2';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
+import {ImportCard} from '../../components/arrivals/ImportCard';
+import {ManualArrivalCard} from '../../components/arrivals/ManualArrivalCard';
 import {IconButton} from '../../components/buttons/IconButton';
 import {QueryFallback} from '../../components/feedback/QueryFallback';
 import {Screen} from '../../components/layout/Screen';
@@ -18,10 +20,16 @@ import {RaceStatusCard, RaceStatusSkeleton} from './components/RaceStatusCard';
 import {ReleaseCard} from './components/ReleaseCard';
 
 function RaceCards({race}: {race: Race}): ReactNode {
+  const acceptsResults = race.status === 'live' || race.status === 'finished';
   return (
     <>
       <RaceStatusCard race={race} />
+      {acceptsResults && <ImportCard race={race} target="results" />}
+      {acceptsResults && <ManualArrivalCard race={race} />}
       <ReleaseCard race={race} />
+      {race.status !== 'cancelled' && (
+        <ImportCard race={race} target="entries" />
+      )}
       <RaceLinks race={race} />
     </>
   );

@@ -8,6 +8,8 @@ import type {GeoPoint} from './greatCircle';
 
 const METERS_PER_DEGREE = earthRadius * degreesToRadians(1);
 const LOOKAHEAD_M = 300;
+/** The weight of movement along the path against distance from it, so that jitter cannot skip a U-turn or a loop. */
+const JUMP_COST_FACTOR = 0.2;
 /** Past this angle a vehicle travels against the segment, as on the opposite carriageway. */
 const MAX_HEADING_DIFFERENCE_DEG = 120;
 
@@ -131,28 +133,33 @@ function projectOntoSegment(
   );
 }
 
-function findNearestPosition(
+function findBestPosition(
   segments: PathSegment[],
+  previous: PathPosition,
   point: MovingPoint,
   toleranceM: number,
 ): PathPosition | undefined {
-  let nearestPosition: PathPosition | undefined;
-  let nearestDistanceM = toleranceM;
+  let bestPosition: PathPosition | undefined;
+  let lowestCost = Infinity;
   for (const segment of segments) {
     const position = projectOntoSegment(segment, point);
     const {east, north} = computeVectorM(point, position.point);
     const distanceM = Math.hypot(east, north);
-    if (distanceM < nearestDistanceM && !isAgainstHeading(segment, point)) {
-      nearestPosition = position;
-      nearestDistanceM = distanceM;
+    const jumpM = Math.abs(position.offsetM - previous.offsetM);
+    const cost = distanceM + jumpM * JUMP_COST_FACTOR;
+    const isCandidate =
+      distanceM <= toleranceM && !isAgainstHeading(segment, point);
+    if (isCandidate && cost < lowestCost) {
+      bestPosition = position;
+      lowestCost = cost;
     }
   }
-  return nearestPosition;
+  return bestPosition;
 }
 
 /**
  * Returns the position on the path within `toleranceM` of `point`, if there is one.
- * The road just ahead of `previous` has priority, so a path that crosses itself is followed in order.
+ * It searches just ahead of `previous` first, and the whole path only when that fails.
  */
 export function matchToPath(
   segments: PathSegment[],
@@ -166,7 +173,7 @@ export function matchToPath(
       offsetM <= previous.offsetM + LOOKAHEAD_M,
   );
   return (
-    findNearestPosition(nextSegments, point, toleranceM) ??
-    findNearestPosition(segments, point, toleranceM)
+    findBestPosition(nextSegments, previous, point, toleranceM) ??
+    findBestPosition(segments, previous, point, toleranceM)
   );
 }

@@ -1,5 +1,5 @@
 import {computeDistanceM} from '../../utils/greatCircle';
-import {computeRemainingM} from './guidance';
+import {computeRemainingM, type Guidance} from './guidance';
 import {
   MAX_RELIABLE_ACCURACY_M,
   OFF_ROUTE_FIX_COUNT,
@@ -42,12 +42,24 @@ export function isStationary(session: NavigationSession): boolean {
   );
 }
 
+function isAtRouteEnd(guidance: Guidance): boolean {
+  return computeRemainingM(guidance) <= ROUTE_END_RADIUS_M;
+}
+
 function isPastRouteEnd({guidance, fix, venue}: NavigationSession): boolean {
-  if (!guidance || !fix || computeRemainingM(guidance) > ROUTE_END_RADIUS_M) {
+  if (!guidance || !fix || !isAtRouteEnd(guidance)) {
     return false;
   }
   const routeEndDistanceM = computeDistanceM(guidance.position.point, venue);
   return computeDistanceM(fix, venue) <= routeEndDistanceM + REROUTE_MARGIN_M;
+}
+
+function isAtEntrance({guidance, venue}: NavigationSession): boolean {
+  return (
+    guidance !== undefined &&
+    isAtRouteEnd(guidance) &&
+    computeDistanceM(guidance.position.point, venue) <= MAX_ENTRANCE_DISTANCE_M
+  );
 }
 
 function hasArrived(session: NavigationSession): boolean {
@@ -55,10 +67,9 @@ function hasArrived(session: NavigationSession): boolean {
   if (!fix || fix.accuracyM > MAX_RELIABLE_ACCURACY_M) {
     return false;
   }
-  const radiusM = isPastRouteEnd(session)
-    ? MAX_ENTRANCE_DISTANCE_M
-    : ARRIVAL_RADIUS_M;
-  return computeDistanceM(fix, venue) <= radiusM;
+  return (
+    computeDistanceM(fix, venue) <= ARRIVAL_RADIUS_M || isAtEntrance(session)
+  );
 }
 
 export function findEnding(

@@ -1,0 +1,163 @@
+import {getStatus} from '../../src/store/venueNavigation/navigationRules';
+import {platform} from '../support/environment';
+import {
+  advanceClock,
+  getNotificationTitles,
+  getSession,
+  getWatchCount,
+  MINUTE_MS,
+  moveTo,
+  setForeground,
+  startSession,
+} from './sessionHarness';
+
+describe('in the background', () => {
+  it('continues to guide with the permission', async () => {
+    await startSession();
+    await setForeground(false);
+
+    moveTo(0, 900);
+
+    expect(getNotificationTitles()).toEqual([
+      '100 m · Turn right onto Xiji Road',
+    ]);
+  });
+
+  it('stops location without the permission', async () => {
+    await startSession({isBackgroundAllowed: false});
+
+    await setForeground(false);
+
+    expect(getWatchCount()).toBe(0);
+    expect(getNotificationTitles()).toEqual([
+      'Navigation paused · Open the app to continue.',
+    ]);
+  });
+
+  it('resumes from the new position on return', async () => {
+    await startSession({isBackgroundAllowed: false});
+    await setForeground(false);
+    moveTo(500, 1200);
+
+    await setForeground(true);
+
+    expect(getNotificationTitles()).toEqual(['300 m · Arrive at the venue']);
+  });
+
+  it('uses a permission that was granted in Settings during the session', async () => {
+    await startSession({isBackgroundAllowed: false});
+    await setForeground(false);
+    platform.location.store.setState({backgroundPermission: 'granted'});
+    await setForeground(true);
+
+    await setForeground(false);
+
+    expect(getWatchCount()).toBe(1);
+  });
+});
+
+describe('while stationary', () => {
+  beforeEach(() => startSession());
+
+  it('asks nothing after 14 minutes', async () => {
+    await advanceClock(14 * MINUTE_MS);
+
+    expect(getNotificationTitles()).not.toContain('Stop navigation?');
+  });
+
+  it('asks after 15 minutes despite GPS jitter', async () => {
+    for (const northM of [30, -25, 40, -35, 20]) {
+      moveTo(10, northM);
+      await advanceClock(3 * MINUTE_MS);
+    }
+
+    expect(getNotificationTitles()).toContain('Stop navigation?');
+  });
+
+  it('does not count a distant inaccurate fix as movement', async () => {
+    await advanceClock(10 * MINUTE_MS);
+    moveTo(0, 900, {accuracyM: 600});
+
+    await advanceClock(5 * MINUTE_MS);
+
+    expect(getNotificationTitles()).toContain('Stop navigation?');
+  });
+
+  it('asks only once', async () => {
+    const showNotification = jest.spyOn(
+      platform.notifications,
+      'showNotification',
+    );
+
+    await advanceClock(15 * MINUTE_MS);
+    await advanceClock(15 * MINUTE_MS);
+
+    expect(showNotification).toHaveBeenCalledTimes(1);
+  });
+
+  it('withdraws the question when the user moves', async () => {
+    await advanceClock(15 * MINUTE_MS);
+
+    moveTo(0, 200);
+
+    expect(getNotificationTitles()).not.toContain('Stop navigation?');
+  });
+
+  it('withdraws the question on Keep going', async () => {
+    await advanceClock(15 * MINUTE_MS);
+
+    await platform.notifications.pressAction('continueNavigation');
+
+    expect(getNotificationTitles()).toEqual([
+      '1.0 km · Turn right onto Xiji Road',
+    ]);
+  });
+
+  it('asks again 15 minutes after Keep going', async () => {
+    await advanceClock(15 * MINUTE_MS);
+    await platform.notifications.pressAction('continueNavigation');
+
+    await advanceClock(15 * MINUTE_MS);
+
+    expect(getNotificationTitles()).toContain('Stop navigation?');
+  });
+});
+
+it('does not count a pause as stationary time', async () => {
+  const showNotification = jest.spyOn(
+    platform.notifications,
+    'showNotification',
+  );
+  await startSession({isBackgroundAllowed: false});
+  await setForeground(false);
+
+  await advanceClock(20 * MINUTE_MS);
+  await setForeground(true);
+
+  expect(showNotification).not.toHaveBeenCalled();
+});
+
+it('recovers when a watch was refused because location services were off', async () => {
+  jest
+    .spyOn(platform.location, 'watchPosition')
+    .mockImplementationOnce(listener => {
+      setTimeout(() => listener({failure: 'servicesOff'}), 0);
+      return () => undefined;
+    });
+  await startSession();
+  expect(getSession().locationFailure).toBe('servicesOff');
+
+  await advanceClock(5000);
+
+  expect(getStatus(getSession())).toBe('guiding');
+});
+
+it('keeps the same watch while the signal is lost', async () => {
+  await startSession();
+  const watchPosition = jest.spyOn(platform.location, 'watchPosition');
+  platform.location.store.setState({failure: 'unavailable'});
+
+  await advanceClock(MINUTE_MS);
+
+  expect(watchPosition).not.toHaveBeenCalled();
+});

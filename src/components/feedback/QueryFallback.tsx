@@ -1,12 +1,11 @@
 import type {UseQueryResult} from '@tanstack/react-query';
 import Danger from 'iconsax-react-nativejs/dist/esm/Danger';
 import Refresh from 'iconsax-react-nativejs/dist/esm/Refresh';
-import SearchNormal1 from 'iconsax-react-nativejs/dist/esm/SearchNormal1';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {getProblem} from '../../services/api/problem';
 import {describeError} from '../../services/errorMessages';
-import {OfflineGlyph} from '../icons/glyphs';
+import {OfflineGlyph, SearchGlyph} from '../icons/glyphs';
 import {CompactState, EmptyState} from './EmptyState';
 
 export type QueryStatus = Pick<
@@ -45,7 +44,7 @@ export function QueryFallback({
   if (getProblem(query.error)?.status === 404) {
     return (
       <State
-        icon={SearchNormal1}
+        icon={SearchGlyph}
         title={t('states.notFoundTitle')}
         message={t('errors.notFound')}
       />

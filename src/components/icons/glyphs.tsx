@@ -29,6 +29,10 @@ export const ChevronLeftGlyph = createStrokeGlyph('M14.5 5l-7 7 7 7');
 export const ChevronRightGlyph = createStrokeGlyph('M9 5l7 7-7 7');
 export const ChevronDownGlyph = createStrokeGlyph('M5 9l7 7 7-7');
 export const ChevronUpGlyph = createStrokeGlyph('M5 15l7-7 7 7');
+export const SearchGlyph = createStrokeGlyph(
+  'M11 18a7 7 0 1 0 0-14 7 7 0 0 0 0 14Zm5.2-1.8l4.3 4.3',
+  2.4,
+);
 export const OfflineGlyph = createStrokeGlyph(
   'M2.5 9a14.5 14.5 0 0 1 19 0M5.8 12.6a9.6 9.6 0 0 1 12.4 0M9 16.1a4.8 4.8 0 0 1 6 0M12 19.6v.1M4 3.5l16 17',
   1.75,

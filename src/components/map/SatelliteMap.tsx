@@ -67,25 +67,29 @@ export function SatelliteMap({
   const hasNotice =
     noticeTop !== undefined && (tileStatus === 'failed' || !isOnline);
   return (
-    <View
-      onLayout={handleLayout}
-      className={clsx(
-        'overflow-hidden bg-overlay',
-        !isInteractive && 'pointer-events-none',
-        className,
-      )}>
-      <MapView
-        camera={camera}
-        polylines={polylines}
-        markers={markers}
-        isInteractive={isInteractive}
-        attributionInset={attributionInset}
-        onTilesLoaded={() => setTileStatus('loaded')}
-        {...handlers}
-      />
+    <>
+      {' '}
+      <View
+        onLayout={handleLayout}
+        className={clsx(
+          'overflow-hidden bg-overlay',
+          !isInteractive && 'pointer-events-none',
+          className,
+        )}>
+        <MapView
+          camera={camera}
+          polylines={polylines}
+          markers={markers}
+          isInteractive={isInteractive}
+          attributionInset={attributionInset}
+          onTilesLoaded={() => setTileStatus('loaded')}
+          {...handlers}
+        />
+      </View>
+      {/* A sibling of the map, so that it can be stacked above the header's scrim. */}
       {hasNotice && (
         <View
-          className="pointer-events-none absolute inset-x-16 items-center"
+          className="pointer-events-none absolute inset-x-16 z-10 items-center"
           style={{top: noticeTop}}>
           <View className="rounded-medium border border-overlayBorder bg-overlayTranslucent px-3 py-1.5">
             <AppText
@@ -97,6 +101,6 @@ export function SatelliteMap({
           </View>
         </View>
       )}
-    </View>
+    </>
   );
 }

@@ -76,6 +76,12 @@ export function NativeMapView({
       onMapReady={() => setIsReady(true)}
       onMapLoaded={onTilesLoaded}
       onPress={handlePress}
+      // A screen that follows the position must stop moving the camera as soon as a drag starts.
+      onRegionChangeStart={(_region, {isGesture}) => {
+        if (isGesture) {
+          void reportCamera(true);
+        }
+      }}
       onRegionChangeComplete={(_region, {isGesture = false}) =>
         void reportCamera(isGesture)
       }>

@@ -38,7 +38,7 @@ function formatDetail({
           ? 'inbox.details.arrived'
           : 'inbox.details.arrivedMany',
         {
-          rank: formatCount(bestRank ?? 0),
+          rank: bestRank ?? '',
           names: formatPigeonLabels(pigeonLabels, pigeonCount),
         },
       );

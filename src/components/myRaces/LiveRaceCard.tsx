@@ -2,35 +2,19 @@ import type {ReactNode} from 'react';
 import {useIsSignedIn} from '../../hooks/account/useUserId';
 import {useLatestLiveRace} from '../../hooks/myRaces/useLatestLiveRace';
 import {useMyRaces} from '../../hooks/myRaces/useMyRaces';
-import type {MyRace, Race} from '../../services/api/generated';
-import {createEmptyMyRace, isRaceActive} from '../../services/myRaceChanges';
-import {Card} from '../base/Card';
+import type {MyRace} from '../../services/api/generated';
+import {createEmptyMyRace} from '../../services/myRaceChanges';
 import {QueryFallback, type QueryStatus} from '../feedback/QueryFallback';
 import {Skeleton, SkeletonBlock} from '../feedback/Skeleton';
 import {FeaturedRaceCard} from './FeaturedRaceCard';
 import {InvitationCard} from './InvitationCard';
 
-/** Prefers a race with the user's pigeons, then any live race, then the next followed race. */
-function selectFeaturedRace(
-  myRaces: MyRace[],
-  latestLiveRace: Race | undefined,
-): MyRace | undefined {
-  const activeRaces = myRaces.filter(({race}) => isRaceActive(race));
-  return (
-    activeRaces.find(({entryCount}) => entryCount > 0) ??
-    activeRaces.find(({race}) => race.status === 'live') ??
-    (latestLiveRace && createEmptyMyRace(latestLiveRace)) ??
-    activeRaces[0]
-  );
-}
-
-function CardContent({
-  query,
-  myRace,
-}: {
+interface CardContentProps {
   query: QueryStatus;
   myRace: MyRace | undefined;
-}): ReactNode {
+}
+
+function CardContent({query, myRace}: CardContentProps): ReactNode {
   if (myRace) {
     return <FeaturedRaceCard myRace={myRace} />;
   }
@@ -38,27 +22,21 @@ function CardContent({
     return <InvitationCard />;
   }
   return (
-    <Card>
-      <QueryFallback
-        query={query}
-        skeleton={
-          <Skeleton>
-            <SkeletonBlock className="h-[230px] rounded-large" />
-          </Skeleton>
-        }
-      />
-    </Card>
+    <QueryFallback
+      isCompact
+      query={query}
+      skeleton={
+        <Skeleton>
+          <SkeletonBlock className="h-[226px] rounded-large" />
+        </Skeleton>
+      }
+    />
   );
 }
 
 function UserCard(): ReactNode {
-  const {myRaces, latestLiveRace, query} = useMyRaces();
-  return (
-    <CardContent
-      query={query}
-      myRace={selectFeaturedRace(myRaces, latestLiveRace)}
-    />
-  );
+  const {featuredRace, query} = useMyRaces();
+  return <CardContent query={query} myRace={featuredRace} />;
 }
 
 function VisitorCard(): ReactNode {
@@ -66,7 +44,7 @@ function VisitorCard(): ReactNode {
   return (
     <CardContent
       query={query}
-      myRace={selectFeaturedRace([], latestLiveRace)}
+      myRace={latestLiveRace && createEmptyMyRace(latestLiveRace)}
     />
   );
 }

@@ -64,6 +64,7 @@ export function ArrivalReminderButton({
       icon={reminder ? CheckGlyph : NotificationBing}
       variant={reminder ? 'selected' : 'outline'}
       size="small"
+      className="grow"
       onPress={() => void toggleReminder().catch(showErrorToast)}
     />
   );

@@ -3,7 +3,7 @@ import type {Race} from '../../services/api/generated';
 import {listRacesOptions} from '../../services/api/generated/@tanstack/react-query.gen';
 import {useLiveRefetch} from '../races/useLiveRefetch';
 
-/** For a visitor; a signed-in user gets the same race from `useMyRaces`. */
+/** For a visitor; a signed-in user gets this race through `useMyRaces`. */
 export function useLatestLiveRace(): {
   latestLiveRace: Race | undefined;
   query: UseQueryResult;

@@ -48,6 +48,19 @@ function applyFollowActions(
   return [...racesById.values()];
 }
 
+/** Prefers a race with the user's pigeons, then any live race, then the next followed race. */
+function selectFeaturedRace(
+  myRaces: MyRace[],
+  latestLiveRace: Race | null | undefined,
+): MyRace | undefined {
+  const activeRaces = myRaces.filter(({race}) => isRaceActive(race));
+  return (
+    activeRaces.find(({entryCount}) => entryCount > 0) ??
+    activeRaces.find(({race}) => race.status === 'live') ??
+    (latestLiveRace ? createEmptyMyRace(latestLiveRace) : activeRaces[0])
+  );
+}
+
 /** A room is joined right after a fetch or a reconnection, and `useNotificationRefetch` handles the latter. */
 function applyRaceEvent(event: RealtimeEvent): boolean {
   return event.type === 'resultAdded'
@@ -58,7 +71,8 @@ function applyRaceEvent(event: RealtimeEvent): boolean {
 /** Returns the followed races with queued follows and claims applied, and keeps them current over the socket. */
 export function useMyRaces(): {
   myRaces: FollowedRace[];
-  latestLiveRace: Race | undefined;
+  /** The race of Home's card. */
+  featuredRace: MyRace | undefined;
   query: MyRacesQuery;
 } {
   const query = useMyRacesQuery();
@@ -71,12 +85,14 @@ export function useMyRaces(): {
       followActions,
     ).sort(compareMyRaces);
   }, [query.data, followActions, claimChanges]);
-  const latestLiveRace = query.data?.[0]?.latestLiveRace ?? undefined;
+  const featuredRace = selectFeaturedRace(
+    myRaces,
+    query.data?.[0]?.latestLiveRace,
+  );
 
-  const activeRaces = [
-    ...(latestLiveRace ? [latestLiveRace] : []),
-    ...myRaces.map(({race}) => race).filter(isRaceActive),
-  ];
+  const activeRaces = (featuredRace ? [featuredRace, ...myRaces] : myRaces)
+    .map(({race}) => race)
+    .filter(isRaceActive);
   useLiveRefetch(
     activeRaces.slice(0, MAX_ROOM_COUNT).map(race => race.id),
     listMyRacesInfiniteQueryKey(),
@@ -87,5 +103,5 @@ export function useMyRaces(): {
     [myRaces],
   );
 
-  return {myRaces, latestLiveRace, query};
+  return {myRaces, featuredRace, query};
 }

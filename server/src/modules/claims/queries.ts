@@ -70,6 +70,10 @@ export async function claimRaceResults(
   userId: string,
   raceId: string,
 ): Promise<void> {
+  // Waiting for the race's lock prevents a deadlock with an import that updates the same rows in another order.
+  await transaction.query('SELECT 1 FROM races WHERE id = $1 FOR SHARE', [
+    raceId,
+  ]);
   const {rowCount: claimCount} = await transaction.query(
     `UPDATE result_entries SET claimed_by_user_id = $1
      WHERE race_id = $2 AND claimed_by_user_id IS NULL

@@ -1,3 +1,5 @@
+import {readFile} from 'node:fs/promises';
+import {storeImage} from '../../src/modules/uploads/imageFiles.js';
 import {TEST_ACCOUNTS, TEST_ORGANIZER_ID} from '../testAccounts.js';
 import {ORGANIZER_PROFILES} from './organizerProfiles.js';
 import type {SeedContext} from './seedStep.js';
@@ -41,7 +43,36 @@ export const SAMPLE_ORGANIZERS: Record<OrganizerKey, SampleOrganizer> = {
   bohai: createSampleOrganizer('bohai', 12),
 };
 
-export async function seedOrganizers({database}: SeedContext): Promise<void> {
+/** The other organizers show their initials. */
+const LOGO_KEYS: OrganizerKey[] = [
+  'jingyun',
+  'haihe',
+  'yanzhao',
+  'chaobai',
+  'daxing',
+  'langfang',
+  'jinnan',
+];
+
+async function seedLogos({database, imageStorage}: SeedContext): Promise<void> {
+  for (const key of LOGO_KEYS) {
+    const {id, ownerUserId} = SAMPLE_ORGANIZERS[key];
+    const bytes = await readFile(new URL(`logos/${key}.png`, import.meta.url));
+    const logoUrl = await storeImage(
+      database,
+      imageStorage,
+      ownerUserId,
+      bytes,
+    );
+    await database.query('UPDATE organizers SET logo_url = $2 WHERE id = $1', [
+      id,
+      logoUrl,
+    ]);
+  }
+}
+
+export async function seedOrganizers(context: SeedContext): Promise<void> {
+  const {database} = context;
   for (const [key, organizer] of Object.entries(SAMPLE_ORGANIZERS)) {
     await database.query(
       `INSERT INTO users (id, auth_subject, display_name) VALUES ($1, $2, $3)
@@ -71,4 +102,5 @@ export async function seedOrganizers({database}: SeedContext): Promise<void> {
       [organizer.id, organizer.ownerUserId],
     );
   }
+  await seedLogos(context);
 }

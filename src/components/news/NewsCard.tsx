@@ -12,11 +12,17 @@ import {formatNewsSource} from './newsSource';
 
 interface NewsCardProps {
   item: NewsSummary;
+  /** For a list whose items all have one source. */
+  isSourceHidden?: boolean;
   /** Shown at the right, as its own control. */
   action?: ReactNode;
 }
 
-export function NewsCard({item, action}: NewsCardProps): ReactNode {
+export function NewsCard({
+  item,
+  isSourceHidden,
+  action,
+}: NewsCardProps): ReactNode {
   const navigation = useNavigation();
   return (
     <Card className="flex-row items-center pr-3">
@@ -34,13 +40,15 @@ export function NewsCard({item, action}: NewsCardProps): ReactNode {
             {item.title}
           </AppText>
           <View className="flex-row flex-wrap gap-x-2">
-            <AppText
-              variant="labelSmall"
-              color="textAccent"
-              numberOfLines={1}
-              className="shrink">
-              {formatNewsSource(item)}
-            </AppText>
+            {!isSourceHidden && (
+              <AppText
+                variant="labelSmall"
+                color="textAccent"
+                numberOfLines={1}
+                className="shrink">
+                {formatNewsSource(item)}
+              </AppText>
+            )}
             <AppText variant="labelSmall" color="textSecondary">
               {formatDay(item.publishedAt)}
             </AppText>

@@ -9,13 +9,7 @@ import {TONES, type Tone} from '../base/tones';
 import {Icon} from '../icons/Icon';
 import {PhotoImage} from '../media/PhotoImage';
 
-const INITIALS_TONES: Tone[] = [
-  'accent',
-  'positive',
-  'warning',
-  'primary',
-  'danger',
-];
+const INITIALS_TONES: Tone[] = ['accent', 'primary', 'warning'];
 const RADIUS_RATIO = 15 / 48;
 
 interface OrganizerLogoProps {

@@ -36,6 +36,7 @@ export function ConsoleNewsScreen(): ReactNode {
         renderItem={({item}) => (
           <NewsCard
             item={item}
+            isSourceHidden
             action={
               <IconButton
                 icon={Edit2}

@@ -1,10 +1,10 @@
 import {useNavigation} from '@react-navigation/native';
-import SearchNormal1 from 'iconsax-react-nativejs/dist/esm/SearchNormal1';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useDebounce} from 'use-debounce';
 import {EmptyState} from '../../components/feedback/EmptyState';
 import {RowSkeleton} from '../../components/feedback/Skeleton';
+import {SearchGlyph} from '../../components/icons/glyphs';
 import {QueryList} from '../../components/layout/QueryList';
 import {Screen} from '../../components/layout/Screen';
 import {StackHeader} from '../../components/layout/StackHeader';
@@ -36,7 +36,7 @@ export function OrganizerDirectoryScreen(): ReactNode {
   const emptyState =
     isFiltered || query.isPlaceholderData ? (
       <EmptyState
-        icon={SearchNormal1}
+        icon={SearchGlyph}
         title={t('organizers.noMatchTitle')}
         message={t('organizers.noMatchMessage')}
         action={{

@@ -1,16 +1,16 @@
 import LampCharge from 'iconsax-react-nativejs/dist/esm/LampCharge';
 import type {ReactNode} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
 import {AppText} from '../../../components/base/AppText';
 import {Icon} from '../../../components/icons/Icon';
 import {parseArticleBody, type ArticleBlock} from '../../../utils/articleText';
 
 // Long-form text is larger and looser than the type scale's body text.
-const styles = StyleSheet.create({prose: {fontSize: 17, lineHeight: 28}});
+const PROSE_STYLE = {fontSize: 17, lineHeight: 28};
 
 function ProseText({text}: {text: string}): ReactNode {
   return (
-    <AppText selectable className="shrink" style={styles.prose}>
+    <AppText selectable className="shrink" style={PROSE_STYLE}>
       {text}
     </AppText>
   );

@@ -8,6 +8,8 @@ import {NewsCover} from '../../../components/news/NewsCover';
 import type {NewsDraft} from '../../../hooks/news/useSaveNewsItem';
 import {NewsImagesField} from './NewsImagesField';
 
+const BODY_INPUT_STYLE = {minHeight: 240};
+
 export function NewsFields({
   control,
 }: {
@@ -28,6 +30,7 @@ export function NewsFields({
           label={t('newsEditor.body')}
           hint={t('newsEditor.bodyHint')}
           multiline
+          style={BODY_INPUT_STYLE}
         />
       </Card>
       <Card className="gap-3 p-4">

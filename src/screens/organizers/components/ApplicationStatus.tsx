@@ -18,6 +18,7 @@ import {ScreenFooter} from '../../../components/layout/ScreenFooter';
 import {ScrollContent} from '../../../components/layout/ScrollContent';
 import {OrganizerLogo} from '../../../components/organizers/OrganizerLogo';
 import {useApprovedOrganizerId} from '../../../hooks/account/useUserId';
+import {useOperator} from '../../../hooks/moderation/useOperator';
 import type {
   OrganizerStatus,
   OwnOrganizer,
@@ -65,6 +66,21 @@ function ApplicationSummary({organizer}: {organizer: OwnOrganizer}): ReactNode {
   );
 }
 
+function AppealContact(): ReactNode {
+  const {t} = useTranslation();
+  const {data: operator} = useOperator();
+  return (
+    operator && (
+      <AppText
+        selectable
+        color="textSecondary"
+        className="px-4 py-2 text-center">
+        {t('organizerApplication.appeal', {email: operator.contactEmail})}
+      </AppText>
+    )
+  );
+}
+
 export function ApplicationStatus({
   organizer,
   onRefresh,
@@ -84,6 +100,7 @@ export function ApplicationStatus({
         />
         <StatusReason reason={organizer.statusReason} />
         <ApplicationSummary organizer={organizer} />
+        {status === 'suspended' && <AppealContact />}
       </ScrollContent>
       <ScreenFooter>
         {status === 'pending' && (

@@ -49,7 +49,7 @@ function ActivityCard({row}: {row: ActivityRow}): ReactNode {
     case 'posts':
       return <PostCard post={row.record} />;
     case 'news':
-      return <NewsCard item={row.record} />;
+      return <NewsCard item={row.record} isSourceHidden />;
   }
 }
 

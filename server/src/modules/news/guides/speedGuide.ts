@@ -36,7 +36,7 @@ export const speedGuide: Guide = {
   ),
   texts: {
     en: {
-      title: 'How speed is computed, and why first home may not win',
+      title: 'Race speed: why first home may not win',
       body: `Pigeons start together but fly to different lofts, so a race is won on speed, in metres per minute.
 > Speed = distance in metres ÷ flying time in minutes
 

@@ -5,10 +5,12 @@ import {createPool} from '../database/pool.js';
 import {createLogger} from '../logger.js';
 import type {AdminContext} from './adminContext.js';
 import {registerGuideCommands} from './guideCommands.js';
+import {registerModerationCommands} from './moderationCommands.js';
 import {registerNewsCommands} from './newsCommands.js';
 import {registerOrganizerCommands} from './organizerCommands.js';
 import {createAdminOutput, escapeControlCharacters} from './output.js';
 import {registerRoleCommands} from './roleCommands.js';
+import {registerUserCommands} from './userCommands.js';
 
 export function createAdminProgram(context: AdminContext): Command {
   const program = new Command('admin')
@@ -18,6 +20,8 @@ export function createAdminProgram(context: AdminContext): Command {
   registerNewsCommands(program, context);
   registerGuideCommands(program, context);
   registerRoleCommands(program, context);
+  registerModerationCommands(program, context);
+  registerUserCommands(program, context);
   return program;
 }
 

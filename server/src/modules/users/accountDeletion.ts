@@ -1,8 +1,9 @@
-import type {AppContext} from '../../context.js';
+import type pg from 'pg';
+import type {ImageStorage} from '../../clients/imageStorage.js';
 import type {Database} from '../../database/pool.js';
 import {runTransaction} from '../../database/transaction.js';
-import {getUserRoom} from '../../realtime/rooms.js';
 import {deleteUnusedImages} from '../uploads/cleanup.js';
+import {closeOwnedOrganizer, type ClosureEvents} from './organizerClosure.js';
 
 /** The deletion changes these posts. Locking them in one order keeps two deletions from deadlocking. */
 async function lockAffectedPosts(
@@ -44,13 +45,17 @@ async function deleteUserRows(
 }
 
 export async function deleteAccount(
-  {database, imageStorage, realtime}: AppContext,
+  pool: pg.Pool,
+  imageStorage: ImageStorage,
   userId: string,
-): Promise<void> {
-  const uploadUrls = await runTransaction(database, async transaction => {
+): Promise<ClosureEvents> {
+  const {events, uploadUrls} = await runTransaction(pool, async transaction => {
     await lockAffectedPosts(transaction, userId);
-    return deleteUserRows(transaction, userId);
+    return {
+      events: await closeOwnedOrganizer(transaction, userId),
+      uploadUrls: await deleteUserRows(transaction, userId),
+    };
   });
-  realtime.in(getUserRoom(userId)).disconnectSockets();
-  await deleteUnusedImages(database, imageStorage, uploadUrls);
+  await deleteUnusedImages(pool, imageStorage, uploadUrls);
+  return events;
 }

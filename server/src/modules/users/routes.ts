@@ -1,7 +1,10 @@
 import {z} from 'zod';
 import {defineRoute} from '../../http/route.js';
 import {idParamsSchema} from '../../http/schemas.js';
+import {getUserRoom} from '../../realtime/rooms.js';
 import {assertPermittedText} from '../moderation/prohibitedTerms.js';
+import {publishNotifications} from '../notifications/createNotifications.js';
+import {emitRaceStatus} from '../races/raceChanges.js';
 import {deleteUnusedImages} from '../uploads/cleanup.js';
 import {assertOwnUploads} from '../uploads/queries.js';
 import {deleteAccount} from './accountDeletion.js';
@@ -51,7 +54,16 @@ const deleteMeRoute = defineRoute({
   operationId: 'deleteMe',
   summary: "Delete the caller's account with its data and photos",
   access: 'account',
-  handler: ({caller}, context) => deleteAccount(context, caller.id),
+  async handler({caller}, {database, imageStorage, realtime}) {
+    const {closedRaces, recipientIds} = await deleteAccount(
+      database,
+      imageStorage,
+      caller.id,
+    );
+    realtime.in(getUserRoom(caller.id)).disconnectSockets();
+    closedRaces.forEach(race => emitRaceStatus(realtime, race));
+    publishNotifications(realtime, recipientIds);
+  },
 });
 
 const getUserProfileRoute = defineRoute({

@@ -45,9 +45,11 @@ export const publicProfileSchema = z
   })
   .meta({id: 'PublicProfile'});
 
+export const displayNameSchema = createTextSchema(1, 40);
+
 export const profileUpdateSchema = z
   .object({
-    displayName: createTextSchema(1, 40),
+    displayName: displayNameSchema,
     avatarUrl: uploadUrlSchema.nullable(),
     loftLat: latitudeSchema.nullable(),
     loftLng: longitudeSchema.nullable(),

@@ -28,7 +28,10 @@ export function PostHeader({post}: {post: Post}): ReactNode {
   }
 
   return (
-    <Touchable role="link" onPress={openPublisher} className="flex-row gap-2.5">
+    <Touchable
+      role="link"
+      onPress={openPublisher}
+      className="flex-row items-center gap-2.5">
       {organizer ? (
         <OrganizerLogo
           name={organizer.name}
@@ -38,18 +41,22 @@ export function PostHeader({post}: {post: Post}): ReactNode {
       ) : (
         <Avatar name={author.displayName} photo={author.avatarUrl} />
       )}
-      <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-2 gap-y-0.5 self-center">
-        <View className="max-w-full">
-          <AppText variant="headline" numberOfLines={1}>
-            {getPublisherName(post)}
-          </AppText>
+      <View className="flex-1">
+        <AppText variant="headline" numberOfLines={1}>
+          {getPublisherName(post)}
+        </AppText>
+        <View className="flex-row flex-wrap items-center gap-x-2">
+          {organizer && (
+            <Badge
+              label={t('me.roles.organizer')}
+              tone="accent"
+              icon={Verify}
+            />
+          )}
           <AppText variant="labelSmall" color="textSecondary">
             {formatAge(post.createdAt, nowMs)}
           </AppText>
         </View>
-        {organizer && (
-          <Badge label={t('me.roles.organizer')} tone="accent" icon={Verify} />
-        )}
       </View>
     </Touchable>
   );

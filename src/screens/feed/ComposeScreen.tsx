@@ -50,7 +50,7 @@ function ComposeForm({route}: ScreenProps<'Compose'>): ReactNode {
         <Card className="gap-3 p-4">
           <PublisherField control={control} organizer={organizer} />
           <PostTextField control={control} />
-          <PostPhotosField control={control} isDraft={isDraft} />
+          <PostPhotosField form={form} isDraft={isDraft} />
         </Card>
         <PigeonTagField control={control} />
         <Button

@@ -15,8 +15,8 @@ import {useDiscardGuard} from '../../../hooks/forms/useDiscardGuard';
 import {zCommentInput} from '../../../services/api/generated/zod.gen';
 import {queueContent} from '../../../store/actionQueue/queueContent';
 
-/** The field starts as one line and grows to five. */
-const INPUT_STYLE = {minHeight: 46, maxHeight: 140};
+const ONE_LINE_STYLE = {minHeight: 48, maxHeight: 48};
+const GROWING_STYLE = {minHeight: 48, maxHeight: 140};
 
 const formSchema = z.object({
   text: z.string().trim().pipe(zCommentInput.shape.text),
@@ -69,10 +69,10 @@ export function CommentForm({
           aria-label={t('comments.placeholder')}
           placeholder={t('comments.placeholder')}
           multiline
-          style={INPUT_STYLE}
+          style={hasText ? GROWING_STYLE : ONE_LINE_STYLE}
           className="flex-1"
         />
-        <View className="pt-0.5">
+        <View className="pt-[3px]">
           <IconButton
             icon={Send2}
             label={t('comments.send')}

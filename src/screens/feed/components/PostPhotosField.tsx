@@ -1,6 +1,6 @@
 import GalleryAdd from 'iconsax-react-nativejs/dist/esm/GalleryAdd';
 import {useState, type ReactNode} from 'react';
-import {useController, type Control} from 'react-hook-form';
+import {useController, type UseFormReturn} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {AppText} from '../../../components/base/AppText';
@@ -45,17 +45,17 @@ function SelectedPhoto({
 }
 
 interface PostPhotosFieldProps {
-  control: Control<PostDraft>;
+  form: UseFormReturn<PostDraft>;
   /** A draft's photos are copied out of temporary storage as soon as they are picked. */
   isDraft: boolean;
 }
 
 export function PostPhotosField({
-  control,
+  form,
   isDraft,
 }: PostPhotosFieldProps): ReactNode {
   const {t} = useTranslation();
-  const {field} = useController({control, name: 'photos'});
+  const {field} = useController({control: form.control, name: 'photos'});
   const [errorMessage, setErrorMessage] = useState<string>();
   const photos = field.value;
   const remainingCount = MAX_PHOTO_COUNT - photos.length;
@@ -75,7 +75,10 @@ export function PostPhotosField({
     const newPhotos = isDraft
       ? await Promise.all(pickedPhotos.map(storePhoto))
       : pickedPhotos;
-    field.onChange([...photos, ...newPhotos]);
+    // The user can change the photos while the picker is still processing its selection.
+    field.onChange(
+      [...form.getValues('photos'), ...newPhotos].slice(0, MAX_PHOTO_COUNT),
+    );
   }
 
   function removePhoto(removedIndex: number): void {

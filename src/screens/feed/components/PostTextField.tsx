@@ -7,6 +7,9 @@ import type {PostDraft} from '../../../store/postDraftStore';
 import {MAX_TEXT_LENGTH} from '../postForm';
 import {LimitCounter} from './LimitCounter';
 
+/** Longer text scrolls inside the field, which keeps the caret above the keyboard. */
+const INPUT_STYLE = {maxHeight: 216};
+
 export function PostTextField({
   control,
 }: {
@@ -29,6 +32,7 @@ export function PostTextField({
         aria-label={t('compose.text')}
         placeholder={t('compose.placeholder')}
         multiline
+        style={INPUT_STYLE}
       />
     </View>
   );

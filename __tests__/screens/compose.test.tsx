@@ -1,0 +1,198 @@
+import {screen, waitFor} from '@testing-library/react-native';
+import {http} from 'msw';
+import {OTHER_FANCIER} from '../../dev/api/feedApi';
+import {
+  createProblemResponse,
+  FAKE_API_URL,
+  handleOperation,
+} from '../../dev/api/handler';
+import {createPigeon} from '../../dev/api/pigeonApi';
+import {createFakeFileStorage} from '../../dev/fakes/fakeStorage';
+import {
+  api,
+  apiServer,
+  createPickedFile,
+  platform,
+  storeSession,
+} from '../support/environment';
+import {
+  fillField,
+  pressControl,
+  renderApp,
+  restartApp,
+  setDeviceState,
+} from '../support/renderApp';
+
+let storedFiles: Map<string, string>;
+
+beforeEach(async () => {
+  storedFiles = new Map();
+  platform.fileStorage = createFakeFileStorage(storedFiles);
+  await storeSession();
+});
+
+async function writePostWithPhoto(text: string) {
+  await fillField('Text', text);
+  platform.pickers.setNextSelection([createPickedFile()]);
+  await pressControl('Add photos');
+  await screen.findByRole('button', {name: 'Remove photo 1'});
+}
+
+it('refuses a post with neither text nor a photo', async () => {
+  await renderApp('compose');
+
+  await pressControl('Post');
+
+  expect(
+    await screen.findByText('Write something or add a photo.'),
+  ).toBeOnTheScreen();
+});
+
+it('counts the text in code points', async () => {
+  await renderApp('compose');
+
+  await fillField('Text', '归巢🕊');
+
+  expect(screen.getByText('3 / 1000')).toBeOnTheScreen();
+});
+
+it('refuses a photo over 10 MB', async () => {
+  await renderApp('compose');
+  platform.pickers.setNextSelection([
+    createPickedFile({sizeBytes: 10 * 1024 * 1024 + 1}),
+  ]);
+
+  await pressControl('Add photos');
+
+  expect(
+    await screen.findByText('Each photo can be up to 10 MB.'),
+  ).toBeOnTheScreen();
+});
+
+it('publishes the text and photo of a draft after a restart', async () => {
+  await renderApp('compose');
+  await writePostWithPhoto('Half written');
+
+  await restartApp('compose');
+  await pressControl('Post');
+
+  await waitFor(() =>
+    expect(api.feed.records.posts).toMatchObject([
+      {text: 'Half written', photoUrls: [expect.any(String)]},
+    ]),
+  );
+});
+
+it('starts empty after the draft is published', async () => {
+  await renderApp('compose');
+  await writePostWithPhoto('Finished');
+  await pressControl('Post');
+  await screen.findByRole('button', {name: 'Like, 0 likes'});
+
+  await pressControl('New post');
+
+  expect(await screen.findByLabelText('Text')).toHaveDisplayValue('');
+});
+
+it("does not show one account's draft to another", async () => {
+  await renderApp('compose');
+  await fillField('Text', 'Half written');
+
+  await storeSession({id: OTHER_FANCIER.id});
+  await restartApp('compose');
+
+  expect(await screen.findByLabelText('Text')).toHaveDisplayValue('');
+});
+
+it("deletes a discarded draft's photo file", async () => {
+  await renderApp('compose');
+  await writePostWithPhoto('Half written');
+
+  await pressControl('Discard draft');
+  await pressControl('Discard');
+
+  await waitFor(() => expect(storedFiles.size).toBe(0));
+});
+
+it('publishes the text and pigeon that a result proposes', async () => {
+  const pigeon = createPigeon({name: 'Silver Arrow'});
+  api.pigeons.records.pigeons = [pigeon];
+  await renderApp(`compose?pigeonId=${pigeon.id}&text=Fourth`);
+  await screen.findByText('Silver Arrow');
+
+  await pressControl('Post');
+
+  await waitFor(() =>
+    expect(api.feed.records.posts).toMatchObject([
+      {text: 'Fourth', pigeonId: pigeon.id},
+    ]),
+  );
+});
+
+it('publishes a refused post with its photo after an edit', async () => {
+  await renderApp('compose');
+  apiServer.use(
+    http.put(
+      `${FAKE_API_URL}/posts/:id`,
+      () => createProblemResponse(422, 'prohibitedText', 'text'),
+      {once: true},
+    ),
+  );
+  await writePostWithPhoto('Rude words');
+  await pressControl('Post');
+
+  await pressControl('Not saved');
+  await pressControl('Edit');
+  await fillField('Text', 'Kind words');
+  await pressControl('Post');
+
+  await waitFor(() =>
+    expect(api.feed.records.posts).toMatchObject([
+      {text: 'Kind words', photoUrls: [expect.any(String)]},
+    ]),
+  );
+});
+
+it('saves a new display name and avatar', async () => {
+  await renderApp('me/edit');
+  await fillField('Display name', 'Silver Loft');
+  platform.pickers.setNextSelection([createPickedFile()]);
+  await pressControl('Add photo');
+
+  await pressControl('Save profile');
+
+  await waitFor(() =>
+    expect(api.account.records.user).toMatchObject({
+      displayName: 'Silver Loft',
+      avatarUrl: api.account.records.uploadUrls[0],
+    }),
+  );
+});
+
+it("removes the account's queued post, draft and photo files when it is deleted", async () => {
+  await setDeviceState({isOnline: false});
+  await renderApp('compose');
+  await writePostWithPhoto('Queued text');
+  await pressControl('Post');
+  await pressControl('New post');
+  await writePostWithPhoto('Draft text');
+  apiServer.use(
+    handleOperation('post', '/uploads', () =>
+      createProblemResponse(503, 'serviceUnavailable'),
+    ),
+  );
+  await restartApp('me/delete');
+  await setDeviceState({isOnline: true});
+
+  await pressControl('Delete my account');
+  await pressControl('Delete for good');
+  await screen.findByText('Your account has been deleted.');
+
+  expect(storedFiles.size).toBe(0);
+  expect(await platform.keyValueStorage.getItem('actionQueue')).not.toContain(
+    'Queued text',
+  );
+  expect(await platform.keyValueStorage.getItem('postDrafts')).not.toContain(
+    'Draft text',
+  );
+});

@@ -9,6 +9,7 @@ import {useEffect, useRef, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Keyboard, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import Toast from 'react-native-toast-message';
 import {useHardwareBack} from '../../hooks/device/useHardwareBack';
 import {useKeyboardHeight} from '../../hooks/device/useKeyboardHeight';
 import {AppText} from '../base/AppText';
@@ -70,6 +71,8 @@ export function ModalSheet({
   useEffect(() => {
     if (isOpen) {
       Keyboard.dismiss();
+      // A toast would cover the sheet's buttons.
+      Toast.hide();
       sheetRef.current?.present();
     } else if (isPresentedRef.current) {
       sheetRef.current?.dismiss();

@@ -30,3 +30,8 @@ CREATE INDEX result_entries_rank ON result_entries (race_id, rank, ring_key);
 CREATE INDEX result_entries_claim ON result_entries (claimed_by_user_id, race_id)
   WHERE claimed_by_user_id IS NOT NULL;
 CREATE INDEX result_entries_provisional ON result_entries (race_id, speed_mpm) WHERE is_provisional;
+
+-- A live race is newer than the table's statistics, so the planner would expect one row for it and scan the
+-- whole race to find one ring. Without statistics it expects 0.5% of the table, which is close to a real race.
+ALTER TABLE race_entries ALTER COLUMN race_id SET STATISTICS 0;
+ALTER TABLE result_entries ALTER COLUMN race_id SET STATISTICS 0;

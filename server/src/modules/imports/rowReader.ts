@@ -78,15 +78,12 @@ export class RowReader {
 
   readOwnerName(row: SheetRow): string | undefined {
     const ownerName = normalizeOwnerName(this.getText(row, 'owner'));
-    if (
-      ownerName === '' ||
-      Array.from(ownerName).length > MAX_OWNER_NAME_LENGTH
-    ) {
-      this.addError(
-        row,
-        'owner',
-        ownerName === '' ? 'missingValue' : 'ownerTooLong',
-      );
+    // Code points are counted only when the cheaper UTF-16 length is over the limit.
+    const isTooLong =
+      ownerName.length > MAX_OWNER_NAME_LENGTH &&
+      Array.from(ownerName).length > MAX_OWNER_NAME_LENGTH;
+    if (ownerName === '' || isTooLong) {
+      this.addError(row, 'owner', isTooLong ? 'ownerTooLong' : 'missingValue');
       return undefined;
     }
     return ownerName;

@@ -2,6 +2,7 @@ const LAST_SIX_DIGIT_SERIAL_YEAR = 2014;
 const MAX_FOREIGN_RING_LENGTH = 32;
 const MIN_FOREIGN_DIGIT_COUNT = 5;
 
+const STORED_RING_PATTERN = /^(?:19|20)\d\d-\d\d-\d{7}$/;
 const ALLOWED_TEXT_PATTERN = /^[A-Z\d\p{Script=Han}\p{Dash}\s./_·]+$/u;
 const GROUP_PATTERN = /[A-Z]+|\d+|\p{Script=Han}+/gu;
 // Year, province and serial, then an optional roster mark such as T or 幼.
@@ -9,6 +10,10 @@ const SEPARATED_RING_PATTERN =
   /^(?:CHN-)?((?:19|20)?\d\d)-(\d\d)-(\d{6,7})(?:-\D)?$/u;
 const UNSEPARATED_RING_PATTERN =
   /^(?:CHN-)?((?:19|20)\d\d)-?(\d\d)-?(\d{7})(?:-\D)?$/u;
+
+function joinGroups(text: string): string {
+  return text.match(GROUP_PATTERN)?.join('-') ?? '';
+}
 
 function parseChineseRing(text: string): string | undefined {
   const match =
@@ -37,12 +42,18 @@ function parseForeignRing(text: string): string | undefined {
 
 /** Returns the stored form of a typed ring number, or undefined when `input` is not a ring number. */
 export function normalizeRingNumber(input: string): string | undefined {
+  if (STORED_RING_PATTERN.test(input)) {
+    return input;
+  }
   const text = input.normalize('NFKC').toUpperCase();
   if (!ALLOWED_TEXT_PATTERN.test(text)) {
     return undefined;
   }
-  const hyphenatedText = text.match(GROUP_PATTERN)?.join('-') ?? '';
-  return parseChineseRing(hyphenatedText) ?? parseForeignRing(hyphenatedText);
+  return (
+    parseChineseRing(joinGroups(text)) ??
+    parseChineseRing(joinGroups(text.replace(/\s/g, ''))) ??
+    parseForeignRing(joinGroups(text))
+  );
 }
 
 /** Returns the value that matching and uniqueness use; equal to the `ring_key` columns. */

@@ -5,6 +5,8 @@ import type {ImportError} from '../schemas.js';
 import {findDayMs, tokenizeDate} from './dates.js';
 import {parseTime} from './times.js';
 
+const DOTTED_DATE_PATTERN = /^\d+\.\d+\.\d+$/;
+
 type ErrorCode = ImportError['code'];
 
 export type ParsedArrival =
@@ -35,10 +37,13 @@ export function createArrivalParser(
   }
 
   return input => {
-    const time = parseTime(
-      input.normalize('NFKC').toUpperCase().replace(/^'/, ''),
-    );
-    if (!time) {
+    const text = input.normalize('NFKC').toUpperCase().replace(/^'/, '');
+    const time = parseTime(text);
+    // 15.11.26 has the form of a time; when it also spells a day of the race, it is a date that lacks its time.
+    if (
+      !time ||
+      (DOTTED_DATE_PATTERN.test(text) && typeof resolveDay(text) === 'number')
+    ) {
       return {errorCode: 'invalidArrival'};
     }
     const day = resolveDay(time.dateText);

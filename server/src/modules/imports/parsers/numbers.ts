@@ -2,6 +2,7 @@ import {isPlausibleDistance, MAX_RANK} from '../../arrivals/limits.js';
 
 // Chinese sheets print the first three ranks as titles.
 const RANK_TITLES = ['冠军', '亚军', '季军'];
+const PLAIN_RANK_PATTERN = /^[1-9]\d{0,5}$/;
 const RANK_PATTERN = /^(?:第|#|no\.?|=)?\s*(\d.*?)\s*(?:名|\.|st|nd|rd|th|e)?$/;
 const DISTANCE_PATTERN = /^(.*?)\s*(km|公里|千米|m|米)?$/;
 const SPEED_UNIT_PATTERN = /\s*(m\/min|mpm|米\/分钟?)$/;
@@ -30,6 +31,9 @@ function parseGroupedNumber(text: string): number | undefined {
 }
 
 export function parseRank(input: string): number | undefined {
+  if (PLAIN_RANK_PATTERN.test(input)) {
+    return Number(input);
+  }
   if (RANK_TITLES.includes(input)) {
     return RANK_TITLES.indexOf(input) + 1;
   }

@@ -21,7 +21,9 @@ const CLOCK_PATTERNS = [
   /(?<=^|\s)(\d\d?)\.(\d\d)\.(\d\d)(?:[.,](\d+))?$/,
 ];
 const MERIDIEM_PATTERN = /(?<![A-Z])[AP]\.? ?M\.?(?![A-Z])|上午|下午/;
-const OFFSET_PATTERN = /^(?:(?:UTC|GMT)?([+-])(\d\d?):?(\d\d)?|Z|UTC|GMT)$/;
+// "+1" alone is no offset: result sheets use it for the next day.
+const OFFSET_PATTERN =
+  /^(?:(?:UTC|GMT|(?=.\d\d))([+-])(0?\d|1[0-4]):?([0-5]\d)?|Z|UTC|GMT)$/;
 // Days since 1899-12-30: a date cell that lost its format.
 const SERIAL_NUMBER_PATTERN = /^(0|\d{5})[.,](\d+)$/;
 const SERIAL_NUMBER_EPOCH_MS = Date.UTC(1899, 11, 30);

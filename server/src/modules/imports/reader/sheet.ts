@@ -21,12 +21,14 @@ const FORMULA_GUARD_PATTERN = /^'(?='*[=+\-@＝＋－＠])/;
 
 /** Returns the text that a person sees in the cell. */
 export function cleanCell(cell: string): string {
-  return cell
+  const text = cell
     .slice(0, MAX_CELL_LENGTH)
     .replace(INVISIBLE_CHARACTER_PATTERN, '')
-    .replace(TEXT_FORMULA_PATTERN, '$1')
-    .trim()
-    .replace(FORMULA_GUARD_PATTERN, '');
+    .trim();
+  if (text.startsWith('=')) {
+    return text.replace(TEXT_FORMULA_PATTERN, '$1');
+  }
+  return text.startsWith("'") ? text.replace(FORMULA_GUARD_PATTERN, '') : text;
 }
 
 export function isFilled(cell: string): boolean {

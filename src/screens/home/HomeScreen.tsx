@@ -1,1 +1,29 @@
-export {NotFoundScreen as HomeScreen} from '../notFound/NotFoundScreen';
+import type {ReactNode} from 'react';
+import {View} from 'react-native';
+import {Screen} from '../../components/layout/Screen';
+import {ScrollContent} from '../../components/layout/ScrollContent';
+import {LiveRaceCard} from '../../components/myRaces/LiveRaceCard';
+import {LatestNews} from '../../components/news/LatestNews';
+import {invalidateOperations} from '../../services/queryClient';
+import {HomeHeader} from './components/HomeHeader';
+import {HomeShortcuts} from './components/HomeShortcuts';
+import {UpcomingRaces} from './components/UpcomingRaces';
+
+function refreshHome(): Promise<void> {
+  return invalidateOperations(['listMyRaces', 'listRaces', 'listNews']);
+}
+
+export function HomeScreen(): ReactNode {
+  return (
+    <Screen header={<HomeHeader />}>
+      <ScrollContent onRefresh={refreshHome}>
+        <LiveRaceCard />
+        <View>
+          <HomeShortcuts />
+          <UpcomingRaces />
+          <LatestNews />
+        </View>
+      </ScrollContent>
+    </Screen>
+  );
+}

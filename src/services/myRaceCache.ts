@@ -1,10 +1,4 @@
-import type {
-  MyRace,
-  MyRaceDetail,
-  MyRacePage,
-  MyResult,
-  Race,
-} from './api/generated';
+import type {MyRaceDetail, MyRacePage, MyResult, Race} from './api/generated';
 import {
   getMyRaceOptions,
   listMyRacesInfiniteOptions,

@@ -20,6 +20,14 @@ function subscribeToAppState(listener: () => void): Unsubscribe {
   return getPlatform().appState.subscribe(listener);
 }
 
+function useNotificationsQuery(): UseInfiniteQueryResult<InboxNotification[]> {
+  return useInfiniteQuery({
+    ...listMyNotificationsInfiniteOptions(),
+    ...CURSOR_PAGING,
+    select: selectItems,
+  });
+}
+
 /** Marks the notifications up to `createdAt` as read, once the user can see the screen and is online. */
 function useReadMarker(createdAt: string | undefined): void {
   const isOnline = useIsOnline();
@@ -45,11 +53,7 @@ export function useInbox(): {
   notifications: InboxNotification[] | undefined;
   query: UseInfiniteQueryResult;
 } {
-  const query = useInfiniteQuery({
-    ...listMyNotificationsInfiniteOptions(),
-    ...CURSOR_PAGING,
-    select: selectItems,
-  });
+  const query = useNotificationsQuery();
   const unreadNotifications = query.data?.filter(({isRead}) => !isRead) ?? [];
   useReadMarker(unreadNotifications[0]?.createdAt);
 

@@ -1,5 +1,4 @@
 import {useNavigation} from '@react-navigation/native';
-import SearchNormal1 from 'iconsax-react-nativejs/dist/esm/SearchNormal1';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
@@ -8,7 +7,7 @@ import {EmptyState} from '../../components/feedback/EmptyState';
 import {QueuedLabel} from '../../components/feedback/QueuedLabel';
 import {RowSkeleton} from '../../components/feedback/Skeleton';
 import {SearchField} from '../../components/forms/SearchField';
-import {PlusGlyph} from '../../components/icons/glyphs';
+import {PlusGlyph, SearchGlyph} from '../../components/icons/glyphs';
 import {CardSeparator, QueryList} from '../../components/layout/QueryList';
 import {Screen} from '../../components/layout/Screen';
 import {StackHeader} from '../../components/layout/StackHeader';
@@ -71,7 +70,7 @@ export function MyPigeonsScreen(): ReactNode {
         emptyState={
           pigeons.length > 0 ? (
             <EmptyState
-              icon={SearchNormal1}
+              icon={SearchGlyph}
               title={t('pigeons.noMatchTitle')}
               message={t('pigeons.noMatchMessage')}
             />

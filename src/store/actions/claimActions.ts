@@ -21,6 +21,11 @@ export type ClaimTarget = Pick<
   'id' | 'raceId' | 'rank' | 'ringNumber'
 >;
 
+interface RaceTarget {
+  raceId: string;
+  raceName: string;
+}
+
 const AFFECTED_OPERATIONS: OperationId[] = [
   'getMyRace',
   'listMyRaces',
@@ -49,7 +54,7 @@ export const claimActions = {
   }),
 
   claimRaceResults: defineAction({
-    sendRequest: ({raceId}: {raceId: string; raceName: string}) =>
+    sendRequest: ({raceId}: RaceTarget) =>
       claimRaceResults({path: {id: raceId}}),
     updateCache: ({raceId}) => cacheClaimChange({raceId, isClaimed: true}),
     affectedOperations: AFFECTED_OPERATIONS,

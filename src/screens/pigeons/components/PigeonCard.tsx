@@ -16,7 +16,7 @@ export function PigeonCard({pigeon}: {pigeon: MyPigeon}): ReactNode {
   const navigation = useNavigation();
   const detailLines = [
     pigeon.name && pigeon.ringNumber,
-    formatPigeonTraits(pigeon),
+    formatPigeonTraits(pigeon, t),
   ].filter(Boolean);
 
   function openPigeon(): void {

@@ -36,7 +36,7 @@ export function PigeonHeader({
   ownerName,
 }: PigeonHeaderProps): ReactNode {
   const {t} = useTranslation();
-  const subtitle = pigeon ? formatPigeonTraits(pigeon) : (ownerName ?? '');
+  const subtitle = pigeon ? formatPigeonTraits(pigeon, t) : (ownerName ?? '');
   return (
     <View className="flex-row gap-1">
       <View className="flex-1 items-start justify-center gap-0.5 pb-5 pl-1">

@@ -128,6 +128,19 @@ describe('arrival', () => {
     expect(getResources()).toEqual(HELD);
   });
 
+  it('continues when the nearest road to a distant user is the one at the venue', async () => {
+    api.routing.records.route = {
+      points: [createPoint(500, 1500)],
+      steps: [],
+      distanceM: 0,
+      etaS: 0,
+    };
+
+    await startSession();
+
+    expect(getResources()).toEqual(HELD);
+  });
+
   it('arrives at the end of a route that stops 200 m short of the venue', async () => {
     await startSession({venue: {...VENUE, ...createPoint(700, 1500)}});
 

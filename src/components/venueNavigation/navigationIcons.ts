@@ -1,5 +1,6 @@
 import Flag from 'iconsax-react-nativejs/dist/esm/Flag';
 import Gps from 'iconsax-react-nativejs/dist/esm/Gps';
+import GpsSlash from 'iconsax-react-nativejs/dist/esm/GpsSlash';
 import LocationCross from 'iconsax-react-nativejs/dist/esm/LocationCross';
 import LocationTick from 'iconsax-react-nativejs/dist/esm/LocationTick';
 import PauseCircle from 'iconsax-react-nativejs/dist/esm/PauseCircle';
@@ -20,6 +21,7 @@ import {MANEUVER_GLYPHS} from './navigationGlyphs';
 
 const STATUS_ICONS: Record<NavigationStatus, IconComponent> = {
   paused: PauseCircle,
+  locationOff: GpsSlash,
   locating: Gps,
   routing: Routing,
   routeUnavailable: OfflineGlyph,

@@ -38,10 +38,12 @@ function createFollowingViewport(
 ): MapViewport {
   const {guidance} = session;
   const pose = getVehiclePose(session);
-  if (!guidance || !pose || getStatus(session) === 'pastRouteEnd') {
+  const status = getStatus(session);
+  if (!guidance || !pose || status === 'pastRouteEnd') {
     return {fitPoints: getRemainingPoints(session), padding};
   }
-  if (pose.headingDeg === undefined) {
+  const isSeekingRoute = status === 'joiningRoute' || status === 'offRoute';
+  if (isSeekingRoute || pose.headingDeg === undefined) {
     return {fitPoints: [pose.point, guidance.position.point], padding};
   }
   const maneuverDistanceM =
@@ -79,6 +81,6 @@ export function useNavigationViewport(
       setFixedViewport({fitPoints: getRemainingPoints(session), padding}),
     startFollowing: () => setFixedViewport(undefined),
     // The map moves only for a new viewport, so keeping the current one leaves the user's gesture in place.
-    stopFollowing: () => setFixedViewport(viewport),
+    stopFollowing: () => setFixedViewport(current => current ?? viewport),
   };
 }

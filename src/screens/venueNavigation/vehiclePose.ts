@@ -1,4 +1,7 @@
-import type {NavigationSession} from '../../store/venueNavigation/navigationSession';
+import {
+  OFF_ROUTE_FIX_COUNT,
+  type NavigationSession,
+} from '../../store/venueNavigation/navigationSession';
 import type {GeoPoint} from '../../utils/greatCircle';
 
 interface VehiclePose {
@@ -6,13 +9,13 @@ interface VehiclePose {
   headingDeg: number | undefined;
 }
 
-/** Returns where to draw the vehicle: snapped to the route while its fixes match, and at the fix otherwise. */
+/** Returns where to draw the vehicle: snapped to the route until it has left it, and at the fix after that. */
 export function getVehiclePose({
   guidance,
   fix,
   unmatchedFixCount,
 }: NavigationSession): VehiclePose | undefined {
-  if (guidance && unmatchedFixCount === 0) {
+  if (guidance && unmatchedFixCount < OFF_ROUTE_FIX_COUNT) {
     const {point, segment} = guidance.position;
     return {point, headingDeg: segment.bearingDeg};
   }

@@ -130,7 +130,8 @@ function subscribeToDevice(): Unsubscribe[] {
 function releaseResources(): void {
   positionWatch.setEnabled(false);
   routeAbortController?.abort();
-  subscriptions.splice(0).forEach(unsubscribe => unsubscribe());
+  subscriptions.forEach(unsubscribe => unsubscribe());
+  subscriptions = [];
 }
 
 async function clearNotificationsAndRecord(): Promise<void> {

@@ -21,6 +21,7 @@ export type NavigationEnding =
 
 export type NavigationStatus =
   | 'paused'
+  | 'locationOff'
   | 'locating'
   | 'routing'
   | 'routeUnavailable'
@@ -54,9 +55,14 @@ function isPastRouteEnd({guidance, fix, venue}: NavigationSession): boolean {
   return computeDistanceM(fix, venue) <= routeEndDistanceM + REROUTE_MARGIN_M;
 }
 
-function isAtEntrance({guidance, venue}: NavigationSession): boolean {
+function isAtEntrance({
+  guidance,
+  unmatchedFixCount,
+  venue,
+}: NavigationSession): boolean {
   return (
     guidance !== undefined &&
+    unmatchedFixCount === 0 &&
     isAtRouteEnd(guidance) &&
     computeDistanceM(guidance.position.point, venue) <= MAX_ENTRANCE_DISTANCE_M
   );
@@ -84,12 +90,15 @@ export function findEnding(
 }
 
 export function getStatus(session: NavigationSession): NavigationStatus {
-  const {fix, guidance, lastRouteResponse} = session;
+  const {fix, guidance, locationFailure, lastRouteResponse} = session;
   const isRoutingAvailable = session.isOnline && !lastRouteResponse?.isFailure;
   if (isPaused(session)) {
     return 'paused';
   }
-  if (!fix || session.locationFailure) {
+  if (locationFailure && locationFailure !== 'unavailable') {
+    return 'locationOff';
+  }
+  if (!fix || locationFailure) {
     return 'locating';
   }
   if (!guidance) {

@@ -1,17 +1,15 @@
-import {useIsFocused} from '@react-navigation/native';
 import Gps from 'iconsax-react-nativejs/dist/esm/Gps';
 import Routing from 'iconsax-react-nativejs/dist/esm/Routing';
 import {useMemo, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StatusBar, StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {IconButton} from '../../../components/buttons/IconButton';
 import {BackButton} from '../../../components/layout/BackButton';
+import {MapScrim} from '../../../components/map/MapHeader';
 import {MAP_PANEL_OVERLAP} from '../../../components/map/MapPanel';
 import {SatelliteMap} from '../../../components/map/SatelliteMap';
 import {useLayoutSize} from '../../../hooks/device/useLayoutSize';
-import {useTheme} from '../../../hooks/theme/useTheme';
-import {getPlatform} from '../../../platform/appPlatform';
 import type {NavigationSession} from '../../../store/venueNavigation/navigationSession';
 import {useNavigationViewport} from '../useNavigationViewport';
 import {useRouteOverlays} from '../useRouteOverlays';
@@ -28,16 +26,13 @@ export function GuidanceMap({
   session: NavigationSession;
 }): ReactNode {
   const {t} = useTranslation();
-  const {Gradient} = getPlatform();
-  const {colors} = useTheme();
-  const isFocused = useIsFocused();
   const [mapSize, handleMapLayout] = useLayoutSize();
   const [cardSize, handleCardLayout] = useLayoutSize();
   const cardTop = useSafeAreaInsets().top + 6;
   const contentTop = cardTop + (cardSize?.height ?? 0) + CARD_GAP;
   const padding = useMemo(
     () => ({
-      top: contentTop + 32,
+      top: contentTop + 56,
       right: 84,
       bottom: MAP_PANEL_OVERLAP + 48,
       left: 84,
@@ -53,7 +48,6 @@ export function GuidanceMap({
 
   return (
     <View className="flex-1" onLayout={handleMapLayout}>
-      {isFocused && <StatusBar barStyle="light-content" />}
       <SatelliteMap
         {...overlays}
         viewport={viewport}
@@ -66,13 +60,7 @@ export function GuidanceMap({
         }}
         className="flex-1"
       />
-      <View className="pointer-events-none absolute inset-x-0 top-0 h-[150px]">
-        <Gradient
-          colors={[colors.mapScrim, colors.mapScrimClear]}
-          direction="down"
-          style={StyleSheet.absoluteFill}
-        />
-      </View>
+      <MapScrim />
       <View
         className="absolute inset-x-4"
         style={{top: cardTop}}

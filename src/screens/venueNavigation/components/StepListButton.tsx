@@ -70,6 +70,12 @@ export function StepListButton({guidance}: {guidance: Guidance}): ReactNode {
         onClose={() => setIsOpen(false)}
         title={t('navigation.directions')}>
         <StepList guidance={guidance} />
+        <AppText
+          variant="labelSmall"
+          color="textSecondary"
+          className="text-center">
+          {t('navigation.attribution')}
+        </AppText>
         <Button
           label={t('common.close')}
           variant="outline"

@@ -11,6 +11,10 @@ import {SatelliteMap} from '../map/SatelliteMap';
 /** Keeps the line in the upper right corner, clear of the card's text and button. */
 const LINE_PADDING = {top: 30, right: 30, bottom: 104, left: 140};
 
+const styles = StyleSheet.create({
+  gradient: {position: 'absolute', top: 0, bottom: 0, left: 0, width: 160},
+});
+
 /** Fills the right of its parent with the race line, and fades into the card towards the left. */
 export function FeaturedRaceMap({race}: {race: Race}): ReactNode {
   const {Gradient} = getPlatform();
@@ -41,7 +45,7 @@ export function FeaturedRaceMap({race}: {race: Race}): ReactNode {
       <Gradient
         colors={[colors.overlay, colors.mapScrim, colors.mapScrimClear]}
         direction="right"
-        style={StyleSheet.absoluteFill}
+        style={styles.gradient}
       />
     </View>
   );

@@ -1,0 +1,112 @@
+import {screen} from '@testing-library/react-native';
+import {createProblemResponse, handleOperation} from '../../dev/api/handler';
+import {createNewsItem} from '../../dev/api/organizerApi';
+import {createMyRace} from '../../dev/api/pigeonApi';
+import {createRace} from '../../dev/api/raceApi';
+import {api, apiServer, requestLog, storeSession} from '../support/environment';
+import {
+  pressControl,
+  renderApp,
+  restartApp,
+  setDeviceState,
+} from '../support/renderApp';
+
+function storeHomeContent(followedRaceCount = 1) {
+  api.pigeons.records.myRaces = Array.from({length: followedRaceCount}, () =>
+    createMyRace({race: createRace({name: 'Autumn Final'})}),
+  );
+  api.races.records.races = [
+    createRace({name: 'Autumn Final'}),
+    createRace({name: 'Club Classic', status: 'upcoming'}),
+  ];
+  api.organizers.records.news = [createNewsItem({title: 'First tosses'})];
+}
+
+async function waitForHomeContent() {
+  await screen.findByText('Autumn Final');
+  await screen.findByText('Club Classic');
+  await screen.findByText('First tosses');
+}
+
+/** Omits GET /me, with which the session refreshes the account on any screen. */
+function listContentRequests() {
+  return requestLog
+    .map(entry => entry.split('?')[0])
+    .filter(entry => entry !== 'GET /me')
+    .sort();
+}
+
+it('makes three requests for a user who follows 40 races', async () => {
+  await storeSession();
+  storeHomeContent(40);
+
+  await renderApp('');
+  await waitForHomeContent();
+
+  expect(listContentRequests()).toEqual([
+    'GET /me/races',
+    'GET /news',
+    'GET /races',
+  ]);
+});
+
+it('makes three requests for a visitor', async () => {
+  storeHomeContent();
+
+  await renderApp('');
+  await waitForHomeContent();
+
+  expect(listContentRequests()).toEqual([
+    'GET /news',
+    'GET /races',
+    'GET /races',
+  ]);
+});
+
+it('shows the cached content after a cold start without a network', async () => {
+  await storeSession();
+  storeHomeContent();
+  await renderApp('');
+  await waitForHomeContent();
+  await setDeviceState({isOnline: false});
+  const requestCount = requestLog.length;
+
+  await restartApp('');
+
+  await waitForHomeContent();
+  expect(requestLog).toHaveLength(requestCount);
+});
+
+it('opens a race from the carousel', async () => {
+  storeHomeContent();
+  await renderApp('');
+
+  await pressControl(/Club Classic/);
+
+  expect(
+    await screen.findByRole('button', {name: /draw my line/i}),
+  ).toBeOnTheScreen();
+});
+
+it('says that there are no upcoming races on an empty server', async () => {
+  await renderApp('');
+
+  expect(await screen.findByText('No upcoming races')).toBeOnTheScreen();
+});
+
+it('loads the upcoming races again after a failure', async () => {
+  await storeSession();
+  storeHomeContent();
+  apiServer.use(
+    handleOperation('get', '/races', () =>
+      createProblemResponse(429, 'rateLimited'),
+    ),
+  );
+  await renderApp('');
+  await screen.findByText('This did not load');
+  apiServer.resetHandlers();
+
+  await pressControl('Try again');
+
+  expect(await screen.findByText('Club Classic')).toBeOnTheScreen();
+});

@@ -103,7 +103,7 @@ export function OptionalArrivalFields({form, race}: FieldsProps): ReactNode {
           control={form.control}
           name="distanceM"
           label={t('arrivals.distance')}
-          placeholder={String(race.distanceM)}
+          placeholder={t('arrivals.distancePlaceholder')}
           keyboardType="decimal-pad"
           className="grow basis-[160px]"
         />

@@ -42,7 +42,7 @@ export function ArrivalTimeField({
       control={form.control}
       name="time"
       label={t('arrivals.time')}
-      placeholder="00:00:00"
+      placeholder="--:--:--"
       keyboardType="number-pad"
       enterKeyHint="done"
       className={className}

@@ -39,15 +39,17 @@ export function ResultSummary({
           )}
         </View>
         <View className="flex-row flex-wrap items-center gap-x-2">
-          <AppText variant="label" color="textSecondary" className="shrink">
-            {ownerName}
-          </AppText>
-          {badge}
+          <View className="grow basis-24 flex-row flex-wrap items-center gap-x-2">
+            <AppText variant="label" color="textSecondary" className="shrink">
+              {ownerName}
+            </AppText>
+            {badge}
+          </View>
           {result && (
             <AppText
               variant="labelSmall"
               color="textSecondary"
-              className="grow text-right">
+              className="ml-auto">
               {distanceText + formatArrivalTime(result.arrivalAt, race)}
             </AppText>
           )}

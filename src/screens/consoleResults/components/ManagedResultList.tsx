@@ -1,10 +1,10 @@
 import {useNavigation} from '@react-navigation/native';
-import SearchNormal1 from 'iconsax-react-nativejs/dist/esm/SearchNormal1';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {AppText} from '../../../components/base/AppText';
 import {EmptyState} from '../../../components/feedback/EmptyState';
 import {SearchField} from '../../../components/forms/SearchField';
+import {SearchGlyph} from '../../../components/icons/glyphs';
 import {QueryList} from '../../../components/layout/QueryList';
 import {ResultTableSkeleton} from '../../../components/results/ResultTableSkeleton';
 import {useManagedResults} from '../../../hooks/arrivals/useManagedResults';
@@ -21,7 +21,7 @@ function NoResults({race, search}: {race: Race; search: string}): ReactNode {
   if (search !== '') {
     return (
       <EmptyState
-        icon={SearchNormal1}
+        icon={SearchGlyph}
         title={t('consoleResults.noMatchTitle')}
         message={t('consoleResults.noMatchMessage')}
       />

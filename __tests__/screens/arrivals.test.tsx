@@ -1,0 +1,165 @@
+import {screen, waitFor} from '@testing-library/react-native';
+import {createProblemResponse, handleOperation} from '../../dev/api/handler';
+import {
+  createRace,
+  createResult,
+  FAKE_ORGANIZER_ID,
+} from '../../dev/api/raceApi';
+import type {Race, ResultEntry} from '../../src/services/api/generated';
+import {
+  api,
+  apiServer,
+  requestLog,
+  setClock,
+  storeSession,
+} from '../support/environment';
+import {fillField, pressControl, renderApp} from '../support/renderApp';
+
+beforeEach(() =>
+  storeSession({
+    role: 'organizer',
+    organizerId: FAKE_ORGANIZER_ID,
+    organizerStatus: 'approved',
+  }),
+);
+
+function storeRace(fields: Partial<Race> = {}) {
+  const race = createRace(fields);
+  api.races.records.races.push(race);
+  return `console/races/${race.id}`;
+}
+
+function storeResult(fields: Partial<ResultEntry> = {}) {
+  const result = createResult(fields);
+  api.races.records.results.push(result);
+  return result.id;
+}
+
+function refuseArrival(status: number, code: string, field: string) {
+  apiServer.use(
+    handleOperation('post', '/races/{id}/results', () =>
+      createProblemResponse(status, code, field),
+    ),
+  );
+}
+
+async function typeArrival() {
+  await renderApp(storeRace());
+  await fillField('Ring number', '2024-10-0123456');
+  await fillField('Owner', 'Li Wei');
+  await fillField('Arrival time', '142005');
+}
+
+it('sends a typed time on the release day, in the time of the race', async () => {
+  await typeArrival();
+
+  await pressControl('Add arrival');
+
+  await screen.findByText('Last added · rank 1');
+  expect(api.races.records.results).toMatchObject([
+    {arrivalAt: '2026-11-14T14:20:05+08:00'},
+  ]);
+});
+
+it('empties the form for the next arrival', async () => {
+  await typeArrival();
+
+  await pressControl('Add arrival');
+
+  await waitFor(() =>
+    expect(screen.getByLabelText('Ring number')).toHaveDisplayValue(''),
+  );
+});
+
+it('takes the day and time from the clock button', async () => {
+  await typeArrival();
+  setClock('2026-11-15T07:15:00+08:00');
+
+  await pressControl('Use the time now');
+  await pressControl('Add arrival');
+
+  await screen.findByText('Last added · rank 1');
+  expect(api.races.records.results[0]?.arrivalAt).toMatch(
+    /^2026-11-15T07:1\d:\d\d\+08:00$/,
+  );
+});
+
+it('completes the owner from the basketing list', async () => {
+  api.imports.records.entries.push({
+    ringNumber: '2026-03-0772415',
+    ownerName: 'Zhao Guiying',
+    rank: null,
+    arrivalAt: null,
+  });
+  await renderApp(storeRace({hasEntryList: true}));
+  await fillField('Ring number', '415');
+
+  await pressControl(/2026-03-0772415/);
+
+  expect(screen.getByLabelText('Owner')).toHaveDisplayValue('Zhao Guiying');
+});
+
+it('shows why the server refused the time', async () => {
+  refuseArrival(422, 'arrivalBeforeRelease', 'rows.0.arrivalAt');
+  await typeArrival();
+
+  await pressControl('Add arrival');
+
+  expect(
+    await screen.findByText('The arrival must be after the release.'),
+  ).toBeOnTheScreen();
+});
+
+it("asks before it replaces a ring's result", async () => {
+  refuseArrival(409, 'ringHasResult', 'rows.0.ringNumber');
+  await typeArrival();
+
+  await pressControl('Add arrival');
+
+  expect(
+    await screen.findByRole('button', {name: 'Replace result'}),
+  ).toBeOnTheScreen();
+});
+
+it('keeps the milliseconds and the provisional rank when only the owner is edited', async () => {
+  const resultId = storeResult({
+    arrivalAt: '2026-11-14T06:20:00.312Z',
+    isProvisional: true,
+  });
+  await renderApp(`${storeRace()}/results/${resultId}`);
+  await fillField('Owner', 'Li Wen');
+
+  await pressControl('Save result');
+
+  await screen.findByText('Result saved');
+  expect(api.races.records.results).toMatchObject([
+    {
+      ownerName: 'Li Wen',
+      arrivalAt: '2026-11-14T14:20:00.312+08:00',
+      isProvisional: true,
+    },
+  ]);
+});
+
+it('removes a deleted result from the list', async () => {
+  storeResult();
+  await renderApp(`${storeRace()}/results`);
+  await pressControl(/2024-10-0123456/);
+
+  await pressControl('Delete result');
+  await pressControl('Delete');
+
+  expect(await screen.findByText('No birds home yet')).toBeOnTheScreen();
+});
+
+it('releases a claim after a confirmation', async () => {
+  const resultId = storeResult();
+  api.imports.records.claimedResultIds.push(resultId);
+  await renderApp(`${storeRace()}/results/${resultId}`);
+
+  await pressControl('Release');
+  await pressControl('Release claim');
+
+  await screen.findByText('Claim released');
+  expect(requestLog).toContain(`DELETE /results/${resultId}/claim`);
+});

@@ -34,8 +34,6 @@ test('races', async ({page}) => {
 test('race detail', async ({page}) => {
   await openAsFancier(page, `races/${SEEDED_RACE_IDS.liveFinal}`);
   await saveScreenshot(page, 'race-detail-live');
-  await setDeviceState(page, {isOnline: false, hasMapTiles: false});
-  await saveScreenshot(page, 'race-detail-offline');
   await openApp(page, `races/${SEEDED_RACE_IDS.clubClassic}`);
   await getVisibleText(
     page,
@@ -55,6 +53,8 @@ test('race detail of its organizer', async ({page}) => {
     await createSession(TEST_EMAILS.organizer),
   );
   await saveScreenshot(page, 'race-detail-organizer');
+  await setDeviceState(page, {isOnline: false, hasMapTiles: false});
+  await saveScreenshot(page, 'race-detail-offline');
 });
 
 test('race detail while loading', async ({page}) => {

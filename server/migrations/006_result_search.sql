@@ -6,8 +6,12 @@ CREATE FUNCTION separate_han_characters(input text) RETURNS text
 LANGUAGE sql IMMUTABLE PARALLEL SAFE
 RETURN regexp_replace(input, '[\u3400-\u9fff]', ' \& ', 'g');
 
-CREATE INDEX result_entries_search ON result_entries
-  USING gin (race_id, ring_key gin_trgm_ops, separate_han_characters(owner_name) gin_trgm_ops);
+-- Every search reads the whole pending list, so at its default size of 4 MB the planner avoids the index after an import.
+CREATE INDEX result_entries_search ON result_entries USING gin (
+  race_id,
+  separate_han_characters(ring_key) gin_trgm_ops,
+  separate_han_characters(owner_name) gin_trgm_ops
+) WITH (gin_pending_list_limit = 512);
 
 -- Arrivals per minute, so the cost of the arrival curve does not depend on the number of results.
 CREATE TABLE arrival_buckets (

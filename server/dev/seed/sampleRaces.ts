@@ -1,5 +1,6 @@
 import type {Race} from '../../src/modules/races/schemas.js';
 import {SAMPLE_ORGANIZERS, type SampleOrganizer} from './organizers.js';
+import {RELEASE_SITES} from './releaseSites.js';
 
 /** The rings of the test fancier's racing team. */
 export const FANCIER_RINGS = [
@@ -15,24 +16,6 @@ export const FANCIER_RINGS = [
 
 /** Has one result, in `grandNational`, which nobody has claimed. */
 export const UNCLAIMED_RING = '2024-10-0123456';
-
-/** Every site lies inside the terrain image of the preview map. */
-const RELEASE_SITES = {
-  anyang: {name: 'Anyang', lat: 36.1, lng: 114.39},
-  dingzhou: {name: 'Dingzhou', lat: 38.52, lng: 115.05},
-  handan: {name: 'Handan', lat: 36.63, lng: 114.54},
-  hebi: {name: 'Hebi', lat: 35.77, lng: 114.31},
-  hengshui: {name: 'Hengshui', lat: 37.74, lng: 115.67},
-  heze: {name: 'Heze', lat: 35.23, lng: 115.48},
-  kaifeng: {name: 'Kaifeng', lat: 34.85, lng: 114.35},
-  xiangyang: {name: '襄阳', lat: 32.3, lng: 112.2},
-  xingtai: {name: 'Xingtai', lat: 37.07, lng: 114.55},
-  xinxiang: {name: 'Xinxiang', lat: 35.3, lng: 113.93},
-  xuchang: {name: 'Xuchang', lat: 34.04, lng: 113.85},
-  xuzhou: {name: '徐州', lat: 34.2, lng: 117.28},
-  yuncheng: {name: 'Yuncheng', lat: 35.03, lng: 111.01},
-  zhaoxian: {name: 'Zhaoxian', lat: 37.86, lng: 114.85},
-};
 
 export interface SampleRace
   extends
@@ -151,7 +134,7 @@ export const SAMPLE_RACES = {
     name: '渤海湾精英赛',
     organizer: bohai,
     status: 'cancelled',
-    site: RELEASE_SITES.xuzhou,
+    site: RELEASE_SITES.hengshui,
     release: [-9, '07:20'],
     entryCount: 410,
     isEntryCountTyped: true,
@@ -251,7 +234,7 @@ export const SAMPLE_RACES = {
     name: '中原三百公里联翔',
     organizer: zhongyuan,
     status: 'finished',
-    site: RELEASE_SITES.xiangyang,
+    site: RELEASE_SITES.bozhou,
     release: [-40, '07:00'],
     entryCount: 450,
     prizeCount: 30,

@@ -1,9 +1,9 @@
-import SearchNormal1 from 'iconsax-react-nativejs/dist/esm/SearchNormal1';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {EmptyState} from '../../components/feedback/EmptyState';
 import {SearchField} from '../../components/forms/SearchField';
+import {SearchGlyph} from '../../components/icons/glyphs';
 import {QueryList} from '../../components/layout/QueryList';
 import {Screen} from '../../components/layout/Screen';
 import {GroupLabel} from '../../components/layout/SectionHeader';
@@ -100,7 +100,7 @@ export function RaceEntriesScreen({
             />
           ) : (
             <EmptyState
-              icon={SearchNormal1}
+              icon={SearchGlyph}
               title={t('results.noMatchTitle')}
               message={t('results.noMatchMessage')}
             />

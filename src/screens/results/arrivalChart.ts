@@ -83,3 +83,12 @@ export function createArrivalChart({
     xTicks: createTimeTicks(points, race.utcOffset, endsNow),
   };
 }
+
+/** Returns whether half of the arrivals lie in the first 40% of the time, which leaves no room above the curve. */
+export function hasEarlyRise(points: ChartPoint[]): boolean {
+  const startMs = points[0]?.x ?? 0;
+  const {x: endMs = 0, y: arrivalCount = 0} = points.at(-1) ?? {};
+  return points.some(
+    ({x, y}) => x - startMs < 0.4 * (endMs - startMs) && y > arrivalCount / 2,
+  );
+}

@@ -46,7 +46,8 @@ export async function listResults(
      FROM result_entries
      WHERE race_id = $1
        AND ($2::integer IS NULL OR (rank, ring_key) > ($2, $3::text))
-       AND ($5::text IS NULL OR ring_key LIKE $4
+       AND ($5::text IS NULL
+         OR separate_han_characters(ring_key) LIKE separate_han_characters($4)
          OR separate_han_characters(owner_name) ILIKE separate_han_characters($5))
      ORDER BY rank, ring_key
      LIMIT $6`,

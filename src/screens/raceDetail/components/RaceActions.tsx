@@ -8,10 +8,20 @@ import {View} from 'react-native';
 import {Button} from '../../../components/buttons/Button';
 import {FollowButton} from '../../../components/follows/FollowButton';
 import {ScreenFooter} from '../../../components/layout/ScreenFooter';
+import {ArrivalReminderButton} from '../../../components/notifications/ArrivalReminderButton';
 import {useApprovedOrganizerId} from '../../../hooks/account/useUserId';
 import type {Race} from '../../../services/api/generated';
 
-export function RaceActions({race}: {race: Race}): ReactNode {
+interface RaceActionsProps {
+  race: Race;
+  /** The time that a reminder is offered for. */
+  estimatedArrivalAt: string | undefined;
+}
+
+export function RaceActions({
+  race,
+  estimatedArrivalAt,
+}: RaceActionsProps): ReactNode {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const isOwner = useApprovedOrganizerId() === race.organizerId;
@@ -40,13 +50,16 @@ export function RaceActions({race}: {race: Race}): ReactNode {
           />
         </View>
       )}
-      <View className="flex-row gap-2">
+      <View className="flex-row flex-wrap gap-2">
+        {estimatedArrivalAt !== undefined && (
+          <ArrivalReminderButton race={race} arrivalAt={estimatedArrivalAt} />
+        )}
         {isOwner && (
           <Button
             label={t('raceDetail.manage')}
             icon={Setting4}
             variant="primary"
-            className="flex-1"
+            className="grow"
             onPress={() => navigation.navigate('ConsoleRace', params)}
           />
         )}
@@ -54,7 +67,7 @@ export function RaceActions({race}: {race: Race}): ReactNode {
           <Button
             label={t('results.title')}
             icon={MedalStar}
-            className="flex-1"
+            className="grow"
             onPress={() => navigation.navigate('Results', params)}
           />
         )}

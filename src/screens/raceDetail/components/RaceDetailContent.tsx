@@ -7,7 +7,6 @@ import {ShareButton} from '../../../components/buttons/ShareButton';
 import {Banner} from '../../../components/feedback/Banner';
 import {StatusBars} from '../../../components/layout/Screen';
 import {useRefreshControl} from '../../../components/layout/useRefreshControl';
-import {ArrivalReminderButton} from '../../../components/notifications/ArrivalReminderButton';
 import {RaceWeatherMap} from '../../../components/weather/RaceWeatherMap';
 import {useCurrentTimeMs} from '../../../hooks/device/useCurrentTimeMs';
 import {useRaceWeather} from '../../../hooks/weather/useRaceWeather';
@@ -80,16 +79,15 @@ export function RaceDetailContent({
               utcOffset={race.utcOffset}
             />
           </Card>
-          {isAwaitingArrivals && arrivalEstimate?.window && (
-            <ArrivalReminderButton
-              race={race}
-              arrivalAt={arrivalEstimate.window.earliestAt}
-            />
-          )}
-          <RaceFacts race={race} />
         </View>
+        <RaceFacts race={race} />
       </ScrollView>
-      <RaceActions race={race} />
+      <RaceActions
+        race={race}
+        estimatedArrivalAt={
+          isAwaitingArrivals ? arrivalEstimate?.window?.earliestAt : undefined
+        }
+      />
     </RaceDetailLayout>
   );
 }

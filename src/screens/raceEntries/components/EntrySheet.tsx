@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import Chart from 'iconsax-react-nativejs/dist/esm/Chart';
-import SearchNormal1 from 'iconsax-react-nativejs/dist/esm/SearchNormal1';
+import Profile from 'iconsax-react-nativejs/dist/esm/Profile';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ListGroup, ListRow} from '../../../components/base/ListRow';
@@ -34,7 +34,7 @@ export function EntrySheet({
           }}
         />
         <ListRow
-          icon={SearchNormal1}
+          icon={Profile}
           tone="positive"
           label={t('raceEntries.ownerBirds', {owner: ownerName})}
           description={t('raceEntries.ownerBirdsHint')}

@@ -1,3 +1,4 @@
+import {clsx} from 'clsx';
 import Cup from 'iconsax-react-nativejs/dist/esm/Cup';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -12,7 +13,7 @@ import {useCurrentTimeMs} from '../../../hooks/device/useCurrentTimeMs';
 import {useArrivalCurve} from '../../../hooks/results/useArrivalCurve';
 import type {Race, ResultEntry} from '../../../services/api/generated';
 import {formatCount} from '../../../utils/numberFormat';
-import {createArrivalChart} from '../arrivalChart';
+import {createArrivalChart, hasEarlyRise} from '../arrivalChart';
 
 interface ArrivalSummaryProps {
   race: Race;
@@ -52,10 +53,11 @@ function ArrivalChart({race, myResults}: ArrivalSummaryProps): ReactNode {
       )
     );
   }
+  const chart = createArrivalChart({race, curve, myResults, nowMs});
   return (
     <View>
       <LineChart
-        {...createArrivalChart({race, curve, myResults, nowMs})}
+        {...chart}
         height={96}
         isSmooth
         yAxisSide="right"
@@ -67,7 +69,13 @@ function ArrivalChart({race, myResults}: ArrivalSummaryProps): ReactNode {
         })}
       />
       {myResults.length > 0 && (
-        <View className="absolute left-0 top-1 flex-row items-center gap-1.5 rounded-full bg-surfaceRaised px-1.5">
+        <View
+          className={clsx(
+            'absolute flex-row items-center gap-1.5 rounded-full bg-surfaceRaised px-1.5',
+            hasEarlyRise(chart.points)
+              ? 'bottom-8 right-[72px]'
+              : 'left-0 top-1',
+          )}>
           <View className="h-2.5 w-2.5 rounded-full border border-onPrimary bg-primary" />
           <AppText
             variant="labelSmall"

@@ -60,7 +60,7 @@ export function ResultDetails({
 }: ResultDetailsProps): ReactNode {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const {pigeons} = useMyPigeons();
+  const {pigeons, query: pigeonsQuery} = useMyPigeons();
   const myResult = myRace.results.find(result => result.id === entry.id);
   const summary = t(
     entry.isProvisional ? 'results.provisionalSummary' : 'results.summary',
@@ -137,6 +137,7 @@ export function ResultDetails({
           <Button
             label={t('results.postAboutIt')}
             icon={MessageEdit}
+            isLoading={pigeonsQuery.isLoading}
             onPress={openCompose}
           />
           <Button

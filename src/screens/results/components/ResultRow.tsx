@@ -96,7 +96,7 @@ function ResultRowContent({
       testID="result-row"
       className={clsx(
         'rounded-[18px]',
-        myResult && CLAIM_CLASS_NAMES[myResult.claimState],
+        myResult && ['my-0.5', CLAIM_CLASS_NAMES[myResult.claimState]],
       )}>
       {isRecent && <ArrivalHighlight key={entry.id} />}
       <Touchable

@@ -1,9 +1,12 @@
 import {useNavigation} from '@react-navigation/native';
-import SearchNormal1 from 'iconsax-react-nativejs/dist/esm/SearchNormal1';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {EmptyState} from '../../../components/feedback/EmptyState';
-import {PigeonGlyph, PlusGlyph} from '../../../components/icons/glyphs';
+import {
+  PigeonGlyph,
+  PlusGlyph,
+  SearchGlyph,
+} from '../../../components/icons/glyphs';
 import {useRequireSignIn} from '../../../hooks/account/useRequireSignIn';
 import {useIsSignedIn} from '../../../hooks/account/useUserId';
 import type {Race} from '../../../services/api/generated';
@@ -46,7 +49,7 @@ export function ResultsEmptyState({
   if (search !== '') {
     return (
       <EmptyState
-        icon={SearchNormal1}
+        icon={SearchGlyph}
         title={t('results.noMatchTitle')}
         message={t(
           race.status === 'live'

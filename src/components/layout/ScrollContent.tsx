@@ -1,7 +1,24 @@
-import type {ReactNode} from 'react';
+import {
+  createContext,
+  useContext,
+  useRef,
+  type ReactNode,
+  type RefObject,
+} from 'react';
 import {ScrollView, View} from 'react-native';
 import {useContentBottomPadding} from '../../hooks/device/useBottomInsets';
+import {useFocusedInputScroll} from '../../hooks/device/useFocusedInputScroll';
 import {useRefreshControl} from './useRefreshControl';
+
+const ScrollRefContext = createContext<
+  RefObject<ScrollView | null> | undefined
+>(undefined);
+
+/** Returns a function that scrolls the enclosing ScrollContent to the offset `y`. */
+export function useScrollToOffset(): (y: number) => void {
+  const scrollRef = useContext(ScrollRefContext);
+  return y => scrollRef?.current?.scrollTo({y});
+}
 
 interface ScrollContentProps {
   onRefresh?: () => Promise<unknown>;
@@ -13,15 +30,23 @@ export function ScrollContent({
   onRefresh,
   children,
 }: ScrollContentProps): ReactNode {
+  const scrollRef = useRef<ScrollView>(null);
+  const contentRef = useRef<View>(null);
+  const scrollProps = useFocusedInputScroll(scrollRef, contentRef);
   const paddingBottom = useContentBottomPadding();
   const refreshControl = useRefreshControl(onRefresh);
   return (
     <ScrollView
+      ref={scrollRef}
       keyboardShouldPersistTaps="handled"
       refreshControl={refreshControl}
-      contentContainerClassName="grow">
-      <View className="grow gap-2.5 px-4" style={{paddingBottom}}>
-        {children}
+      contentContainerClassName="grow"
+      {...scrollProps}>
+      <View
+        ref={contentRef}
+        className="grow gap-2.5 px-4"
+        style={{paddingBottom}}>
+        <ScrollRefContext value={scrollRef}>{children}</ScrollRefContext>
       </View>
     </ScrollView>
   );

@@ -25,6 +25,7 @@ export const environmentSchema = z.object({
     /^https?:\/\//,
     'must be an http:// or https:// URL',
   ),
+  FORECAST_URL: z.url('must be a URL').optional(),
   OPERATOR_CONTACT: requiredTextSchema.check(
     z.email('must be an email address'),
   ),

@@ -21,6 +21,7 @@ const server = await startServer({
     from: environment.MAIL_FROM,
   }),
   forecastClient: createMetNorwayClient({
+    url: environment.FORECAST_URL,
     contact: environment.OPERATOR_CONTACT,
   }),
   routingClient: createOsrmClient({url: environment.OSRM_URL}),

@@ -4,6 +4,7 @@ import type {Logger} from 'pino';
 import {Server} from 'socket.io';
 import type {Database} from '../database/pool.js';
 import {findCaller} from '../modules/auth/sessions.js';
+import {reconnectClientsAfterAdapterLoss} from './adapterRecovery.js';
 import {handleRaceRoomRequests} from './raceRooms.js';
 import {getSessionRoom, getUserRoom} from './rooms.js';
 import type {Realtime} from './types.js';
@@ -63,5 +64,6 @@ export function createRealtime({
     }
     handleRaceRoomRequests(database, logger, socket);
   });
+  reconnectClientsAfterAdapterLoss(realtime, adapterPool);
   return realtime;
 }

@@ -4,8 +4,7 @@ import {View} from 'react-native';
 import type {NewsSummary} from '../../services/api/generated';
 import {formatDay} from '../../services/timeFormat';
 import {AppText} from '../base/AppText';
-import {Card} from '../base/Card';
-import {Touchable} from '../base/Touchable';
+import {Card, TouchableCard} from '../base/Card';
 import {Skeleton, SkeletonBlock} from '../feedback/Skeleton';
 import {NewsCover} from './NewsCover';
 import {formatNewsSource} from './newsSource';
@@ -14,49 +13,44 @@ interface NewsCardProps {
   item: NewsSummary;
   /** For a list whose items all have one source. */
   isSourceHidden?: boolean;
-  /** Shown at the right, as its own control. */
-  action?: ReactNode;
+  /** Defaults to opening the article. */
+  onPress?: () => void;
 }
 
 export function NewsCard({
   item,
   isSourceHidden,
-  action,
+  onPress,
 }: NewsCardProps): ReactNode {
   const navigation = useNavigation();
+  // A push keeps the current article in the history when one links to another.
+  const openArticle = (): void =>
+    navigation.dispatch(StackActions.push('NewsDetail', {newsId: item.id}));
   return (
-    <Card className="flex-row items-center pr-3">
-      <Touchable
-        className="flex-1 flex-row items-center gap-3 p-2"
-        // A push keeps the current article in the history when one links to another.
-        onPress={() =>
-          navigation.dispatch(
-            StackActions.push('NewsDetail', {newsId: item.id}),
-          )
-        }>
-        <NewsCover cover={item.coverUrl} />
-        <View className="flex-1 gap-1">
-          <AppText variant="headline" numberOfLines={3}>
-            {item.title}
-          </AppText>
-          <View className="flex-row flex-wrap gap-x-2">
-            {!isSourceHidden && (
-              <AppText
-                variant="labelSmall"
-                color="textAccent"
-                numberOfLines={1}
-                className="shrink">
-                {formatNewsSource(item)}
-              </AppText>
-            )}
-            <AppText variant="labelSmall" color="textSecondary">
-              {formatDay(item.publishedAt)}
+    <TouchableCard
+      className="flex-row items-center gap-3 p-2 pr-3"
+      onPress={onPress ?? openArticle}>
+      <NewsCover cover={item.coverUrl} />
+      <View className="flex-1 gap-1">
+        <AppText variant="headline" numberOfLines={3}>
+          {item.title}
+        </AppText>
+        <View className="flex-row flex-wrap gap-x-2">
+          {!isSourceHidden && (
+            <AppText
+              variant="labelSmall"
+              color="textAccent"
+              numberOfLines={1}
+              className="shrink">
+              {formatNewsSource(item)}
             </AppText>
-          </View>
+          )}
+          <AppText variant="labelSmall" color="textSecondary">
+            {formatDay(item.publishedAt)}
+          </AppText>
         </View>
-      </Touchable>
-      {action}
-    </Card>
+      </View>
+    </TouchableCard>
   );
 }
 

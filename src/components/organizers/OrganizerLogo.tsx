@@ -37,7 +37,11 @@ export function OrganizerLogo({
   const {className, color} = TONES[selectTone(initials)];
   const placeholder = initials ? (
     <AppText
-      variant={size >= 56 ? 'titleMedium' : 'headline'}
+      variant={
+        size >= 56 || (size >= 44 && initials.length === 1)
+          ? 'titleMedium'
+          : 'headline'
+      }
       color={color}
       allowFontScaling={false}>
       {initials}

@@ -1,5 +1,4 @@
 import {useNavigation} from '@react-navigation/native';
-import Edit2 from 'iconsax-react-nativejs/dist/esm/Edit2';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {IconButton} from '../../components/buttons/IconButton';
@@ -37,15 +36,7 @@ export function ConsoleNewsScreen(): ReactNode {
           <NewsCard
             item={item}
             isSourceHidden
-            action={
-              <IconButton
-                icon={Edit2}
-                label={t('newsEditor.editItem', {title: item.title})}
-                onPress={() =>
-                  navigation.navigate('NewsForm', {newsId: item.id})
-                }
-              />
-            }
+            onPress={() => navigation.navigate('NewsForm', {newsId: item.id})}
           />
         )}
         ItemSeparatorComponent={CardSeparator}

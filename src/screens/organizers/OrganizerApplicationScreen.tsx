@@ -63,7 +63,7 @@ export function OrganizerApplicationScreen(): ReactNode {
   const {t} = useTranslation();
   const query = useOwnOrganizer();
   return (
-    <Screen header={<StackHeader title={t('me.organizerApplication')} />}>
+    <Screen header={<StackHeader title={t('organizerApplication.title')} />}>
       <ApplicationContent query={query} />
     </Screen>
   );

@@ -56,7 +56,11 @@ export function DirectoryFilters({
         </View>
       </ScrollView>
       <View className="flex-row items-center justify-between gap-3 pl-5 pr-4">
-        <AppText variant="label" color="textSecondary" aria-live="polite">
+        <AppText
+          variant="label"
+          color="textSecondary"
+          aria-live="polite"
+          className="shrink-0">
           {totalCount !== undefined && (
             <>
               <AppText variant="bodyStrong">{formatCount(totalCount)}</AppText>{' '}

@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 import {AppText} from '../../../components/base/AppText';
 import {CardSegment} from '../../../components/base/Card';
 import {Divider} from '../../../components/base/Divider';
@@ -10,6 +10,9 @@ import {OrganizerLogo} from '../../../components/organizers/OrganizerLogo';
 import {useFollowerCount} from '../../../hooks/organizers/useFollowerCount';
 import type {Organizer} from '../../../services/api/generated';
 import {formatCount} from '../../../utils/numberFormat';
+
+/** Below this width, after allowing for the text size, the follower count moves under the name. */
+const TWO_COLUMN_MIN_WIDTH = 360;
 
 interface OrganizerListRowProps {
   organizer: Organizer;
@@ -25,6 +28,8 @@ export function OrganizerListRow({
   const {t} = useTranslation();
   const navigation = useNavigation();
   const followerCount = useFollowerCount(organizer);
+  const {width, fontScale} = useWindowDimensions();
+  const hasTwoColumns = width / fontScale >= TWO_COLUMN_MIN_WIDTH;
   return (
     <CardSegment isFirst={isFirst} isLast={isLast}>
       {!isFirst && <Divider className="ml-[74px] mr-4" />}
@@ -34,21 +39,26 @@ export function OrganizerListRow({
           navigation.navigate('OrganizerDetail', {organizerId: organizer.id})
         }>
         <OrganizerLogo name={organizer.name} logo={organizer.logoUrl} />
-        <View className="flex-1">
-          <View className="flex-row items-end gap-2">
-            <AppText variant="headline" numberOfLines={3} className="flex-1">
+        <View
+          className={clsx(
+            'flex-1',
+            hasTwoColumns && 'flex-row items-center gap-1',
+          )}>
+          <View className="shrink grow">
+            <AppText variant="headline" numberOfLines={3}>
               {organizer.name}
             </AppText>
-            <AppText variant="bodyStrong">{formatCount(followerCount)}</AppText>
-          </View>
-          <View className="flex-row items-baseline gap-2">
-            <AppText
-              variant="label"
-              color="textSecondary"
-              numberOfLines={2}
-              className="flex-1">
+            <AppText variant="label" color="textSecondary" numberOfLines={2}>
               {t(`organizers.types.${organizer.type}`)} · {organizer.city}
             </AppText>
+          </View>
+          <View
+            className={
+              hasTwoColumns
+                ? 'items-end'
+                : 'flex-row flex-wrap items-baseline gap-x-1'
+            }>
+            <AppText variant="bodyStrong">{formatCount(followerCount)}</AppText>
             <AppText variant="labelSmall" color="textSecondary">
               {t('organizers.followerUnit', {count: followerCount})}
             </AppText>

@@ -6,6 +6,7 @@ import {
   FAKE_API_URL,
   handleOperation,
 } from '../../dev/api/handler';
+import {createOrganizer} from '../../dev/api/organizerApi';
 import {createPigeon} from '../../dev/api/pigeonApi';
 import {createFakeFileStorage} from '../../dev/fakes/fakeStorage';
 import {
@@ -126,6 +127,24 @@ it('publishes the text and pigeon that a result proposes', async () => {
     expect(api.feed.records.posts).toMatchObject([
       {text: 'Fourth', pigeonId: pigeon.id},
     ]),
+  );
+});
+
+it("publishes an organizer's post in its name", async () => {
+  const organizer = createOrganizer();
+  api.organizers.records.organizers = [organizer];
+  await storeSession({
+    role: 'organizer',
+    organizerId: organizer.id,
+    organizerStatus: 'approved',
+  });
+  await renderApp('compose');
+  await fillField('Text', 'Basketing opens at two');
+
+  await pressControl('Post');
+
+  await waitFor(() =>
+    expect(api.feed.records.posts).toMatchObject([{organizerId: organizer.id}]),
   );
 });
 

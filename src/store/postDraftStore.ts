@@ -9,6 +9,7 @@ export interface PostDraft {
   text: string;
   photos: Photo[];
   pigeonId: string | null;
+  /** Ignored unless the user has an approved organizer. */
   isOrganizerPost: boolean;
 }
 

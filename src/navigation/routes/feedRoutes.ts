@@ -32,7 +32,7 @@ export const feedRoutes: RouteTable<FeedParamList> = {
   PostDetail: {screen: PostDetailScreen, path: 'posts/:postId'},
   PhotoViewer: {
     screen: PhotoViewerScreen,
-    path: 'photos/:photos',
+    path: 'photos/:photos/:initialIndex?',
     parse: {photos: parseUploadUrls, initialIndex: Number},
   },
   UserProfile: {screen: UserProfileScreen, path: 'users/:userId'},

@@ -58,7 +58,8 @@ export function createInitialDraft(
       text,
       photos: [],
       pigeonId: pigeonId ?? null,
-      isOrganizerPost: false,
+      // An organizer posts in its name by default, except about the user's own pigeon.
+      isOrganizerPost: pigeonId === undefined,
     };
   }
   return {

@@ -12,12 +12,13 @@ import {
   test,
 } from '../support/app';
 import {saveScreenshot, translateKey} from '../support/screenshots';
+import {SEEDED_RACE_IDS} from '../support/seededRaces';
 
 const RACE_PATHS = {
-  live: 'races/00000000-0000-4000-8000-000000000201',
-  upcoming: 'races/00000000-0000-4000-8000-000000000203',
+  live: `races/${SEEDED_RACE_IDS.liveFinal}`,
+  upcoming: `races/${SEEDED_RACE_IDS.clubClassic}`,
   distant: 'races/00000000-0000-4000-8000-000000000207',
-  finished: 'races/00000000-0000-4000-8000-000000000211',
+  finished: `races/${SEEDED_RACE_IDS.semiFinal}`,
 };
 const WEATHER_URL_PATTERN = `${API_URL}/weather/**`;
 

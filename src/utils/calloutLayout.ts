@@ -10,7 +10,7 @@ export interface CalloutRequest {
   gap: number;
 }
 
-export interface CalloutConstraints {
+interface CalloutConstraints {
   /** A callout and its anchor stay inside this area. */
   bounds: Rect;
   obstacles: Rect[];
@@ -20,6 +20,8 @@ export interface CalloutConstraints {
 
 const OBSTACLE_MARGIN = 6;
 const PATH_MARGIN = 3;
+/** Beside a diagonal path, a callout needs a wider gap to keep its corner off the path. */
+const DIAGONAL_EXTRA_GAP = 10;
 
 export function expandRect({x, y, width, height}: Rect, margin: number): Rect {
   return {
@@ -85,8 +87,10 @@ function listCandidates({anchor, size, gap}: CalloutRequest): Rect[] {
     y: anchor.y - height / 2,
     ...size,
   }));
-  // The anchor lies under the middle of the callout, or under the centre of either rounded end.
-  const anchorOffsets = [width / 2, height / 2, width - height / 2];
+  // The anchor lies anywhere from the middle of the callout to the centre of either rounded end.
+  const anchorOffsets = [0.5, 0.25, 0.75, 0, 1].map(
+    fraction => height / 2 + fraction * (width - height),
+  );
   const stackedCandidates = anchorOffsets.flatMap(offset =>
     [anchor.y - gap - height, anchor.y + gap].map(y => ({
       x: anchor.x - offset,
@@ -105,7 +109,10 @@ export function positionCallout(
   if (!isInside(createSquare(request.anchor, 0), bounds)) {
     return undefined;
   }
-  return listCandidates(request).find(
+  const candidates = [request.gap, request.gap + DIAGONAL_EXTRA_GAP].flatMap(
+    gap => listCandidates({...request, gap}),
+  );
+  return candidates.find(
     rect =>
       isInside(rect, bounds) &&
       !obstacles.some(obstacle =>

@@ -4,12 +4,15 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {Button} from '../buttons/Button';
+import {MAP_HEADER_HEIGHT} from '../map/MapHeader';
 import {MAP_PANEL_OVERLAP} from '../map/MapPanel';
 import {WeatherMap, type WeatherMapProps} from './WeatherMap';
 
+const NOTICE_MARGIN = 10;
+
 interface FullBleedWeatherMapProps extends Omit<
   WeatherMapProps,
-  'insets' | 'action'
+  'insets' | 'noticeTop' | 'action'
 > {
   onOpenWeather: () => void;
   onRetry: () => void;
@@ -30,7 +33,8 @@ export function FullBleedWeatherMap({
   return (
     <WeatherMap
       {...mapProps}
-      insets={{top, bottom: MAP_PANEL_OVERLAP}}
+      insets={{top: top + MAP_HEADER_HEIGHT, bottom: MAP_PANEL_OVERLAP}}
+      noticeTop={top + NOTICE_MARGIN}
       action={
         mapProps.state.status !== 'notStored' && (
           <Button {...buttonProps} variant="overlay" size="small" />

@@ -11,6 +11,8 @@ const SUN_RAYS_PATH =
   'M12 2v2m0 16v2M2 12h2m16 0h2M4.9 4.9l1.4 1.4m11.4 11.4 1.4 1.4M4.9 19.1l1.4-1.4M17.7 6.3l1.4-1.4';
 const RAISED_CLOUD = 'translate(0 -3.5)';
 const CORNER_SUN = 'translate(7.5 -0.5) scale(0.72)';
+/** A cloud would hide the crescent where it hides part of the sun. */
+const CORNER_MOON = 'translate(11 -2) scale(0.66)';
 
 interface SkyArtwork {
   /** SVG transforms; a part without one is not drawn. */
@@ -76,6 +78,7 @@ export function SkyIcon({symbol, size, isGreyed}: SkyIconProps): ReactNode {
   const getColor = (name: ColorName): string =>
     colors[isGreyed ? 'iconInactive' : name];
   const {sunTransform, cloudTransform, detail} = ARTWORK[getSkyKind(symbol)];
+  const isNight = symbol.endsWith('_night');
   return (
     <Svg
       width={size}
@@ -86,8 +89,8 @@ export function SkyIcon({symbol, size, isGreyed}: SkyIconProps): ReactNode {
       strokeLinecap="round"
       strokeLinejoin="round">
       {sunTransform !== undefined && (
-        <G transform={sunTransform}>
-          {symbol.endsWith('_night') ? (
+        <G transform={isNight && cloudTransform ? CORNER_MOON : sunTransform}>
+          {isNight ? (
             <Path d={MOON_PATH} fill={getColor('secondary')} />
           ) : (
             <>

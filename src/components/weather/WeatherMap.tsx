@@ -1,36 +1,26 @@
-import {degreesToRadians} from '@turf/helpers';
 import {useMemo, useState, type ReactNode} from 'react';
 import {View} from 'react-native';
 import {useLayoutSize} from '../../hooks/device/useLayoutSize';
+import {useVisibleCamera} from '../../hooks/lines/useVisibleCamera';
 import type {WeatherState} from '../../hooks/weather/useWeatherState';
 import {findHour, listWeatherHours} from '../../services/weatherHours';
-import type {Rect} from '../../utils/calloutLayout';
-import {computeBearingDeg, type GeoLine} from '../../utils/greatCircle';
+import type {GeoLine} from '../../utils/greatCircle';
 import {
   convertToGeoLine,
   convertToLineCoordinates,
 } from '../../utils/lineGeometry';
-import {fitCamera, type MapCamera, type Size} from '../../utils/mapProjection';
+import {ThemeScope} from '../base/ThemeScope';
 import {createLinePolylines} from '../map/linePolylines';
-import {MAP_HEADER_HEIGHT} from '../map/MapHeader';
 import {SatelliteMap} from '../map/SatelliteMap';
+import type {MapInsets} from './lineCallouts';
+import {fitLineCamera} from './lineCamera';
+import {NoticeChip} from './mapChips';
 import {createWeatherMarkers, positionWeatherCallouts} from './weatherMarkers';
 import {createWeatherNotice} from './weatherNotice';
 
 const SIZE_BEFORE_LAYOUT = {width: 390, height: 400};
+const CAPTION_HEIGHT = 34;
 const EMPTY_SIZE = {width: 0, height: 0};
-const EDGE_MARGIN = 6;
-const SCREEN_MARGIN = 16;
-/** The width that a MapHeader button takes in each top corner. */
-const HEADER_CONTROL_WIDTH = 60;
-const PIN_PADDING = 38;
-const CHIP_COLUMN_WIDTH = 176;
-
-/** The heights that the status bar and the panel cover. */
-interface MapInsets {
-  top: number;
-  bottom: number;
-}
 
 export interface WeatherMapProps {
   line: GeoLine;
@@ -40,36 +30,12 @@ export interface WeatherMapProps {
   /** Selects the hour that the chips show. */
   timeMs: number;
   utcOffset?: string;
-  /** For a full-bleed map under a MapHeader, whose buttons the chips then avoid. */
   insets?: MapInsets;
+  /** Where the forecast's age and the notice about failed tiles appear. */
+  noticeTop: number;
   /** Shown in the bottom-right corner. */
   action?: ReactNode;
   className: string;
-}
-
-/** A steep line is moved to the left, which leaves room for a column of chips. */
-function fitLineCamera(
-  {start, end}: GeoLine,
-  size: Size,
-  {top, bottom}: MapInsets,
-): MapCamera {
-  const isSteep =
-    Math.abs(Math.cos(degreesToRadians(computeBearingDeg(start, end)))) > 0.8;
-  return fitCamera([start, end], size, {
-    top: top + (top > 0 ? MAP_HEADER_HEIGHT + PIN_PADDING / 2 : PIN_PADDING),
-    right: isSteep ? CHIP_COLUMN_WIDTH : PIN_PADDING,
-    bottom: bottom + (isSteep ? PIN_PADDING : 2 * PIN_PADDING),
-    left: PIN_PADDING,
-  });
-}
-
-function listHeaderControls({width}: Size, top: number): Rect[] {
-  return [0, width - HEADER_CONTROL_WIDTH].map(x => ({
-    x,
-    y: top,
-    width: HEADER_CONTROL_WIDTH,
-    height: MAP_HEADER_HEIGHT - EDGE_MARGIN,
-  }));
 }
 
 /** A satellite map of `line` with its end labels and weather chips, which are thinned again after each gesture. */
@@ -79,12 +45,13 @@ export function WeatherMap({
   timeMs,
   utcOffset,
   insets,
+  noticeTop,
   action,
   className,
   ...labels
 }: WeatherMapProps): ReactNode {
   const [size = SIZE_BEFORE_LAYOUT, handleLayout] = useLayoutSize();
-  const [actionSize = EMPTY_SIZE, handleActionLayout] = useLayoutSize();
+  const [controlsSize = EMPTY_SIZE, handleControlsLayout] = useLayoutSize();
   const {top = 0, bottom = 0} = insets ?? {};
   const {startLat, startLng, endLat, endLng} = convertToLineCoordinates(line);
   const fittedCamera = useMemo(
@@ -96,42 +63,24 @@ export function WeatherMap({
       ),
     [startLat, startLng, endLat, endLng, size, top, bottom],
   );
-  const [movement, setMovement] = useState<{
-    origin: MapCamera;
-    camera: MapCamera;
-  }>();
+  const [camera, handleCameraChange] = useVisibleCamera(fittedCamera);
 
   const notice = createWeatherNotice(state, utcOffset);
   const hour =
     'weather' in state
       ? findHour(listWeatherHours(state.weather), timeMs)
       : undefined;
-  const actionBottom = bottom + 2 * EDGE_MARGIN;
-  const actionRect = {
-    x: size.width - SCREEN_MARGIN - actionSize.width,
-    y: size.height - actionBottom - actionSize.height,
-    ...actionSize,
-  };
+  // Beside the line, a notice would take the room that the chips need.
+  const caption = hour && notice;
   const callouts = positionWeatherCallouts(
     {
       line,
       ...labels,
-      notice,
+      notice: hour ? undefined : notice,
       samples: hour?.samples ?? [],
       isGreyed: state.status === 'stale',
     },
-    {
-      camera:
-        movement?.origin === fittedCamera ? movement.camera : fittedCamera,
-      size,
-      bounds: {
-        x: EDGE_MARGIN,
-        y: top + EDGE_MARGIN,
-        width: size.width - 2 * EDGE_MARGIN,
-        height: size.height - top - bottom - 2 * EDGE_MARGIN,
-      },
-      controls: [actionRect, ...(insets ? listHeaderControls(size, top) : [])],
-    },
+    {camera, size, insets: {top, bottom}, controlsSize},
   );
 
   return (
@@ -140,15 +89,24 @@ export function WeatherMap({
         viewport={fittedCamera}
         polylines={createLinePolylines(line)}
         markers={createWeatherMarkers(line, callouts)}
-        onCameraChange={camera => setMovement({origin: fittedCamera, camera})}
-        noticeTop={top + 2 * EDGE_MARGIN}
+        onCameraChange={handleCameraChange}
+        noticeTop={caption ? noticeTop + CAPTION_HEIGHT : noticeTop}
         attributionInset={bottom}
         className="flex-1"
       />
+      {caption && (
+        <View
+          className="pointer-events-none absolute self-center"
+          style={{top: noticeTop}}>
+          <ThemeScope colorScheme="dark">
+            <NoticeChip {...caption} />
+          </ThemeScope>
+        </View>
+      )}
       <View
-        onLayout={handleActionLayout}
-        className="absolute"
-        style={{right: SCREEN_MARGIN, bottom: actionBottom}}>
+        onLayout={handleControlsLayout}
+        className="absolute right-0 pb-3 pr-4"
+        style={{bottom}}>
         {action}
       </View>
     </View>

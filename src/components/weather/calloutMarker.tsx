@@ -16,6 +16,7 @@ export interface Callout
     Omit<CalloutRequest, 'anchor'> {
   /** Draws a dot on the point and joins it to the content. */
   hasConnector: boolean;
+  mayCoverLine?: boolean;
 }
 
 export interface PositionedCallout extends Callout, CalloutRequest {

@@ -27,7 +27,7 @@ function estimateTextWidth(text: string, fontSize: number): number {
 
 /** Returns the size of a MapLabel. */
 export function estimateLabelSize(text: string): Size {
-  const paddingWidth = 21;
+  const paddingWidth = 23;
   return {
     width: Math.min(
       MAX_LABEL_WIDTH,
@@ -46,7 +46,7 @@ export function estimateNoticeSize(text: string): Size {
 }
 
 export function estimateSampleChipSize(text: string): Size {
-  const iconsAndPaddingWidth = 61;
+  const iconsAndPaddingWidth = 64;
   return {
     width: estimateTextWidth(text, 14) + iconsAndPaddingWidth,
     height: CHIP_HEIGHT,

@@ -19,7 +19,7 @@ export interface MapNotice {
 }
 
 const CHIP_CLASS_NAME =
-  'h-8 flex-row items-center justify-center gap-1 rounded-full border border-overlayBorder bg-overlayTranslucent';
+  'h-8 flex-row items-center justify-center gap-1 rounded-full border border-overlayBorder bg-overlayTranslucent px-2';
 
 /** A chip's width is computed before it renders, so its text does not follow the system text size. */
 function ChipText({text, color}: {text: string; color: ColorName}): ReactNode {

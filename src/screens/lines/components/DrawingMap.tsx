@@ -3,64 +3,26 @@ import Home2 from 'iconsax-react-nativejs/dist/esm/Home2';
 import Maximize4 from 'iconsax-react-nativejs/dist/esm/Maximize4';
 import {useMemo, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {View, type LayoutChangeEvent} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {AppText} from '../../../components/base/AppText';
 import {IconButton} from '../../../components/buttons/IconButton';
 import {createLinePolylines} from '../../../components/map/linePolylines';
 import {MAP_HEADER_HEIGHT} from '../../../components/map/MapHeader';
 import {MAP_PANEL_OVERLAP} from '../../../components/map/MapPanel';
-import {LoftPin, ReleaseHandle} from '../../../components/map/mapPins';
 import {SatelliteMap} from '../../../components/map/SatelliteMap';
 import {useProfile} from '../../../hooks/account/useProfile';
 import {useLayoutSize} from '../../../hooks/device/useLayoutSize';
-import {useLineLabels} from '../../../hooks/lines/useLineLabels';
-import type {MapMarker} from '../../../platform/views';
-import {computeBearingDeg} from '../../../utils/greatCircle';
+import {useVisibleCamera} from '../../../hooks/lines/useVisibleCamera';
 import {fitCamera, getOverviewCamera} from '../../../utils/mapProjection';
 import {getCompleteLine} from '../lineDraft';
 import type {LineEditorState} from '../useLineEditor';
-import {BEARING_DIAL_ANCHOR, BearingDial} from './BearingDial';
+import {useDrawingMarkers} from './useDrawingMarkers';
 
 const INSTRUCTION_HEIGHT = 36;
 const PIN_PADDING = 48;
 const SIDE_PADDING = 88;
-
-function useDrawingMarkers({
-  points: {start, end},
-  dispatch,
-}: LineEditorState): MapMarker[] {
-  const {startLabel, endLabel} = useLineLabels(end);
-  const markers: MapMarker[] = [];
-  if (start && end) {
-    const bearingDeg = Math.round(computeBearingDeg(start, end));
-    markers.push({
-      id: `bearing:${bearingDeg}`,
-      point: start,
-      anchor: BEARING_DIAL_ANCHOR,
-      content: <BearingDial bearingDeg={bearingDeg} />,
-    });
-  }
-  if (start) {
-    markers.push({
-      id: 'start',
-      point: start,
-      content: <ReleaseHandle />,
-      accessibilityLabel: startLabel,
-      onDrag: point => dispatch({type: 'drag', lineEnd: 'start', point}),
-    });
-  }
-  if (end) {
-    markers.push({
-      id: 'end',
-      point: end,
-      content: <LoftPin size={44} />,
-      accessibilityLabel: endLabel,
-      onDrag: point => dispatch({type: 'drag', lineEnd: 'end', point}),
-    });
-  }
-  return markers;
-}
+const CONTROLS_SIZE = {width: 60, height: 160};
 
 export function DrawingMap({editor}: {editor: LineEditorState}): ReactNode {
   const {t} = useTranslation();
@@ -68,33 +30,52 @@ export function DrawingMap({editor}: {editor: LineEditorState}): ReactNode {
   const profile = useProfile();
   const [initialLoft] = useState(profile?.loft);
   const headerBottom = useSafeAreaInsets().top + MAP_HEADER_HEIGHT;
-  // Only the first layout counts: a banner that resizes the map must not move the camera during a drag.
   const [size, handleLayout] = useLayoutSize();
-  const markers = useDrawingMarkers(editor);
+  // The camera uses the first layout, so a banner that resizes the map does not move it during a drag.
+  const [initialSize, handleInitialLayout] = useLayoutSize();
   const line = getCompleteLine(points);
   const unsetEnd = points.start ? 'end' : 'start';
 
   const camera = useMemo(() => {
     const {start, end} = framedPoints;
-    if (!start || !end || !size) {
+    if (!start || !end || !initialSize) {
       return getOverviewCamera(start ?? end ?? initialLoft);
     }
-    return fitCamera([start, end], size, {
+    return fitCamera([start, end], initialSize, {
       top: headerBottom + INSTRUCTION_HEIGHT + PIN_PADDING,
       right: SIDE_PADDING,
       bottom: MAP_PANEL_OVERLAP + PIN_PADDING,
       left: SIDE_PADDING,
     });
-  }, [framedPoints, size, initialLoft, headerBottom]);
+  }, [framedPoints, initialSize, initialLoft, headerBottom]);
+  const [visibleCamera, handleCameraChange] = useVisibleCamera(camera);
+  const markers = useDrawingMarkers(
+    editor,
+    size && {
+      camera: visibleCamera,
+      size,
+      insets: {
+        top: headerBottom + INSTRUCTION_HEIGHT,
+        bottom: MAP_PANEL_OVERLAP,
+      },
+      controlsSize: CONTROLS_SIZE,
+    },
+  );
+
+  function measureMap(event: LayoutChangeEvent): void {
+    handleLayout(event);
+    if (!initialSize) {
+      handleInitialLayout(event);
+    }
+  }
 
   return (
-    <View
-      onLayout={size ? undefined : handleLayout}
-      className="min-h-[300px] flex-1">
+    <View onLayout={measureMap} className="min-h-[300px] flex-1">
       <SatelliteMap
         viewport={camera}
         polylines={line ? createLinePolylines(line) : []}
         markers={markers}
+        onCameraChange={handleCameraChange}
         onPress={point => editor.dispatch({type: 'tap', point})}
         noticeTop={headerBottom + INSTRUCTION_HEIGHT}
         attributionInset={MAP_PANEL_OVERLAP}

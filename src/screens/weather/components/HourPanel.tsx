@@ -55,6 +55,7 @@ export function HourPanel(props: HourStripProps): ReactNode {
   const insets = useSafeAreaInsets();
   const {hours, hour, estimate, isReleased, selectTimeMs} = props.selection;
   const label = t(isReleased ? 'weather.forecastTime' : 'weather.releaseTime');
+  const hazard = isReleased ? undefined : estimate?.hazards[0];
   const timeText = formatDayAndTime(
     !isReleased && estimate ? estimate.releaseAt : hour.timeMs,
     props.utcOffset,
@@ -67,9 +68,9 @@ export function HourPanel(props: HourStripProps): ReactNode {
         <View className="flex-1">
           <AppText
             variant="labelSmall"
-            color="textSecondary"
+            color={hazard ? 'textWarning' : 'textSecondary'}
             maxFontSizeMultiplier={1.3}>
-            {label}
+            {hazard ? t(`weather.hazards.${hazard}`) : label}
           </AppText>
           <AppText variant="titleSmall" maxFontSizeMultiplier={1.3}>
             {timeText}

@@ -13,6 +13,8 @@ import {HourPanel} from './HourPanel';
 import {WeatherTable} from './WeatherTable';
 import {WindSummaryCard} from './WindSummaryCard';
 
+const MAP_NOTICE_TOP = 8;
+
 interface HourlyWeatherProps {
   subject: WeatherSubject;
   state: LoadedWeatherState;
@@ -46,6 +48,7 @@ export function HourlyWeather({
           state={state}
           timeMs={selection.hour.timeMs}
           utcOffset={utcOffset}
+          noticeTop={MAP_NOTICE_TOP}
           className="mx-4 mb-3 flex-1 overflow-hidden rounded-large"
         />
       ) : (

@@ -21,10 +21,10 @@ import {getTailwindTone} from '../tailwindTone';
 /** Below this window width, divided by the system text scale, the sky is shown by its icon only. */
 const MIN_WIDTH_FOR_SKY_NAME = 375;
 const COLUMN_CLASS_NAMES = {
-  distance: 'w-10 text-right',
+  distance: 'w-9 text-right',
   sky: 'flex-1 pl-2.5',
   temperature: 'w-11 text-right',
-  wind: 'w-[92px]',
+  wind: 'w-[98px]',
   tailwind: 'min-w-12',
 };
 
@@ -115,7 +115,7 @@ function SampleRow({
       <View
         className={clsx(
           COLUMN_CLASS_NAMES.wind,
-          'flex-row items-center gap-0.5',
+          'flex-row items-center gap-[3px]',
         )}>
         <CellText color={color} className="w-9 text-right">
           {sample.windMs.toFixed(1)}

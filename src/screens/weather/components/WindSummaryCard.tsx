@@ -3,7 +3,6 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {AppText} from '../../../components/base/AppText';
-import {Badge} from '../../../components/base/Badge';
 import {Card} from '../../../components/base/Card';
 import {Banner} from '../../../components/feedback/Banner';
 import type {ArrivalEstimate} from '../../../services/api/generated';
@@ -13,7 +12,6 @@ import {
   formatSignedNumber,
   isHeadwind,
 } from '../../../services/weatherFormat';
-import {HAZARD_ICONS} from '../hazardIcons';
 import type {HourSelection} from '../useHourSelection';
 import {WindChart} from './WindChart';
 
@@ -33,33 +31,6 @@ function formatArrivalDay(
       computeDayOffset(releaseAt, utcOffset)
     ? formatInstant(window.earliestAt, 'weekday', utcOffset)
     : undefined;
-}
-
-function EstimateWarnings({
-  estimate: {status, hazards},
-}: {
-  estimate: ArrivalEstimate;
-}): ReactNode {
-  const {t} = useTranslation();
-  return (
-    <>
-      {status !== 'estimated' && (
-        <Banner message={t(`weather.estimateStatus.${status}`)} />
-      )}
-      {hazards.length > 0 && (
-        <View className="flex-row flex-wrap gap-1.5">
-          {hazards.map(hazard => (
-            <Badge
-              key={hazard}
-              tone="warning"
-              icon={HAZARD_ICONS[hazard]}
-              label={t(`weather.hazards.${hazard}`)}
-            />
-          ))}
-        </View>
-      )}
-    </>
-  );
 }
 
 export function WindSummaryCard({
@@ -113,7 +84,9 @@ export function WindSummaryCard({
       <View className={clsx(isGreyed && 'opacity-50')}>
         <WindChart hour={hour} />
       </View>
-      {estimate && <EstimateWarnings estimate={estimate} />}
+      {estimate && estimate.status !== 'estimated' && (
+        <Banner message={t(`weather.estimateStatus.${estimate.status}`)} />
+      )}
     </Card>
   );
 }

@@ -1,0 +1,78 @@
+import Ruler from 'iconsax-react-nativejs/dist/esm/Ruler';
+import {LoftPin, ReleaseHandle} from '../../../components/map/mapPins';
+import {createCalloutMarker} from '../../../components/weather/calloutMarker';
+import {
+  createLabelCallout,
+  createNoticeCallouts,
+  positionCallouts,
+  type MapFrame,
+} from '../../../components/weather/lineCallouts';
+import {useLineLabels} from '../../../hooks/lines/useLineLabels';
+import type {MapMarker} from '../../../platform/views';
+import {formatCourse} from '../../../services/weatherFormat';
+import {computeBearingDeg, type GeoLine} from '../../../utils/greatCircle';
+import {getCompleteLine} from '../lineDraft';
+import type {LineEditorState} from '../useLineEditor';
+import {BEARING_DIAL_ANCHOR, BearingDial} from './BearingDial';
+
+const PIN_SIZE = 44;
+
+/** Returns the bearing dial, the end's label and the distance chip. */
+function createAnnotationMarkers(
+  line: GeoLine,
+  endLabel: string,
+  frame: MapFrame,
+): MapMarker[] {
+  const bearingDeg = Math.round(computeBearingDeg(line.start, line.end));
+  const startPin = {point: line.start, radius: PIN_SIZE / 2};
+  const endPin = {point: line.end, radius: PIN_SIZE / 2};
+  const distanceCallouts = createNoticeCallouts(
+    {text: formatCourse(line), icon: Ruler, iconColor: 'primary'},
+    line,
+  );
+  const callouts = [
+    createLabelCallout('end-label', endLabel, endPin),
+    ...distanceCallouts.filter(callout => !callout.mayCoverLine),
+  ];
+  return [
+    {
+      id: `bearing:${bearingDeg}`,
+      point: line.start,
+      anchor: BEARING_DIAL_ANCHOR,
+      content: <BearingDial bearingDeg={bearingDeg} />,
+    },
+    ...positionCallouts(callouts, [startPin, endPin], frame).map(
+      createCalloutMarker,
+    ),
+  ];
+}
+
+/** `frame` is undefined until the map has been measured. */
+export function useDrawingMarkers(
+  {points, dispatch}: LineEditorState,
+  frame: MapFrame | undefined,
+): MapMarker[] {
+  const {startLabel, endLabel} = useLineLabels(points.end);
+  const line = getCompleteLine(points);
+  const markers =
+    line && frame ? createAnnotationMarkers(line, endLabel, frame) : [];
+  if (points.start) {
+    markers.push({
+      id: 'start',
+      point: points.start,
+      content: <ReleaseHandle size={PIN_SIZE} />,
+      accessibilityLabel: startLabel,
+      onDrag: point => dispatch({type: 'drag', lineEnd: 'start', point}),
+    });
+  }
+  if (points.end) {
+    markers.push({
+      id: 'end',
+      point: points.end,
+      content: <LoftPin size={PIN_SIZE} />,
+      accessibilityLabel: endLabel,
+      onDrag: point => dispatch({type: 'drag', lineEnd: 'end', point}),
+    });
+  }
+  return markers;
+}

@@ -110,3 +110,27 @@ it('deletes a pigeon after confirmation', async () => {
 
   await waitFor(() => expect(api.pigeons.records.pigeons).toEqual([]));
 });
+
+it('finds a pigeon in a large loft by ring digits without separators', async () => {
+  api.pigeons.records.pigeons = Array.from({length: 300}, (_, index) =>
+    createPigeon({ringNumber: `2024-10-${1_000_000 + index}`}),
+  );
+  await renderApp('pigeons');
+
+  await fillField('Name, ring or color', '101000299');
+
+  expect(
+    await screen.findAllByRole('button', {name: /^2024-10-/}),
+  ).toHaveLength(1);
+});
+
+it("keeps showing a pigeon's detail after its ring is corrected", async () => {
+  api.pigeons.records.pigeons = [createPigeon()];
+  await renderApp('rings/2024-10-0123456');
+  await pressControl('Edit pigeon');
+  await fillField('Ring number', '2024-10-0123465');
+
+  await pressControl('Save pigeon');
+
+  expect(await screen.findByText('2024-10-0123465')).toBeOnTheScreen();
+});

@@ -127,8 +127,8 @@ export function FeaturedRaceCard({myRace}: {myRace: MyRace}): ReactNode {
           </View>
         </View>
         {hasLivePigeons && (
-          <View className="min-h-11 flex-row items-center gap-3 border-t border-divider px-4 py-2">
-            <View className="flex-1">
+          <View className="flex-row flex-wrap items-center justify-end gap-x-2 border-t border-divider px-4 py-2">
+            <View className="shrink grow py-1.5">
               <PendingPigeonsText myRace={myRace} />
             </View>
             {claimableCount > 0 && (

@@ -9,13 +9,20 @@ import {LoftPin, ReleaseRing} from '../map/mapPins';
 import {SatelliteMap} from '../map/SatelliteMap';
 
 /** Keeps the line in the upper right corner, clear of the card's text and button. */
-const LINE_PADDING = {top: 30, right: 30, bottom: 104, left: 140};
+const LINE_PADDING = {top: 30, right: 30, bottom: 68, left: 140};
 
 const styles = StyleSheet.create({
-  gradient: {position: 'absolute', top: 0, bottom: 0, left: 0, width: 160},
+  leftGradient: {position: 'absolute', top: 0, bottom: 0, left: 0, width: 160},
+  bottomGradient: {
+    position: 'absolute',
+    right: 0,
+    bottom: 0,
+    left: 0,
+    height: 64,
+  },
 });
 
-/** Fills the right of its parent with the race line, and fades into the card towards the left. */
+/** Shows the race line in the upper right of its parent, and fades into the card at the left and the bottom. */
 export function FeaturedRaceMap({race}: {race: Race}): ReactNode {
   const {Gradient} = getPlatform();
   const {colors} = useTheme();
@@ -31,7 +38,7 @@ export function FeaturedRaceMap({race}: {race: Race}): ReactNode {
   return (
     <View
       aria-hidden
-      className="pointer-events-none absolute inset-y-0 right-0 w-[230px]">
+      className="pointer-events-none absolute right-0 top-0 h-[190px] w-[230px]">
       <SatelliteMap
         viewport={viewport}
         isInteractive={false}
@@ -45,7 +52,12 @@ export function FeaturedRaceMap({race}: {race: Race}): ReactNode {
       <Gradient
         colors={[colors.overlay, colors.mapScrim, colors.mapScrimClear]}
         direction="right"
-        style={styles.gradient}
+        style={styles.leftGradient}
+      />
+      <Gradient
+        colors={[colors.mapScrimClear, colors.overlay]}
+        direction="down"
+        style={styles.bottomGradient}
       />
     </View>
   );

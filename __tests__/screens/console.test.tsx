@@ -134,6 +134,22 @@ describe('a race in the console', () => {
     expect(await screen.findByText(/no longer possible/)).toBeOnTheScreen();
   });
 
+  it('shows a refused postponement beside its field', async () => {
+    apiServer.use(
+      handleOperation('post', '/races/{id}/postponement', () =>
+        createProblemResponse(422, 'releaseNotLater', 'releaseAt'),
+      ),
+    );
+    await openRace({status: 'upcoming'});
+
+    await pressControl('Postpone');
+    await pressControl('Postpone release');
+
+    expect(
+      await screen.findByText(/later than the current release/),
+    ).toBeOnTheScreen();
+  });
+
   it('cannot be published offline', async () => {
     await openRace({status: 'draft'});
     await screen.findByRole('button', {name: 'Publish'});
@@ -166,6 +182,19 @@ describe('the race form', () => {
 
     await screen.findByText('Race saved');
     expect(race.neutralization).toEqual({startTime: '22:30', endTime: '04:59'});
+  });
+
+  it('asks for neutralization times when none are proposed', async () => {
+    api.console.records.raceDefaults.neutralization = null;
+    await openRaceForm();
+    await pressControl('More');
+    await pressControl('Deducted', 'tab');
+
+    await pressControl('Save changes');
+
+    expect(
+      await screen.findByText(/^Choose when the night starts/),
+    ).toBeOnTheScreen();
   });
 
   it('saves a time zone that was found by its city', async () => {

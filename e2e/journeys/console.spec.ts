@@ -48,7 +48,7 @@ test('an organizer creates, publishes, postpones and cancels a race', async ({
 
   await test.step('postpone', async () => {
     await getButton(page, 'Postpone').click();
-    await page.getByRole('radio', {name: '+24 hours'}).click();
+    await page.getByRole('radio', {name: '+24 h'}).click();
     await getButton(page, 'Postpone release').click();
 
     await expect(

@@ -35,6 +35,8 @@ CREATE TABLE races (
   CHECK ((neutralization_start_time IS NULL) = (neutralization_end_time IS NULL))
 );
 CREATE INDEX races_status ON races (status, release_at, id);
+-- Orders a list that spans several statuses, such as finished and cancelled.
+CREATE INDEX races_release ON races (release_at, id);
 CREATE INDEX races_organizer ON races (organizer_id, release_at, id);
 
 -- Returns the offset of time_zone at instant, such as +08:00.

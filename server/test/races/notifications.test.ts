@@ -1,5 +1,7 @@
 import {expect, it} from 'vitest';
 import {startDueRaces} from '../../src/modules/races/jobs.js';
+import {transitionRace} from '../../src/modules/races/lifecycle.js';
+import {changeOwnRace} from '../../src/modules/races/raceChanges.js';
 import {createPigeon} from '../factories/pigeons.js';
 import {
   createRace,
@@ -53,6 +55,22 @@ it('notifies once when a status request is repeated', async () => {
     .expect(200);
 
   expect(await listNotificationKinds(race.id)).toEqual(['final']);
+});
+
+it('rolls a transition back when its notifications cannot be stored', async () => {
+  const race = await createFollowedRace('live');
+  await server.database.query(
+    `ALTER TABLE notifications ADD CONSTRAINT refused_race CHECK (race_id <> '${race.id}')`,
+  );
+
+  await expect(
+    changeOwnRace(server.context, race.id, organizer.organizerId, transaction =>
+      transitionRace(transaction, race, 'finished'),
+    ),
+  ).rejects.toThrow('refused_race');
+
+  const response = await server.api.get(`/races/${race.id}`);
+  expect(response.body.status).toBe('live');
 });
 
 it('notifies followers of a postponement', async () => {

@@ -19,13 +19,23 @@ import {RaceLinks} from './components/RaceLinks';
 import {RaceStatusCard, RaceStatusSkeleton} from './components/RaceStatusCard';
 import {ReleaseCard} from './components/ReleaseCard';
 
+/** Orders the cards by what the organizer does next in the race's status. */
 function RaceCards({race}: {race: Race}): ReactNode {
-  const acceptsResults = race.status === 'live' || race.status === 'finished';
+  if (race.status === 'live' || race.status === 'finished') {
+    return (
+      <>
+        <RaceStatusCard race={race} />
+        <ImportCard race={race} target="results" />
+        <ManualArrivalCard race={race} />
+        <RaceLinks race={race} />
+        <ImportCard race={race} target="entries" />
+        <ReleaseCard race={race} />
+      </>
+    );
+  }
   return (
     <>
       <RaceStatusCard race={race} />
-      {acceptsResults && <ImportCard race={race} target="results" />}
-      {acceptsResults && <ManualArrivalCard race={race} />}
       <ReleaseCard race={race} />
       {race.status !== 'cancelled' && (
         <ImportCard race={race} target="entries" />

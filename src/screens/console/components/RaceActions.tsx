@@ -46,7 +46,7 @@ export function RaceActions({race}: {race: Race}): ReactNode {
           <TransitionButton race={race} transition="publish" />
         )}
         {status === 'upcoming' && (
-          <Button {...postponeProps} className="shrink grow" />
+          <Button {...postponeProps} size="medium" className="shrink grow" />
         )}
         {status === 'live' && (
           <TransitionButton race={race} transition="finish" />

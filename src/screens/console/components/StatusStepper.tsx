@@ -114,14 +114,17 @@ export function StatusStepper({status}: {status: RaceStatus}): ReactNode {
               isCompleted={index < currentIndex}
             />
           </View>
-          <AppText
-            variant={step === status ? 'labelStrong' : 'label'}
-            color={step === status ? 'textPrimary' : 'textSecondary'}
-            numberOfLines={1}
-            adjustsFontSizeToFit
-            className="-mx-1 text-center">
-            {t(`raceStatus.${step}`)}
-          </AppText>
+          <View className="-mx-2">
+            <AppText
+              variant={step === status ? 'labelStrong' : 'label'}
+              color={step === status ? 'textPrimary' : 'textSecondary'}
+              numberOfLines={1}
+              adjustsFontSizeToFit
+              maxFontSizeMultiplier={1.2}
+              className="text-center">
+              {t(`raceStatus.${step}`)}
+            </AppText>
+          </View>
         </View>
       ))}
     </View>

@@ -62,6 +62,7 @@ export function TransitionButton({
       variant={isDestructive ? 'dangerOutline' : 'action'}
       isDisabled={!isOnline}
       isLoading={isPending}
+      size="medium"
       className="shrink grow"
       onPress={() => void changeStatus().catch(showErrorToast)}
     />
@@ -93,6 +94,7 @@ export function DeleteDraftButton({race}: {race: Race}): ReactNode {
       variant="dangerOutline"
       isDisabled={!isOnline}
       isLoading={isPending}
+      size="medium"
       className="shrink grow"
       onPress={() => void deleteDraft().catch(showErrorToast)}
     />

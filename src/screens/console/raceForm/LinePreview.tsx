@@ -26,7 +26,7 @@ export function LinePreview({start, end}: GeoLine): ReactNode {
           {id: 'loft', point: end, content: <LoftPin size={30} />},
         ]}
         isInteractive={false}
-        className="h-36 rounded-medium"
+        className="h-44 rounded-medium"
       />
       <View className="absolute bottom-2 right-2">
         <MapLabel

@@ -52,7 +52,7 @@ it('keeps the display awake only while the Navigation screen is open', async () 
   expect(platform.device.getState().isScreenAwake).toBe(false);
 });
 
-it.each([/^Back to navigation/, 'Show route'])(
+it.each([/^Back to navigation/, 'Resume'])(
   'returns to the same session through %s',
   async name => {
     await startGuidance();

@@ -46,7 +46,7 @@ test('other screens', async ({page}) => {
   await pressButton(page, 'navigation.navigate');
   await getRouteLine(page).waitFor();
   await pressButton(page, 'common.back');
-  await saveState(page, 'showRoute', 'bar-organizer');
+  await saveState(page, 'resume', 'bar-organizer');
   await pressButton(page, 'common.back');
   await saveScreenshot(page, 'navigation-bar-home');
   await openApp(page, 'me');

@@ -25,9 +25,7 @@ export function NavigateButton({
       <View className="flex-row gap-2">
         {leading}
         <Button
-          label={t(
-            isNavigating ? 'navigation.showRoute' : 'navigation.navigate',
-          )}
+          label={t(isNavigating ? 'navigation.resume' : 'navigation.navigate')}
           icon={NavigateGlyph}
           isLoading={isStarting}
           onPress={openNavigation}

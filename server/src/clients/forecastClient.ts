@@ -21,7 +21,7 @@ export interface ForecastEntry {
   symbol: string;
 }
 
-export interface ForecastResponse {
+interface ForecastResponse {
   /** In time order. Undefined when the forecast has not changed since the request's `lastModified`. */
   entries: ForecastEntry[] | undefined;
   lastModified: string | null;

@@ -1,4 +1,4 @@
-import {useMemo, useState, type ReactNode} from 'react';
+import {useMemo, type ReactNode} from 'react';
 import {View} from 'react-native';
 import {useLayoutSize} from '../../hooks/device/useLayoutSize';
 import {useVisibleCamera} from '../../hooks/lines/useVisibleCamera';

@@ -1,4 +1,3 @@
-import type {ReactNode} from 'react';
 import {View} from 'react-native';
 import Svg, {Circle, Line} from 'react-native-svg';
 import {PALETTES} from '../../constants/colors';

@@ -7,7 +7,7 @@ import {
 export type LineEnd = keyof GeoLine;
 export type DraftPoints = Partial<GeoLine>;
 
-export interface LineDraft {
+interface LineDraft {
   points: DraftPoints;
   /** The points before each change, oldest first. */
   history: DraftPoints[];

@@ -37,7 +37,7 @@ interface HourCellProps extends Omit<HourStripProps, 'selection'> {
   onSelect: (timeMs: number) => void;
 }
 
-const HourCell = memo(function HourCell({
+function HourCell({
   hour,
   isSelected,
   isReleased,
@@ -103,7 +103,10 @@ const HourCell = memo(function HourCell({
       )}
     </Touchable>
   );
-});
+}
+
+// A slider step then renders two cells, not all 120.
+const MemoizedHourCell = memo(HourCell);
 
 /** Compares the hours by mean tailwind, and keeps the selected one in the middle. */
 export function HourStrip({
@@ -131,7 +134,7 @@ export function HourStrip({
       onLayout={handleLayout}
       contentContainerStyle={CONTENT_STYLE}>
       {selection.hours.map(hour => (
-        <HourCell
+        <MemoizedHourCell
           key={hour.timeMs}
           hour={hour}
           isSelected={hour === selection.hour}

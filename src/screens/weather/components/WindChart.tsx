@@ -9,6 +9,7 @@ import {
 import type {WeatherHour} from '../../../services/weatherHours';
 
 const CHART_HEIGHT = 120;
+const MAX_TICK_COUNT = 7;
 /** The axis always spans this range, so that a light wind looks light. */
 const MIN_DOMAIN_MPS = [-2, 4];
 
@@ -23,11 +24,15 @@ export function WindChart({
     y: sample.tailwindMps,
   }));
   const domainValuesMps = [...MIN_DOMAIN_MPS, ...points.map(point => point.y)];
+  const tickInterval = Math.ceil(points.length / MAX_TICK_COUNT);
+  const tickPoints = points.filter(
+    (_, index) => index % tickInterval === 0 || index === points.length - 1,
+  );
   return (
     <LineChart
       points={points}
       markers={points}
-      xTicks={points.map(({x}) => ({
+      xTicks={tickPoints.map(({x}) => ({
         value: x,
         label: x === 0 ? `0 ${t('units.km')}` : formatLineKilometers(x),
       }))}

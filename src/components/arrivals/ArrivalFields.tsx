@@ -16,12 +16,18 @@ interface FieldsProps {
   race: Race;
 }
 
+interface ArrivalFieldsProps extends FieldsProps {
+  onRingFocus?: () => void;
+  onSubmit: () => void;
+}
+
 /** Ring, owner and time, with completion from the basketing list. */
 export function ArrivalFields({
   form,
   race,
+  onRingFocus,
   onSubmit,
-}: FieldsProps & {onSubmit: () => void}): ReactNode {
+}: ArrivalFieldsProps): ReactNode {
   const {t} = useTranslation();
   const {control} = form;
   const [ringText, time] = useWatch({control, name: ['ringNumber', 'time']});
@@ -60,6 +66,7 @@ export function ArrivalFields({
         autoCorrect={false}
         keyboardType="numbers-and-punctuation"
         enterKeyHint="next"
+        onFocus={onRingFocus}
         onSubmitEditing={() => form.setFocus('ownerName')}
       />
       {isSearching && (

@@ -19,6 +19,7 @@ import {
   PlusGlyph,
 } from '../icons/glyphs';
 import {Icon} from '../icons/Icon';
+import {useScrollToOffset} from '../layout/ScrollContent';
 import {ArrivalFields, OptionalArrivalFields} from './ArrivalFields';
 import {ArrivalSummary} from './ArrivalSummary';
 import {LastArrivalCard} from './LastArrivalCard';
@@ -36,6 +37,8 @@ function describeDay(day: string, {utcOffset}: Race): string {
 export function ManualArrivalCard({race}: {race: Race}): ReactNode {
   const {t} = useTranslation();
   const isOnline = useIsOnline();
+  const scrollToOffset = useScrollToOffset();
+  const [cardOffset, setCardOffset] = useState(0);
   const {form, lastResult, isSaving, addArrival} = useManualArrival(race);
   const {errors, dirtyFields} = useFormState({control: form.control});
   const day = useWatch({control: form.control, name: 'day'});
@@ -54,13 +57,17 @@ export function ManualArrivalCard({race}: {race: Race}): ReactNode {
 
   return (
     <>
-      <Card className="gap-2 p-4">
+      <Card
+        className="gap-2 p-4"
+        onLayout={event => setCardOffset(event.nativeEvent.layout.y)}>
         <AppText role="heading" variant="headline">
           {t('arrivals.title')}
         </AppText>
         <ArrivalFields
           form={form}
           race={race}
+          // Lower on the screen, the keyboard would cover the suggestions and the button.
+          onRingFocus={() => scrollToOffset(cardOffset)}
           onSubmit={() => void addArrival()}
         />
         <Touchable

@@ -1,4 +1,3 @@
-import {buffer} from 'node:stream/consumers';
 import readExcelFile, {type SheetData} from 'read-excel-file/node';
 import yauzl from 'yauzl';
 import {ProblemError} from '../../../http/problem.js';
@@ -7,6 +6,8 @@ import {createFileProblem} from '../problems.js';
 import {isFilled, type Sheet, type SheetRow} from './sheet.js';
 
 const FILLED_CELL_PATTERN = /<(?:\w+:)?c [^<>]*?\br="([A-Z]+)(\d+)"[^<>/]*>/g;
+// Longer than a cell's opening tag, so one that spans two chunks is still found.
+const CHUNK_OVERLAP_LENGTH = 200;
 // A cell that holds only a time lies on day zero of the 1900 or 1904 date system.
 const LAST_EPOCH_YEAR = 1904;
 
@@ -18,14 +19,20 @@ function parseColumnNumber(letters: string): number {
 }
 
 /** The library pads every row to the widest one, so one distant cell costs the whole rectangle. */
-function countPaddedCells(sheetXml: string): number {
+async function countPaddedCells(
+  chunks: AsyncIterable<Buffer>,
+): Promise<number> {
   const columnNames = new Set<string>();
   let rowCount = 0;
-  for (const [, columnName = '', rowNumber] of sheetXml.matchAll(
-    FILLED_CELL_PATTERN,
-  )) {
-    columnNames.add(columnName);
-    rowCount = Math.max(rowCount, Number(rowNumber));
+  let xml = '';
+  for await (const chunk of chunks) {
+    xml = xml.slice(-CHUNK_OVERLAP_LENGTH) + chunk.toString('latin1');
+    for (const [, columnName = '', rowNumber] of xml.matchAll(
+      FILLED_CELL_PATTERN,
+    )) {
+      columnNames.add(columnName);
+      rowCount = Math.max(rowCount, Number(rowNumber));
+    }
   }
   return rowCount * Math.max(0, ...Array.from(columnNames, parseColumnNumber));
 }
@@ -43,8 +50,9 @@ async function assertWorkbookSize(file: Buffer): Promise<void> {
         `workbook must expand to at most ${MAX_EXPANDED_SIZE_BYTES} bytes`,
       );
     }
-    const content = await buffer(await archive.openReadStreamPromise(entry));
-    cellCount += countPaddedCells(content.toString('latin1'));
+    cellCount += await countPaddedCells(
+      await archive.openReadStreamPromise(entry),
+    );
     if (cellCount > MAX_WORKBOOK_CELL_COUNT) {
       throw createFileProblem(
         'workbookTooLarge',

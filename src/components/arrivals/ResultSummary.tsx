@@ -30,8 +30,10 @@ export function ResultSummary({
     <View className="min-h-14 grow flex-row items-center gap-2 py-2">
       {result && <RankBadge rank={result.rank} isProvisional={isProvisional} />}
       <View className="flex-1">
-        <View className="flex-row flex-wrap items-baseline justify-between gap-x-2">
-          <AppText variant="bodyStrong">{ringNumber}</AppText>
+        <View className="flex-row flex-wrap items-baseline justify-end gap-x-2">
+          <AppText variant="bodyStrong" className="grow">
+            {ringNumber}
+          </AppText>
           {result && (
             <AppText variant="bodyStrong">
               {formatSpeed(result.speedMpm, race.speedDecimalCount)}

@@ -1,14 +1,11 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
 import {ResultSummary} from '../../../components/arrivals/ResultSummary';
 import {Badge} from '../../../components/base/Badge';
 import {CardSegment} from '../../../components/base/Card';
 import {Divider} from '../../../components/base/Divider';
 import {Touchable} from '../../../components/base/Touchable';
-import {ChevronRightGlyph} from '../../../components/icons/glyphs';
-import {Icon} from '../../../components/icons/Icon';
 import type {ManagedResult, Race} from '../../../services/api/generated';
 
 interface ManagedResultRowProps {
@@ -30,28 +27,25 @@ export function ManagedResultRow({
     <CardSegment isFirst={isFirst} isLast={isLast} className="px-2">
       {!isFirst && <Divider className="ml-11 mr-2" />}
       <Touchable
-        className="flex-row items-center gap-1 py-0.5"
+        className="py-0.5 pr-2"
         onPress={() =>
           navigation.navigate('ConsoleResult', {
             raceId: race.id,
             resultId: result.id,
           })
         }>
-        <View className="flex-1">
-          <ResultSummary
-            race={race}
-            ringNumber={result.ringNumber}
-            ownerName={result.ownerName}
-            result={result}
-            isProvisional={result.isProvisional}
-            badge={
-              result.isClaimed && (
-                <Badge label={t('consoleResults.claimed')} tone="positive" />
-              )
-            }
-          />
-        </View>
-        <Icon icon={ChevronRightGlyph} size={16} color="textSecondary" />
+        <ResultSummary
+          race={race}
+          ringNumber={result.ringNumber}
+          ownerName={result.ownerName}
+          result={result}
+          isProvisional={result.isProvisional}
+          badge={
+            result.isClaimed && (
+              <Badge label={t('consoleResults.claimed')} tone="positive" />
+            )
+          }
+        />
       </Touchable>
     </CardSegment>
   );

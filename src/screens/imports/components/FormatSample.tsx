@@ -63,7 +63,10 @@ export function FormatSample({
         {t('imports.sampleTitle')}
       </AppText>
       <View className="overflow-hidden rounded-small border border-divider bg-surfaceRaised">
-        <ScrollView horizontal contentContainerClassName="grow">
+        <ScrollView
+          horizontal
+          persistentScrollbar
+          contentContainerClassName="grow">
           {isResults && (
             <SampleColumn column="rank" values={['1', '2']} isFirst />
           )}

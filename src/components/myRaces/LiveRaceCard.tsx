@@ -1,13 +1,31 @@
 import type {ReactNode} from 'react';
+import {View} from 'react-native';
 import {useIsSignedIn} from '../../hooks/account/useUserId';
 import {useLatestLiveRace} from '../../hooks/myRaces/useLatestLiveRace';
 import {useMyRaces} from '../../hooks/myRaces/useMyRaces';
 import type {MyRace} from '../../services/api/generated';
 import {createEmptyMyRace} from '../../services/myRaceChanges';
+import {Card} from '../base/Card';
 import {QueryFallback, type QueryStatus} from '../feedback/QueryFallback';
 import {Skeleton, SkeletonBlock} from '../feedback/Skeleton';
 import {FeaturedRaceCard} from './FeaturedRaceCard';
 import {InvitationCard} from './InvitationCard';
+
+function CardSkeleton(): ReactNode {
+  return (
+    <Skeleton>
+      <Card className="h-[226px] justify-between p-4">
+        <SkeletonBlock className="h-[26px] w-2/5 rounded-full" />
+        <SkeletonBlock className="h-6 w-3/4 rounded-full" />
+        <SkeletonBlock className="h-10 w-1/2 rounded-medium" />
+        <View className="flex-row items-center justify-between">
+          <SkeletonBlock className="h-8 w-1/2 rounded-full" />
+          <SkeletonBlock className="h-11 w-24 rounded-full" />
+        </View>
+      </Card>
+    </Skeleton>
+  );
+}
 
 interface CardContentProps {
   query: QueryStatus;
@@ -21,17 +39,7 @@ function CardContent({query, myRace}: CardContentProps): ReactNode {
   if (query.data !== undefined) {
     return <InvitationCard />;
   }
-  return (
-    <QueryFallback
-      isCompact
-      query={query}
-      skeleton={
-        <Skeleton>
-          <SkeletonBlock className="h-[226px] rounded-large" />
-        </Skeleton>
-      }
-    />
-  );
+  return <QueryFallback isCompact query={query} skeleton={<CardSkeleton />} />;
 }
 
 function UserCard(): ReactNode {

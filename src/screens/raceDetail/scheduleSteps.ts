@@ -40,7 +40,7 @@ export function listScheduleSteps(
     addStep({
       label: t('raceDetail.basketing'),
       instant: basketingAt,
-      isDone: hasPassed(basketingAt),
+      isDone: race.hasEntryList || hasPassed(basketingAt),
     });
   }
 

@@ -45,7 +45,7 @@ export function RaceEntriesScreen({
   const query = useRaceEntries(raceId, search);
   const entries = query.data ?? [];
   const myRingKeys = new Set(
-    useMyPigeons().pigeons?.map(pigeon => getRingKey(pigeon.ringNumber)),
+    useMyPigeons().pigeons.map(pigeon => getRingKey(pigeon.ringNumber)),
   );
   const ownerName = findSearchedOwner(entries, search);
 

@@ -10,6 +10,7 @@ import {SegmentedControl} from '../../components/buttons/SegmentedControl';
 import {EmptyState} from '../../components/feedback/EmptyState';
 import {Screen} from '../../components/layout/Screen';
 import {TabHeader} from '../../components/layout/TabHeader';
+import {useIsNarrowScreen} from '../../hooks/device/useIsNarrowScreen';
 import {useRaces} from '../../hooks/races/useRaces';
 import {RaceList} from './components/RaceList';
 import {RaceMap} from './components/RaceMap';
@@ -22,6 +23,12 @@ export function RacesScreen(): ReactNode {
   const [status, setStatus] = useState<(typeof STATUSES)[number]>('upcoming');
   const [isMapShown, setIsMapShown] = useState(false);
   const query = useRaces({status});
+  const isNarrowScreen = useIsNarrowScreen();
+  const directoryAction = {
+    label: t('races.organizers'),
+    icon: Buildings,
+    onPress: () => navigation.navigate('OrganizerDirectory'),
+  };
   const actions = (
     <>
       <IconButton
@@ -30,13 +37,11 @@ export function RacesScreen(): ReactNode {
         variant="raised"
         onPress={() => setIsMapShown(!isMapShown)}
       />
-      <Button
-        label={t('races.organizers')}
-        icon={Buildings}
-        variant="raised"
-        size="small"
-        onPress={() => navigation.navigate('OrganizerDirectory')}
-      />
+      {isNarrowScreen ? (
+        <IconButton {...directoryAction} variant="raised" />
+      ) : (
+        <Button {...directoryAction} variant="raised" size="small" />
+      )}
     </>
   );
   return (

@@ -2,6 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StatGroup, type Stat} from '../../../components/base/StatGroup';
+import {useIsNarrowScreen} from '../../../hooks/device/useIsNarrowScreen';
 import type {Race} from '../../../services/api/generated';
 import {formatDuration} from '../../../services/timeFormat';
 import {formatCount, formatKilometers} from '../../../utils/numberFormat';
@@ -15,10 +16,11 @@ export function RaceStats({
 }): ReactNode {
   const {t} = useTranslation();
   const navigation = useNavigation();
+  const isNarrowScreen = useIsNarrowScreen();
   const stats: Stat[] = [
     {
       label: t('raceDetail.distance'),
-      value: formatKilometers(race.distanceM, 3),
+      value: formatKilometers(race.distanceM, isNarrowScreen ? 0 : 3),
       unit: t('units.km'),
     },
     {

@@ -80,7 +80,7 @@ export function ResultDetails({
   }
 
   function openCompose(): void {
-    const pigeon = pigeons?.find(
+    const pigeon = pigeons.find(
       ({ringNumber}) => getRingKey(ringNumber) === getRingKey(entry.ringNumber),
     );
     onClose();

@@ -10,7 +10,7 @@ import {useIsSignedIn} from '../../../hooks/account/useUserId';
 import {useMyRace} from '../../../hooks/myRaces/useMyRace';
 import {useLiveResults} from '../../../hooks/results/useLiveResults';
 import {useSearchText} from '../../../hooks/results/useSearchText';
-import type {Race, ResultEntry} from '../../../services/api/generated';
+import type {Race} from '../../../services/api/generated';
 import {
   filterMyItems,
   isResultEntry,

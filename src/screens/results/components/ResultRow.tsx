@@ -113,7 +113,9 @@ function ResultRowContent({
         <View className="flex-1">
           <View className="flex-row flex-wrap items-center justify-between gap-x-1">
             <AppText variant="bodyStrong">{entry.ringNumber}</AppText>
-            <AppText variant="headline">{speed}</AppText>
+            <AppText variant="headline" className="grow text-right">
+              {speed}
+            </AppText>
           </View>
           <View className="flex-row items-center gap-2">
             <AppText

@@ -1,4 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
+import {clsx} from 'clsx';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useWindowDimensions, View} from 'react-native';

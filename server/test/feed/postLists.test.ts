@@ -68,10 +68,16 @@ it("lists an organizer's posts", async () => {
   ).toEqual(['Official']);
 });
 
-it("merges the followed authors' posts by time at any page size", async () => {
-  const minutesByAuthor = fc.array(fc.array(fc.nat(12), {maxLength: 5}), {
-    maxLength: 7,
-  });
+it("merges followed authors' posts by time, before and after 1,000 posts by others", async () => {
+  await insertTimedPosts(
+    server,
+    await createUser(server),
+    Array(1000).fill(-4),
+  );
+  const minutesByAuthor = fc.array(
+    fc.array(fc.integer({min: -12, max: 0}), {maxLength: 5}),
+    {maxLength: 7},
+  );
 
   await fc.assert(
     fc.asyncProperty(

@@ -32,16 +32,20 @@ function applyAction(
     : removeById(comments, payload.id);
 }
 
+function useStoredComments(postId: string): UseInfiniteQueryResult<Comment[]> {
+  return useInfiniteQuery({
+    ...listCommentsInfiniteOptions({path: {id: postId}}),
+    ...CURSOR_PAGING,
+    select: selectItems,
+  });
+}
+
 /** Returns a post's comments, newest first, with the queued actions applied. */
 export function useComments(postId: string): {
   comments: FeedComment[];
   query: UseInfiniteQueryResult<Comment[]>;
 } {
-  const query = useInfiniteQuery({
-    ...listCommentsInfiniteOptions({path: {id: postId}}),
-    ...CURSOR_PAGING,
-    select: selectItems,
-  });
+  const query = useStoredComments(postId);
   const user = useSessionStore(state => state.user);
   const actions = usePendingActions('saveComment', 'deleteComment');
   const {blockedUserIds} = useBlockedUsers();

@@ -21,6 +21,14 @@ import {
 
 const PAGE_SIZE = 20;
 
+function useStoredPosts(filter: PostFilter): UseInfiniteQueryResult<Post[]> {
+  return useInfiniteQuery({
+    ...listPostsInfiniteOptions({query: {...filter, limit: PAGE_SIZE}}),
+    ...CURSOR_PAGING,
+    select: selectItems,
+  });
+}
+
 /** Returns the user's waiting posts that belong to the list of `filter`, oldest first. */
 function useQueuedPosts({
   feed,
@@ -45,11 +53,7 @@ export function usePosts(filter: PostFilter): {
   posts: FeedPost[];
   query: UseInfiniteQueryResult<Post[]>;
 } {
-  const query = useInfiniteQuery({
-    ...listPostsInfiniteOptions({query: {...filter, limit: PAGE_SIZE}}),
-    ...CURSOR_PAGING,
-    select: selectItems,
-  });
+  const query = useStoredPosts(filter);
   const queuedPosts = useQueuedPosts(filter);
   const changes = usePendingActions(...POST_CHANGE_TYPES);
   const {blockedUserIds} = useBlockedUsers();

@@ -20,7 +20,7 @@ function BlockedUserCard({user}: {user: UserSummary}): ReactNode {
   return (
     <Card className="flex-row items-center gap-2.5 p-3">
       <Avatar name={user.displayName} photo={user.avatarUrl} />
-      <AppText variant="headline" numberOfLines={2} className="flex-1">
+      <AppText variant="headline" className="flex-1">
         {user.displayName}
       </AppText>
       <Button

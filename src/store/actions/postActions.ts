@@ -18,6 +18,11 @@ import {defineAction} from './actionDefinition';
 
 type PostContent = Pick<Post, 'id' | 'text' | 'pigeon' | 'organizer'>;
 
+interface PostDeletion {
+  postId: string;
+  text: string;
+}
+
 interface LikeChange {
   postId: string;
   isLiked: boolean;
@@ -54,8 +59,7 @@ export const postActions = {
   }),
 
   deletePost: defineAction({
-    sendRequest: ({postId}: {postId: string; text: string}) =>
-      deletePost({path: {id: postId}}),
+    sendRequest: ({postId}: PostDeletion) => deletePost({path: {id: postId}}),
     updateCache: ({postId}) => removeCachedPost(postId),
     affectedOperations: ['listPosts', 'getUserProfile'],
     describeAction: ({text}) => ({

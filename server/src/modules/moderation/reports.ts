@@ -3,7 +3,7 @@ import {createNotFoundError} from '../../http/problem.js';
 import type {ReportReason, ReportTarget} from './schemas.js';
 
 /** The open reports of one target. */
-export interface ReportGroup extends ReportTarget {
+interface ReportGroup extends ReportTarget {
   reportedUserId: string;
   reportedUserName: string;
   reportedTexts: string[];

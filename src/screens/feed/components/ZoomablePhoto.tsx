@@ -17,7 +17,7 @@ const DOUBLE_TAP_SCALE = 2.5;
 const MAX_SCALE = 5;
 const MAX_TAP_DISTANCE = 16;
 
-/** The list has cached the thumbnail, which shows until the full image loads over it. */
+/** The thumbnail is usually cached, and shows until the full image loads over it. */
 const LAYER_SIZES: PhotoSize[] = ['thumbnail', 'full'];
 
 interface ZoomablePhotoProps {

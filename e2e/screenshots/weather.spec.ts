@@ -97,11 +97,11 @@ test('weather older than three hours', async ({page}) => {
 test('saved lines', async ({page}) => {
   await openApp(page, 'lines', await createSession(TEST_EMAILS.fancier));
   await saveScreenshot(page, 'lines');
-  await page.getByRole('button', {name: /^Datong/}).click();
+  await getVisibleText(page, 'Datong west line').click();
   await waitForChips(page);
   await saveScreenshot(page, 'line-detail-east');
   await pressButton(page, 'common.back');
-  await page.getByRole('button', {name: /^Julu/}).click();
+  await getVisibleText(page, 'Julu long toss').click();
   await waitForChips(page);
   await saveScreenshot(page, 'line-detail');
   await openWeatherTable(page);

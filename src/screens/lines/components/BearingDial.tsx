@@ -6,14 +6,24 @@ import {View} from 'react-native';
 import Svg, {Circle, Line, Path} from 'react-native-svg';
 import {AppText} from '../../../components/base/AppText';
 import {PALETTES} from '../../../constants/colors';
+import {createSquare, type Rect} from '../../../utils/calloutLayout';
+import type {ScreenPoint} from '../../../utils/mapProjection';
 
 const RING_RADIUS = 38;
 const WEDGE_RADIUS = 62;
 const NORTH_LENGTH = 104;
+const NORTH_BADGE_RADIUS = 12;
 const WIDTH = 2 * WEDGE_RADIUS;
 const HEIGHT = NORTH_LENGTH + WEDGE_RADIUS;
 
 export const BEARING_DIAL_ANCHOR = {x: 0.5, y: NORTH_LENGTH / HEIGHT};
+
+export function computeNorthBadgeRect({x, y}: ScreenPoint): Rect {
+  return createSquare(
+    {x, y: y - NORTH_LENGTH + NORTH_BADGE_RADIUS},
+    NORTH_BADGE_RADIUS,
+  );
+}
 
 /** Shows north and the angle from it to the line, around the release point. */
 export function BearingDial({bearingDeg}: {bearingDeg: number}): ReactNode {

@@ -10,10 +10,16 @@ import {
 import {useLineLabels} from '../../../hooks/lines/useLineLabels';
 import type {MapMarker} from '../../../platform/views';
 import {formatCourse} from '../../../services/weatherFormat';
+import {isOverlapping} from '../../../utils/calloutLayout';
 import {computeBearingDeg, type GeoLine} from '../../../utils/greatCircle';
+import {projectPoint} from '../../../utils/mapProjection';
 import {getCompleteLine} from '../lineDraft';
 import type {LineEditorState} from '../useLineEditor';
-import {BEARING_DIAL_ANCHOR, BearingDial} from './BearingDial';
+import {
+  BEARING_DIAL_ANCHOR,
+  BearingDial,
+  computeNorthBadgeRect,
+} from './BearingDial';
 
 const PIN_SIZE = 44;
 
@@ -34,6 +40,9 @@ function createAnnotationMarkers(
     createLabelCallout('end-label', endLabel, endPin),
     ...distanceCallouts.filter(callout => !callout.mayCoverLine),
   ];
+  const northBadgeRect = computeNorthBadgeRect(
+    projectPoint(line.start, frame.camera, frame.size),
+  );
   return [
     {
       id: `bearing:${bearingDeg}`,
@@ -41,9 +50,9 @@ function createAnnotationMarkers(
       anchor: BEARING_DIAL_ANCHOR,
       content: <BearingDial bearingDeg={bearingDeg} />,
     },
-    ...positionCallouts(callouts, [startPin, endPin], frame).map(
-      createCalloutMarker,
-    ),
+    ...positionCallouts(callouts, [startPin, endPin], frame)
+      .filter(({rect}) => !isOverlapping(rect, northBadgeRect))
+      .map(createCalloutMarker),
   ];
 }
 

@@ -63,7 +63,7 @@ export function WindSummaryCard({
               : t('weather.noEstimate')}
           </AppText>
         </View>
-        <View accessible className="items-end">
+        <View accessible className="grow items-end">
           <AppText variant="labelSmall" color="textSecondary">
             {t(
               isHeadwind(meanTailwindMps)

@@ -69,13 +69,21 @@ export function positionWeatherCallouts(
   const {line, notice} = content;
   const startPin = {point: line.start, radius: RELEASE_PIN_RADIUS};
   const endPin = {point: line.end, radius: LOFT_PIN_RADIUS};
-  const callouts = [
-    ...(notice ? createNoticeCallouts(notice, line) : []),
+  const notices = notice ? createNoticeCallouts(notice, line) : [];
+  const labels = [
     createLabelCallout('release-label', content.startLabel, startPin),
     createLabelCallout('loft-label', content.endLabel, endPin),
-    ...createSampleCallouts(content),
   ];
-  return positionCallouts(callouts, [startPin, endPin], frame);
+  const chips = createSampleCallouts(content);
+  const callouts = positionCallouts(
+    [...notices, ...labels, ...chips],
+    [startPin, endPin],
+    frame,
+  );
+  // On a small map the labels can leave no room for any chip; the weather then takes precedence.
+  return callouts.some(callout => callout.hasConnector)
+    ? callouts
+    : positionCallouts([...chips, ...labels], [startPin, endPin], frame);
 }
 
 export function createWeatherMarkers(

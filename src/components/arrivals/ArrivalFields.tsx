@@ -33,6 +33,7 @@ export function ArrivalFields({
   const [ringText, time] = useWatch({control, name: ['ringNumber', 'time']});
   const {dirtyFields} = useFormState({control});
   const [completedRing, setCompletedRing] = useState<string>();
+  const hasMilliseconds = time.includes('.');
   const search = ringText.trim();
   const isSearching =
     race.hasEntryList &&
@@ -91,7 +92,7 @@ export function ArrivalFields({
           form={form}
           race={race}
           className={
-            time.includes('.') ? 'grow basis-[152px]' : 'grow basis-[128px]'
+            hasMilliseconds ? 'grow basis-[152px]' : 'grow basis-[128px]'
           }
           onSubmit={onSubmit}
         />

@@ -16,12 +16,16 @@ function getGroup({status}: Race): Exclude<RaceStatus, 'cancelled'> {
 }
 
 function describeCounts({entryCount, arrivalCount}: Race): string {
-  const counts = [
-    entryCount > 0 && t('console.entryCount', {total: formatCount(entryCount)}),
-    arrivalCount > 0 &&
-      t('console.arrivalCount', {total: formatCount(arrivalCount)}),
-  ];
-  return counts.filter(Boolean).join(' · ') || t('console.noEntries');
+  const total = formatCount(entryCount);
+  if (arrivalCount === 0) {
+    return entryCount > 0
+      ? t('console.entryCount', {total})
+      : t('console.noEntries');
+  }
+  const arrivals = formatCount(arrivalCount);
+  return entryCount >= arrivalCount
+    ? t('console.arrivalProgress', {arrivals, total})
+    : t('console.arrivalCount', {total: arrivals});
 }
 
 interface ConsoleRaceListProps {

@@ -10,6 +10,7 @@ import {FollowButton} from '../../../components/follows/FollowButton';
 import {ScreenFooter} from '../../../components/layout/ScreenFooter';
 import {ArrivalReminderButton} from '../../../components/notifications/ArrivalReminderButton';
 import {useApprovedOrganizerId} from '../../../hooks/account/useUserId';
+import {useIsNarrowScreen} from '../../../hooks/device/useIsNarrowScreen';
 import type {Race} from '../../../services/api/generated';
 
 interface RaceActionsProps {
@@ -24,6 +25,7 @@ export function RaceActions({
 }: RaceActionsProps): ReactNode {
   const {t} = useTranslation();
   const navigation = useNavigation();
+  const isNarrowScreen = useIsNarrowScreen();
   const isOwner = useApprovedOrganizerId() === race.organizerId;
   const isPublished = race.status !== 'draft';
   const params = {raceId: race.id};
@@ -42,7 +44,7 @@ export function RaceActions({
           />
           <Button
             label={t('raceDetail.drawMyLine')}
-            icon={Routing}
+            icon={isNarrowScreen ? undefined : Routing}
             variant="outline"
             size="medium"
             className="shrink grow"
@@ -66,7 +68,7 @@ export function RaceActions({
         {isPublished && (
           <Button
             label={t('results.title')}
-            icon={MedalStar}
+            icon={isNarrowScreen ? undefined : MedalStar}
             className="grow"
             onPress={() => navigation.navigate('Results', params)}
           />

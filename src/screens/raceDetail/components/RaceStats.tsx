@@ -30,15 +30,17 @@ export function RaceStats({
         ? () => navigation.navigate('RaceEntries', {raceId: race.id})
         : undefined,
     },
-    race.status === 'upcoming'
-      ? {
-          label: t('raceDetail.releaseIn'),
-          value: formatDuration(Date.parse(race.releaseAt) - nowMs),
-        }
-      : {
-          label: t('raceDetail.birdsHome'),
-          value: formatCount(race.arrivalCount),
-        },
   ];
+  if (race.status !== 'upcoming') {
+    stats.push({
+      label: t('raceDetail.birdsHome'),
+      value: formatCount(race.arrivalCount),
+    });
+  } else if (!isNarrowScreen) {
+    stats.push({
+      label: t('raceDetail.releaseIn'),
+      value: formatDuration(Date.parse(race.releaseAt) - nowMs),
+    });
+  }
   return <StatGroup stats={stats} />;
 }

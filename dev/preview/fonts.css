@@ -8,7 +8,7 @@
 @font-face {
   font-family: Poppins-Regular;
   src:
-    local('PingFangSC-Regular'), local('NotoSansCJKsc-Regular'),
+    local('PingFangSC-Regular'), local('Noto Sans CJK SC'),
     local('Microsoft YaHei');
   unicode-range: U+2E80-9FFF, U+FF00-FFEF;
 }
@@ -21,7 +21,7 @@
 @font-face {
   font-family: Poppins-Medium;
   src:
-    local('PingFangSC-Medium'), local('NotoSansCJKsc-Regular'),
+    local('PingFangSC-Medium'), local('Noto Sans CJK SC'),
     local('Microsoft YaHei');
   unicode-range: U+2E80-9FFF, U+FF00-FFEF;
 }
@@ -34,7 +34,7 @@
 @font-face {
   font-family: Poppins-SemiBold;
   src:
-    local('PingFangSC-Semibold'), local('NotoSansCJKsc-Bold'),
+    local('PingFangSC-Semibold'), local('Noto Sans CJK SC Bold'),
     local('Microsoft YaHei Bold');
   unicode-range: U+2E80-9FFF, U+FF00-FFEF;
 }

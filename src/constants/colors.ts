@@ -1,5 +1,6 @@
 const LIGHT_PALETTE = {
   background: '#f4f4f5',
+  backgroundClear: '#f4f4f500',
   surface: '#ffffffb8',
   surfaceRaised: '#ffffff',
   surfaceSheet: '#f4f4f5',
@@ -56,6 +57,7 @@ export type ColorScheme = 'light' | 'dark';
 const DARK_PALETTE: Palette = {
   ...LIGHT_PALETTE,
   background: '#1b1d21',
+  backgroundClear: '#1b1d2100',
   surface: '#2a2d33b8',
   surfaceRaised: '#2a2d33',
   surfaceSheet: '#202227',

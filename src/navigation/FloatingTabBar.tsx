@@ -13,6 +13,8 @@ import {Touchable} from '../components/base/Touchable';
 import {Icon} from '../components/icons/Icon';
 import {SHADOWS} from '../constants/shadows';
 import {TAB_BAR_HEIGHT, useTabBarOffset} from '../hooks/device/useBottomInsets';
+import {useTheme} from '../hooks/theme/useTheme';
+import {getPlatform} from '../platform/appPlatform';
 
 const TAB_ICONS = {
   Home: Home2,
@@ -46,9 +48,9 @@ function TabButton({name, isActive, onPress}: TabButtonProps): ReactNode {
       className={
         isActive
           ? 'h-[50px] shrink grow flex-row items-center justify-center gap-1.5 px-2'
-          : 'h-[50px] min-w-10 grow items-center justify-center'
+          : 'h-[50px] min-w-9 grow items-center justify-center'
       }
-      hitSlop={2}>
+      hitSlop={4}>
       <Animated.View style={[StyleSheet.absoluteFill, pillStyle]}>
         {isActive && <View className="flex-1 rounded-full bg-action" />}
       </Animated.View>
@@ -76,20 +78,37 @@ export function FloatingTabBar({
   state,
   navigation,
 }: BottomTabBarProps): ReactNode {
+  const {Gradient} = getPlatform();
+  const {colors} = useTheme();
   const bottom = useTabBarOffset();
   return (
-    <View
-      role="tablist"
-      style={[SHADOWS.tabBar, {bottom, height: TAB_BAR_HEIGHT}]}
-      className="absolute inset-x-4 flex-row items-center rounded-full border border-divider bg-surfaceRaised px-1.5">
-      {state.routes.map((route, index) => (
-        <TabButton
-          key={route.key}
-          name={route.name as TabName}
-          isActive={index === state.index}
-          onPress={() => navigation.navigate(route.name)}
+    <>
+      <View
+        className="pointer-events-none absolute inset-x-0 bottom-0"
+        style={{height: bottom + TAB_BAR_HEIGHT}}>
+        <Gradient
+          colors={[
+            colors.backgroundClear,
+            colors.background,
+            colors.background,
+          ]}
+          direction="down"
+          style={StyleSheet.absoluteFill}
         />
-      ))}
-    </View>
+      </View>
+      <View
+        role="tablist"
+        style={[SHADOWS.tabBar, {bottom, height: TAB_BAR_HEIGHT}]}
+        className="absolute inset-x-4 flex-row items-center rounded-full border border-divider bg-surfaceRaised px-1.5">
+        {state.routes.map((route, index) => (
+          <TabButton
+            key={route.key}
+            name={route.name as TabName}
+            isActive={index === state.index}
+            onPress={() => navigation.navigate(route.name)}
+          />
+        ))}
+      </View>
+    </>
   );
 }

@@ -35,6 +35,8 @@ export interface MapViewProps {
   isInteractive: boolean;
   /** The height of the content that covers the bottom edge; the attribution stays above it. */
   attributionInset: number;
+  /** The width of the content that covers the left edge. */
+  attributionLeftInset?: number;
   onPress?: (point: GeoPoint) => void;
   onCameraChange?: (camera: MapCamera, isGesture: boolean) => void;
   onTilesLoaded: () => void;

@@ -1,10 +1,10 @@
-import {TZDate} from '@date-fns/tz';
 import {differenceInCalendarDays} from 'date-fns/differenceInCalendarDays';
 import {format} from 'date-fns/format';
 import {enGB} from 'date-fns/locale/en-GB';
 import {zhCN} from 'date-fns/locale/zh-CN';
 import {t} from 'i18next';
 import {getPlatform} from '../platform/appPlatform';
+import {convertToWallClock} from '../utils/localDateTime';
 import {getLanguage} from './translations';
 
 /** An ISO 8601 timestamp, or milliseconds since the epoch. */
@@ -22,11 +22,6 @@ type PatternName =
   | 'yearMonth'
   | 'year';
 
-function convertToZone(instant: Instant, utcOffset: UtcOffset): Date {
-  const date = new Date(instant);
-  return utcOffset ? new TZDate(date, utcOffset) : date;
-}
-
 export function formatInstant(
   instant: Instant,
   patternName: PatternName,
@@ -34,7 +29,7 @@ export function formatInstant(
 ): string {
   const locale = getLanguage() === 'zh-Hans' ? zhCN : enGB;
   return format(
-    convertToZone(instant, utcOffset),
+    convertToWallClock(instant, utcOffset),
     t(`time.patterns.${patternName}`),
     {locale},
   );
@@ -47,8 +42,8 @@ export function computeDayOffset(
 ): number {
   const nowMs = getPlatform().clock.getTimeMs();
   return differenceInCalendarDays(
-    convertToZone(instant, utcOffset),
-    convertToZone(nowMs, utcOffset),
+    convertToWallClock(instant, utcOffset),
+    convertToWallClock(nowMs, utcOffset),
   );
 }
 

@@ -22,7 +22,9 @@ export function MapPanel({
         'shrink overflow-hidden rounded-t-extraLarge bg-surfaceSheet',
         className,
       )}>
-      <ScreenBackground />
+      <View className="pointer-events-none absolute inset-x-0 -top-24 bottom-0 opacity-60">
+        <ScreenBackground />
+      </View>
       {children}
     </View>
   );

@@ -38,7 +38,7 @@ export function SatelliteMap({
   markers = [],
   isInteractive = true,
   attributionInset = 0,
-  ...handlers
+  ...mapProps
 }: SatelliteMapProps): ReactNode {
   const {t} = useTranslation();
   const {MapView} = getPlatform();
@@ -83,7 +83,7 @@ export function SatelliteMap({
           isInteractive={isInteractive}
           attributionInset={attributionInset}
           onTilesLoaded={() => setTileStatus('loaded')}
-          {...handlers}
+          {...mapProps}
         />
       </View>
       {/* A sibling of the map, so that it can be stacked above the header's scrim. */}

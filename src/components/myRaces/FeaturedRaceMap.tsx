@@ -12,13 +12,13 @@ import {SatelliteMap} from '../map/SatelliteMap';
 const LINE_PADDING = {top: 30, right: 30, bottom: 68, left: 140};
 
 const styles = StyleSheet.create({
-  leftGradient: {position: 'absolute', top: 0, bottom: 0, left: 0, width: 160},
+  leftGradient: {position: 'absolute', top: 0, bottom: 0, left: 0, width: 136},
   bottomGradient: {
     position: 'absolute',
     right: 0,
     bottom: 0,
     left: 0,
-    height: 64,
+    height: 52,
   },
 });
 
@@ -42,6 +42,8 @@ export function FeaturedRaceMap({race}: {race: Race}): ReactNode {
       <SatelliteMap
         viewport={viewport}
         isInteractive={false}
+        attributionInset={40}
+        attributionLeftInset={90}
         polylines={createLinePolylines(line)}
         markers={[
           {id: 'release', point: line.start, content: <ReleaseRing />},

@@ -1,4 +1,3 @@
-import {tz} from '@date-fns/tz';
 import {zodResolver} from '@hookform/resolvers/zod';
 import {format} from 'date-fns/format';
 import {t} from 'i18next';
@@ -13,6 +12,7 @@ import type {
 import {zResultInput} from '../../services/api/generated/zod.gen';
 import {getProblem} from '../../services/api/problem';
 import {isClockTime} from '../../utils/clockTimeInput';
+import {convertToWallClock} from '../../utils/localDateTime';
 import {setFormError, setFormProblem} from '../forms/formErrors';
 
 const optionalNumberSchema = z
@@ -46,10 +46,10 @@ export function splitInstant(
   instant: string | number,
   race: Race,
 ): Pick<ArrivalValues, 'day' | 'time'> {
-  const options = {in: tz(race.utcOffset)};
+  const wallClock = convertToWallClock(instant, race.utcOffset);
   return {
-    day: format(instant, 'yyyy-MM-dd', options),
-    time: format(instant, 'HH:mm:ss.SSS', options).replace('.000', ''),
+    day: format(wallClock, 'yyyy-MM-dd'),
+    time: format(wallClock, 'HH:mm:ss.SSS').replace('.000', ''),
   };
 }
 

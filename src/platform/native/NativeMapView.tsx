@@ -14,6 +14,7 @@ export function NativeMapView({
   markers,
   isInteractive,
   attributionInset,
+  attributionLeftInset = 0,
   onPress,
   onCameraChange,
   onTilesLoaded,
@@ -59,10 +60,15 @@ export function NativeMapView({
       // In China, Google's road layer is offset from WGS-84; its satellite layer is not.
       mapType="satellite"
       initialCamera={convertToNativeCamera(camera)}
-      // Equal top and bottom padding keeps the camera's centre at the centre of the view.
+      // Symmetric padding keeps the camera's centre at the centre of the view.
       mapPadding={
         isReady
-          ? {top: attributionInset, bottom: attributionInset, left: 0, right: 0}
+          ? {
+              top: attributionInset,
+              bottom: attributionInset,
+              left: attributionLeftInset,
+              right: attributionLeftInset,
+            }
           : undefined
       }
       paddingAdjustmentBehavior="never"

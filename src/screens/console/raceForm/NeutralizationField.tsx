@@ -1,4 +1,4 @@
-import {tz} from '@date-fns/tz';
+import {utc} from '@date-fns/utc';
 import {format} from 'date-fns/format';
 import Moon from 'iconsax-react-nativejs/dist/esm/Moon';
 import Sun1 from 'iconsax-react-nativejs/dist/esm/Sun1';
@@ -46,7 +46,7 @@ function TimeOfDayField({
         value={new Date(`2000-01-01T${value ?? '00:00'}:00Z`)}
         onConfirm={date => {
           setIsOpen(false);
-          onChange(format(date, 'HH:mm', {in: tz('+00:00')}));
+          onChange(format(date, 'HH:mm', {in: utc}));
         }}
         onClose={() => setIsOpen(false)}
       />

@@ -1,6 +1,3 @@
-CREATE EXTENSION IF NOT EXISTS pg_trgm;
-CREATE EXTENSION IF NOT EXISTS btree_gin;
-
 -- Makes each Chinese character a word. Otherwise a name of one or two characters has no trigram to look up.
 CREATE FUNCTION separate_han_characters(input text) RETURNS text
 LANGUAGE sql IMMUTABLE PARALLEL SAFE

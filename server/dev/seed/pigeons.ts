@@ -63,7 +63,7 @@ const SAMPLE_PIGEONS: (PigeonInput & {imageName?: SampleImageName})[] = [
 ];
 
 /** In the order of FANCIER_RINGS, followed by the pigeon of UNCLAIMED_RING. */
-export function getSamplePigeonId(index: number): string {
+function getSamplePigeonId(index: number): string {
   return createSeedId(301 + index);
 }
 

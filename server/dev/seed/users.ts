@@ -6,7 +6,7 @@ export function createSeedId(serial: number): string {
   return `00000000-0000-4000-8000-${String(serial).padStart(12, '0')}`;
 }
 
-export const SAMPLE_FANCIERS = [
+const SAMPLE_FANCIERS = [
   'Wang Xiulan',
   'Zhang Jianguo',
   'Chen Baoshan',

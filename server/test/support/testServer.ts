@@ -18,7 +18,7 @@ import {createLogger} from '../../src/logger.js';
 import {startServer, type ServerOptions} from '../../src/server.js';
 
 /** Returns the URL of an empty, migrated database that is dropped after the test file. Call it at module scope. */
-export async function createTestDatabase() {
+async function createTestDatabase() {
   const databaseName = `loftline_test_${randomBytes(4).toString('hex')}`;
   await createDatabaseIfAbsent(databaseName, inject('templateDatabaseName'));
   afterAll(() => dropDatabase(databaseName));

@@ -21,10 +21,7 @@ export type ComputeFlight = (
   loftDistanceM?: number | null,
 ) => Flight;
 
-export function computeSpeedMpm(
-  distanceM: number,
-  flightTimeMs: number,
-): number {
+function computeSpeedMpm(distanceM: number, flightTimeMs: number): number {
   return distanceM / (flightTimeMs / millisecondsInMinute);
 }
 

@@ -2,12 +2,7 @@ import {z} from 'zod';
 import {languageSchema} from '../../http/schemas.js';
 import {userSchema} from '../users/schemas.js';
 
-export const emailSchema = z
-  .string()
-  .trim()
-  .toLowerCase()
-  .max(254)
-  .check(z.email());
+const emailSchema = z.string().trim().toLowerCase().max(254).check(z.email());
 
 export const codeRequestSchema = z
   .object({email: emailSchema, language: languageSchema.default('en')})

@@ -28,4 +28,3 @@ export const savedLineSchema = z
   .meta({id: 'SavedLine'});
 
 export type SavedLine = z.infer<typeof savedLineSchema>;
-export type SavedLineInput = z.infer<typeof savedLineInputSchema>;

@@ -52,5 +52,4 @@ export const arrivalCurveSchema = z
 
 export type ArrivalCurve = z.infer<typeof arrivalCurveSchema>;
 export type ResultListQuery = z.infer<typeof resultListQuerySchema>;
-export type ResultPage = z.infer<typeof resultPageSchema>;
 export type ResultEntry = z.infer<typeof resultEntrySchema>;

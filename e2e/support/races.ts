@@ -7,7 +7,7 @@ import type {
 import type {TestSession} from './api';
 
 /** Creates a 500 km draft with a unique name, released on 2025-11-15 at 06:00 in Asia/Shanghai. */
-export async function createDraftRace(
+async function createDraftRace(
   organizer: TestSession,
   fields: Partial<RaceInput> = {},
 ): Promise<Race> {

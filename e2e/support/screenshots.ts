@@ -1,23 +1,13 @@
-import {readdirSync, readFileSync} from 'node:fs';
 import {expect, test, type Page} from '@playwright/test';
 import {createInstance} from 'i18next';
+import en from '../../translations/en.json';
+import zhHans from '../../translations/zh-Hans.json';
 
 const translator = createInstance();
-void translator.init({resources: {}, interpolation: {escapeValue: false}});
-for (const fileName of readdirSync('translations', {
-  recursive: true,
-  encoding: 'utf8',
-})) {
-  const language = /(en|zh-Hans)\.json$/.exec(fileName)?.[1];
-  if (language) {
-    translator.addResourceBundle(
-      language,
-      'translation',
-      JSON.parse(readFileSync(`translations/${fileName}`, 'utf8')),
-      true,
-    );
-  }
-}
+void translator.init({
+  resources: {en: {translation: en}, 'zh-Hans': {translation: zhHans}},
+  interpolation: {escapeValue: false},
+});
 
 /** Returns the text of `key` in the language of the running screenshot project. */
 export function translateKey(key: string, values = {}) {

@@ -16,7 +16,7 @@ test('a fancier finds an organizer by province and one Chinese character, then f
 
   await page.getByRole('searchbox').fill('翔');
   await expect(getVisibleText(page, '1 organizer')).toBeVisible();
-  await getButton(page, /^齐鲁翔宇公棚 4,388/).click();
+  await getButton(page, /^齐鲁翔宇公棚.*4,388/).click();
   const followResponse = page.waitForResponse(
     response => response.request().method() === 'PUT',
   );

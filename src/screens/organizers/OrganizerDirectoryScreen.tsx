@@ -1,5 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
-import {useState, type ReactNode} from 'react';
+import type {FlashListRef} from '@shopify/flash-list';
+import {useEffect, useRef, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useDebounce} from 'use-debounce';
 import {EmptyState} from '../../components/feedback/EmptyState';
@@ -12,6 +13,7 @@ import {
   useOrganizerDirectory,
   type DirectoryFilter,
 } from '../../hooks/organizers/useOrganizerDirectory';
+import type {Organizer} from '../../services/api/generated';
 import {DirectoryFilters} from './components/DirectoryFilters';
 import {OrganizerListRow} from './components/OrganizerListRow';
 
@@ -27,11 +29,15 @@ export function OrganizerDirectoryScreen(): ReactNode {
   const navigation = useNavigation();
   const [filter, setFilter] = useState(EMPTY_FILTER);
   const [search] = useDebounce(filter.search, SEARCH_DEBOUNCE_MS);
-  const appliedFilter = {...filter, search};
-  const query = useOrganizerDirectory(appliedFilter);
+  const query = useOrganizerDirectory({...filter, search});
   const organizers = query.data?.organizers;
   const isFiltered =
     search !== '' || filter.type !== undefined || filter.provinces.length > 0;
+  const listRef = useRef<FlashListRef<Organizer>>(null);
+
+  useEffect(() => {
+    listRef.current?.scrollToOffset({offset: 0, animated: false});
+  }, [filter]);
 
   const emptyState =
     isFiltered || query.isPlaceholderData ? (
@@ -63,8 +69,7 @@ export function OrganizerDirectoryScreen(): ReactNode {
         onChange={setFilter}
       />
       <QueryList
-        // Another filter's list starts at its top.
-        key={JSON.stringify(appliedFilter)}
+        ref={listRef}
         query={query}
         items={organizers}
         keyboardDismissMode="on-drag"

@@ -68,7 +68,6 @@ export function SatelliteMap({
     noticeTop !== undefined && (tileStatus === 'failed' || !isOnline);
   return (
     <>
-      {' '}
       <View
         onLayout={handleLayout}
         className={clsx(

@@ -6,6 +6,7 @@ import {QueuedLabel} from '../../components/feedback/QueuedLabel';
 import {StatusBars} from '../../components/layout/Screen';
 import {MapHeader} from '../../components/map/MapHeader';
 import {MapPanel} from '../../components/map/MapPanel';
+import {ForecastCredit} from '../../components/weather/ForecastCredit';
 import {FullBleedWeatherMap} from '../../components/weather/FullBleedWeatherMap';
 import {useContentBottomPadding} from '../../hooks/device/useBottomInsets';
 import {useCurrentTimeMs} from '../../hooks/device/useCurrentTimeMs';
@@ -68,6 +69,7 @@ function LineDetail({line}: {line: MyLine}): ReactNode {
               nowMs={nowMs}
               onOpenWeather={openWeather}
             />
+            {'weather' in state && <ForecastCredit />}
           </View>
         </ScrollView>
       </MapPanel>

@@ -1,14 +1,16 @@
 import Clock from 'iconsax-react-nativejs/dist/esm/Clock';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {AppText} from '../../../components/base/AppText';
 import {Banner} from '../../../components/feedback/Banner';
 import {ScrollContent} from '../../../components/layout/ScrollContent';
+import {ForecastCredit} from '../../../components/weather/ForecastCredit';
 import {WeatherMap} from '../../../components/weather/WeatherMap';
 import type {LoadedWeatherState} from '../../../hooks/weather/useWeatherState';
 import {formatDayAndTime} from '../../../services/timeFormat';
 import {useHourSelection} from '../useHourSelection';
 import type {WeatherSubject} from '../weatherSubject';
-import {ForecastNotes} from './ForecastNotes';
 import {HourPanel} from './HourPanel';
 import {WeatherTable} from './WeatherTable';
 import {WindSummaryCard} from './WindSummaryCard';
@@ -41,16 +43,19 @@ export function HourlyWeather({
   return (
     <>
       {isMapShown ? (
-        <WeatherMap
-          line={line}
-          startLabel={startLabel}
-          endLabel={endLabel}
-          state={state}
-          timeMs={selection.hour.timeMs}
-          utcOffset={utcOffset}
-          noticeTop={MAP_NOTICE_TOP}
-          className="mx-4 mb-3 flex-1 overflow-hidden rounded-large"
-        />
+        <View className="flex-1 px-4">
+          <WeatherMap
+            line={line}
+            startLabel={startLabel}
+            endLabel={endLabel}
+            state={state}
+            timeMs={selection.hour.timeMs}
+            utcOffset={utcOffset}
+            noticeTop={MAP_NOTICE_TOP}
+            className="flex-1 overflow-hidden rounded-large"
+          />
+          <ForecastCredit />
+        </View>
       ) : (
         <ScrollContent onRefresh={onRefresh}>
           {isStale && (
@@ -75,7 +80,15 @@ export function HourlyWeather({
           />
           <WeatherTable samples={selection.hour.samples} isGreyed={isStale} />
           {lacksBestHour && <Banner message={t('weather.noBestHour')} />}
-          <ForecastNotes />
+          <View>
+            <AppText
+              variant="labelSmall"
+              color="textSecondary"
+              className="px-1 pt-1">
+              {t('weather.estimateNote')}
+            </AppText>
+            <ForecastCredit />
+          </View>
         </ScrollContent>
       )}
       <HourPanel

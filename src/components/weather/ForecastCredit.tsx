@@ -1,0 +1,29 @@
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Linking} from 'react-native';
+import {showErrorToast} from '../../services/toast';
+import {AppText} from '../base/AppText';
+import {Touchable} from '../base/Touchable';
+
+const LICENSE = {
+  name: 'CC BY 4.0',
+  url: 'https://creativecommons.org/licenses/by/4.0/',
+};
+
+/** MET Norway's licence requires the credit, the link and the statement that data was changed wherever a forecast appears. */
+export function ForecastCredit(): ReactNode {
+  const {t} = useTranslation();
+  return (
+    <Touchable
+      role="link"
+      onPress={() => void Linking.openURL(LICENSE.url).catch(showErrorToast)}
+      className="min-h-11 justify-center px-1">
+      <AppText variant="labelSmall" color="textSecondary">
+        {t('weather.attribution')} ·{' '}
+        <AppText variant="badge" color="textAccent" className="underline">
+          {LICENSE.name}
+        </AppText>
+      </AppText>
+    </Touchable>
+  );
+}

@@ -88,6 +88,16 @@ it('opens a race from the carousel', async () => {
   ).toBeOnTheScreen();
 });
 
+it('selects Upcoming in Races when See all is pressed', async () => {
+  await renderApp('races');
+  await pressControl('Finished', 'tab');
+  await pressControl('Home', 'tab');
+
+  await pressControl(/Upcoming races/);
+
+  expect(await screen.findByRole('tab', {name: 'Upcoming'})).toBeSelected();
+});
+
 it('says that there are no upcoming races on an empty server', async () => {
   await renderApp('');
 

@@ -189,6 +189,22 @@ describe('notifications', () => {
     ).toBeOnTheScreen();
   });
 
+  it('opens the screen of the notification that launched the app', async () => {
+    const race = followLiveRace();
+    jest
+      .spyOn(platform.notifications, 'subscribeToPresses')
+      .mockImplementationOnce(listener => {
+        listener(`races/${race.id}/results`);
+        return () => undefined;
+      });
+
+    await renderApp('');
+
+    expect(
+      await screen.findByRole('heading', {name: 'Results'}),
+    ).toBeOnTheScreen();
+  });
+
   it('clears the unread count once the inbox was opened', async () => {
     api.pigeons.records.notifications = [createNotification()];
     await renderApp('');

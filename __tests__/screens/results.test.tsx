@@ -1,10 +1,18 @@
 import {act, screen, waitFor} from '@testing-library/react-native';
 import {createProblemResponse, handleOperation} from '../../dev/api/handler';
-import {createPigeon} from '../../dev/api/pigeonApi';
+import {createMyRace, createPigeon} from '../../dev/api/pigeonApi';
 import {createRace, createResult} from '../../dev/api/raceApi';
+import {setPlatform} from '../../src/platform/appPlatform';
+import {createArrivalChart} from '../../src/screens/results/arrivalChart';
 import type {Race, ResultEntry} from '../../src/services/api/generated';
 import * as numberFormat from '../../src/utils/numberFormat';
-import {api, apiServer, requestLog, storeSession} from '../support/environment';
+import {
+  api,
+  apiServer,
+  platform,
+  requestLog,
+  storeSession,
+} from '../support/environment';
 import {emitServerEvent} from '../support/fakeSocket';
 import {
   fillField,
@@ -113,6 +121,37 @@ describe('live updates', () => {
     expect(await screen.findByText('2024-10-0000002')).toBeOnTheScreen();
   });
 
+  it('catches up when it is reopened while Home stays in the room', async () => {
+    await storeSession();
+    storeResult();
+    api.pigeons.records.myRaces = [createMyRace({race})];
+    await openResults();
+    await pressControl('Back');
+    await emitServerEvent('result:added', storeResult());
+
+    await pressControl('Results');
+
+    expect(await screen.findByText('2024-10-0000002')).toBeOnTheScreen();
+  });
+
+  it('shows the rank of an arrival in the basketing list', async () => {
+    const entry = {
+      ringNumber: '2024-10-0000001',
+      ownerName: 'Li Wei',
+      rank: null,
+      arrivalAt: null,
+    };
+    api.imports.records.entries = [entry];
+    await renderApp(`races/${race.id}/entries`);
+    await screen.findByText('Still flying');
+    await act(() => jest.advanceTimersByTimeAsync(2000));
+    api.imports.records.entries = [{...entry, rank: 1}];
+
+    await emitServerEvent('result:added', storeResult());
+
+    expect(await screen.findByText('Rank 1')).toBeOnTheScreen();
+  });
+
   it('reports a failed refetch and retries it', async () => {
     storeResult();
     await openResults();
@@ -149,6 +188,24 @@ it('counts the prizes that are left in a live race', async () => {
   await openResults();
 
   expect(screen.getByText('2 prizes left')).toBeOnTheScreen();
+});
+
+it("draws the arrivals that are ahead of the phone's clock", () => {
+  setPlatform(platform);
+  storeResult();
+  const points = [
+    {time: '2026-11-14T06:20:00Z', arrivalCount: 0},
+    {time: '2026-11-14T06:21:00Z', arrivalCount: 1},
+  ];
+
+  const chart = createArrivalChart({
+    race,
+    curve: {points, resultsVersion: 1},
+    myResults: [],
+    nowMs: Date.parse('2026-11-14T06:19:45Z'),
+  });
+
+  expect(chart.points.map(({y}) => y)).toEqual([0, 1]);
 });
 
 describe('the result sheet', () => {

@@ -9,6 +9,7 @@ import {
   setDeviceState,
   test,
 } from '../support/app';
+import {createPublishedRace, importCsv, setRaceStatus} from '../support/races';
 import {saveScreenshot, translateKey} from '../support/screenshots';
 import {SEEDED_RACE_IDS} from '../support/seededRaces';
 
@@ -87,6 +88,40 @@ test('finished results', async ({page}) => {
   await getVisibleText(page, '2025-01-0871219').click();
   await page.getByRole('dialog').waitFor();
   await saveScreenshot(page, 'results-sheet');
+});
+
+test('provisional results with long names', async ({page}) => {
+  const organizer = await createSession(TEST_EMAILS.organizer);
+  const race = await createPublishedRace(organizer, {
+    name: 'Beijing–Tianjin–Hebei International Invitational Autumn Final',
+    releaseSiteName: 'Hebi Qibin Motorway Service Area',
+    prizeCount: 4,
+  });
+  await importCsv(
+    organizer,
+    race.id,
+    'results',
+    'rank,ring,owner,arrival\n1,NL14-1234567,Van den Berg and Sons Racing Partnership,12:40\n2,2024-10-0700002,Chen Lei,12:50',
+  );
+  await organizer.api.post(`/races/${race.id}/results`, {
+    data: {
+      rows: Array.from({length: 40}, (_, index) => ({
+        ringNumber: `2024-10-08000${10 + index}`,
+        ownerName: 'Wang Fang',
+        arrivalAt: `2025-11-15T13:${10 + index}:00+08:00`,
+      })),
+    },
+  });
+  await setRaceStatus(organizer, race.id, 'finished');
+  await openApp(page, `races/${race.id}`);
+  await saveScreenshot(page, 'race-detail-long-name');
+  await getButton(page, translateKey('results.title')).click();
+  await getVisibleText(page, 'NL-14-1234567').waitFor();
+  await saveScreenshot(page, 'results-provisional');
+  await getVisibleText(page, 'NL-14-1234567').hover();
+  await page.mouse.wheel(0, 1400);
+  await getButton(page, translateKey('results.scrollToTop')).waitFor();
+  await saveScreenshot(page, 'results-scrolled');
 });
 
 test('basketing list', async ({page}) => {

@@ -8,9 +8,12 @@ import {HomeScreen} from '../screens/home/HomeScreen';
 import {MeScreen} from '../screens/me/MeScreen';
 import {MyRacesScreen} from '../screens/myRaces/MyRacesScreen';
 import {RacesScreen} from '../screens/races/RacesScreen';
+import type {RaceStatus} from '../services/api/generated';
 import {FloatingTabBar, type TabName} from './FloatingTabBar';
 
-export type TabParamList = Record<TabName, undefined>;
+export type TabParamList = Record<Exclude<TabName, 'Races'>, undefined> & {
+  Races: {status?: RaceStatus} | undefined;
+};
 
 const Tab = createBottomTabNavigator<TabParamList>();
 

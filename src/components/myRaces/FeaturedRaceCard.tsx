@@ -72,7 +72,7 @@ export function FeaturedRaceCard({myRace}: {myRace: MyRace}): ReactNode {
               navigation.navigate('RaceDetail', {raceId: race.id})
             }>
             <View className="gap-2 pr-16">
-              <View className="flex-row flex-wrap items-center gap-x-2">
+              <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
                 <RaceStatusBadge status={race.status} />
                 <AppText variant="label" color="onOverlaySecondary">
                   {hasLivePigeons

@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import type {Race} from '../../services/api/generated';
 import {showToast} from '../../services/toast';
-import type {FollowTarget} from '../../store/actions/followActions';
+import {createRaceFollowTarget} from '../../store/actions/followActions';
 import {useDispatchAction} from '../actionQueue/useDispatchAction';
 
 /** Returns a function that unfollows a race and offers an undo. */
@@ -9,12 +9,7 @@ export function useUnfollowRace(): (race: Race) => void {
   const {t} = useTranslation();
   const dispatchAction = useDispatchAction();
   return race => {
-    const payload: FollowTarget = {
-      targetType: 'race',
-      targetId: race.id,
-      targetName: race.name,
-      race,
-    };
+    const payload = createRaceFollowTarget(race);
     dispatchAction({type: 'deleteFollow', payload});
     showToast({
       message: t('myRaces.unfollowed', {raceName: race.name}),

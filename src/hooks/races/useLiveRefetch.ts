@@ -1,6 +1,7 @@
 import type {QueryKey} from '@tanstack/react-query';
 import {useEffect, useEffectEvent} from 'react';
 import {getPlatform} from '../../platform/appPlatform';
+import {queryClient} from '../../services/queryClient';
 import {
   addRealtimeListener,
   joinRaceRoom,
@@ -32,6 +33,11 @@ export function useLiveRefetch(
       scheduleRefetch(queryKey);
     }
   });
+  // Another screen can stay in a room, so the next mount gets no `raceJoined` for the events that it has missed.
+  const markStale = useEffectEvent(() =>
+    queryClient.invalidateQueries({queryKey, refetchType: 'none'}),
+  );
+  useEffect(() => () => void markStale(), []);
   useEffect(() => addRealtimeListener(event => handleEvent(event)), []);
   useEffect(
     () =>

@@ -11,7 +11,7 @@ import {StackHeader} from '../../components/layout/StackHeader';
 import {AddOwnerPigeonsButton} from '../../components/pigeons/AddOwnerPigeonsButton';
 import {ResultTableSkeleton} from '../../components/results/ResultTableSkeleton';
 import {useMyPigeons} from '../../hooks/pigeons/useMyPigeons';
-import {useRace} from '../../hooks/races/useRace';
+import {useLiveRace} from '../../hooks/races/useLiveRace';
 import {useRaceEntries} from '../../hooks/races/useRaceEntries';
 import {useSearchText} from '../../hooks/results/useSearchText';
 import type {RaceEntry} from '../../services/api/generated';
@@ -41,7 +41,7 @@ export function RaceEntriesScreen({
     route.params.search,
   );
   const [sheet, setSheet] = useState<{entry: RaceEntry; isOpen: boolean}>();
-  const race = useRace(raceId).data;
+  const race = useLiveRace(raceId).data;
   const query = useRaceEntries(raceId, search);
   const entries = query.data ?? [];
   const myRingKeys = new Set(

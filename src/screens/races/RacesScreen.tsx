@@ -1,4 +1,4 @@
-import {useNavigation} from '@react-navigation/native';
+import {CommonActions, useNavigation} from '@react-navigation/native';
 import Buildings from 'iconsax-react-nativejs/dist/esm/Buildings';
 import Map1 from 'iconsax-react-nativejs/dist/esm/Map1';
 import RowVertical from 'iconsax-react-nativejs/dist/esm/RowVertical';
@@ -12,15 +12,22 @@ import {Screen} from '../../components/layout/Screen';
 import {TabHeader} from '../../components/layout/TabHeader';
 import {useIsNarrowScreen} from '../../hooks/device/useIsNarrowScreen';
 import {useRaces} from '../../hooks/races/useRaces';
+import type {RaceStatus} from '../../services/api/generated';
 import {RaceList} from './components/RaceList';
 import {RaceMap} from './components/RaceMap';
 
 const STATUSES = ['upcoming', 'live', 'finished'] as const;
 
-export function RacesScreen(): ReactNode {
+interface RacesScreenProps {
+  route: {params?: {status?: RaceStatus}};
+}
+
+export function RacesScreen({route}: RacesScreenProps): ReactNode {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const [status, setStatus] = useState<(typeof STATUSES)[number]>('upcoming');
+  // A link can carry any text as its status.
+  const status =
+    STATUSES.find(value => value === route.params?.status) ?? 'upcoming';
   const [isMapShown, setIsMapShown] = useState(false);
   const query = useRaces({status});
   const isNarrowScreen = useIsNarrowScreen();
@@ -52,7 +59,9 @@ export function RacesScreen(): ReactNode {
           label: t(`raceStatus.${value}`),
         }))}
         value={status}
-        onChange={setStatus}
+        onChange={value =>
+          navigation.dispatch(CommonActions.setParams({status: value}))
+        }
         className="mx-4 mb-2.5"
       />
       {isMapShown && query.data?.length ? (

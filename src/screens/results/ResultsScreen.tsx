@@ -21,9 +21,7 @@ export function ResultsScreen({route}: ScreenProps<'Results'>): ReactNode {
         <StackHeader
           title={t('results.title')}
           subtitle={race?.name}
-          action={
-            race?.status === 'live' && <RaceStatusBadge status={race.status} />
-          }
+          action={race && <RaceStatusBadge status={race.status} />}
         />
       }>
       {race ? (

@@ -59,12 +59,14 @@ export function createArrivalChart({
     x: Date.parse(time),
     y: arrivalCount,
   }));
+  const lastStoredMs = storedPoints.at(-1)?.x ?? 0;
   const endsNow =
     race.status === 'live' &&
-    Math.abs(nowMs - (storedPoints.at(-1)?.x ?? 0)) < MAX_IDLE_DURATION_MS;
-  const currentPoint = {x: nowMs, y: race.arrivalCount};
+    Math.abs(nowMs - lastStoredMs) < MAX_IDLE_DURATION_MS;
+  // `nowMs` can precede the latest arrivals, because it advances in steps and comes from the phone's clock.
+  const currentPoint = {x: Math.max(nowMs, lastStoredMs), y: race.arrivalCount};
   const points = endsNow
-    ? [...storedPoints.filter(({x}) => x < nowMs), currentPoint]
+    ? [...storedPoints.filter(({x}) => x < currentPoint.x), currentPoint]
     : storedPoints;
 
   const interpolateCount = scaleLinear(
@@ -82,13 +84,4 @@ export function createArrivalChart({
       : markers,
     xTicks: createTimeTicks(points, race.utcOffset, endsNow),
   };
-}
-
-/** Returns whether half of the arrivals lie in the first 40% of the time, which leaves no room above the curve. */
-export function hasEarlyRise(points: ChartPoint[]): boolean {
-  const startMs = points[0]?.x ?? 0;
-  const {x: endMs = 0, y: arrivalCount = 0} = points.at(-1) ?? {};
-  return points.some(
-    ({x, y}) => x - startMs < 0.4 * (endMs - startMs) && y > arrivalCount / 2,
-  );
 }

@@ -3,6 +3,7 @@ import type {
   PendingEntry,
   ResultEntry,
 } from '../../services/api/generated';
+import {normalizeSearchText} from '../../utils/pigeonSearch';
 
 export type ResultFilter = 'all' | 'mine';
 
@@ -15,25 +16,18 @@ export function isResultEntry(
   return item !== undefined && 'rank' in item;
 }
 
-function createSearchKey(text: string): string {
-  return text
-    .normalize('NFKC')
-    .toUpperCase()
-    .replace(/[\s.-]/g, '');
-}
-
 /** Filters on the phone, so the user's own pigeons can be searched offline and by name. */
 export function filterMyItems(
   items: (MyResult | PendingEntry)[],
   search: string,
 ): ResultItem[] {
-  const searchKey = createSearchKey(search);
+  const searchKey = normalizeSearchText(search);
   return items.filter(item =>
     [
       item.ringNumber,
       item.pigeonName ?? '',
       'ownerName' in item ? item.ownerName : '',
-    ].some(text => createSearchKey(text).includes(searchKey)),
+    ].some(text => normalizeSearchText(text).includes(searchKey)),
   );
 }
 

@@ -20,6 +20,10 @@ export interface FollowTarget extends Pick<Follow, 'targetType' | 'targetId'> {
   race?: Race;
 }
 
+export function createRaceFollowTarget(race: Race): FollowTarget {
+  return {targetType: 'race', targetId: race.id, targetName: race.name, race};
+}
+
 const AFFECTED_OPERATIONS: OperationId[] = [
   'listMyFollows',
   'listMyRaces',

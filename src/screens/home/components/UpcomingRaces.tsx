@@ -20,7 +20,12 @@ export function UpcomingRaces(): ReactNode {
     <>
       <SectionHeader
         title={t('home.upcomingRaces')}
-        onSeeAll={() => navigation.navigate('Tabs', {screen: 'Races'})}
+        onSeeAll={() =>
+          navigation.navigate('Tabs', {
+            screen: 'Races',
+            params: {status: 'upcoming'},
+          })
+        }
       />
       {!races && (
         <QueryFallback

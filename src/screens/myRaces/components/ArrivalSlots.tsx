@@ -1,4 +1,5 @@
 import Home2 from 'iconsax-react-nativejs/dist/esm/Home2';
+import {clsx} from 'clsx';
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
 import {PigeonGlyph} from '../../../components/icons/glyphs';
@@ -14,12 +15,12 @@ function Slot({
   hasArrived: boolean;
   weight: number;
 }): ReactNode {
-  const className = hasArrived
-    ? 'bg-primary'
-    : 'border border-dashed border-borderControl';
   return (
     <View
-      className={`h-8 min-w-7 items-center justify-center rounded-small ${className}`}
+      className={clsx(
+        'h-8 min-w-7 items-center justify-center rounded-small',
+        hasArrived ? 'bg-primary' : 'border border-dashed border-borderControl',
+      )}
       style={{flex: weight}}>
       <Icon
         icon={hasArrived ? Home2 : PigeonGlyph}

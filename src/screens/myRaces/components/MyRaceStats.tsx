@@ -2,6 +2,7 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StatGroup, type Stat} from '../../../components/base/StatGroup';
 import {useCurrentTimeMs} from '../../../hooks/device/useCurrentTimeMs';
+import {useIsNarrowScreen} from '../../../hooks/device/useIsNarrowScreen';
 import type {MyRace} from '../../../services/api/generated';
 import {formatDuration} from '../../../services/timeFormat';
 import {formatCount} from '../../../utils/numberFormat';
@@ -13,6 +14,7 @@ export function MyRaceStats({
 }): ReactNode {
   const {t} = useTranslation();
   const nowMs = useCurrentTimeMs();
+  const isNarrowScreen = useIsNarrowScreen();
 
   /** Omits a `total` that the organizer has left at 0 or typed too low. */
   function createShareStat(label: string, part: number, total: number): Stat {
@@ -59,12 +61,10 @@ export function MyRaceStats({
     ];
   }
 
-  return (
-    <StatGroup
-      stats={[
-        {label: t('myRaces.entries'), value: formatCount(entryCount)},
-        ...listProgressStats(),
-      ]}
-    />
-  );
+  const stats = [
+    {label: t('myRaces.entries'), value: formatCount(entryCount)},
+    ...listProgressStats(),
+  ];
+  // A narrow screen fits two columns. Where there are three, the second includes `entryCount`.
+  return <StatGroup stats={isNarrowScreen ? stats.slice(-2) : stats} />;
 }

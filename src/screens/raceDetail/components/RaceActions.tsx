@@ -12,6 +12,7 @@ import {ArrivalReminderButton} from '../../../components/notifications/ArrivalRe
 import {useApprovedOrganizerId} from '../../../hooks/account/useUserId';
 import {useIsNarrowScreen} from '../../../hooks/device/useIsNarrowScreen';
 import type {Race} from '../../../services/api/generated';
+import {createRaceFollowTarget} from '../../../store/actions/followActions';
 
 interface RaceActionsProps {
   race: Race;
@@ -34,12 +35,7 @@ export function RaceActions({
       {isPublished && (
         <View className="flex-row gap-2">
           <FollowButton
-            target={{
-              targetType: 'race',
-              targetId: race.id,
-              targetName: race.name,
-              race,
-            }}
+            target={createRaceFollowTarget(race)}
             className="grow"
           />
           <Button

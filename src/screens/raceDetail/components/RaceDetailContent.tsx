@@ -11,6 +11,7 @@ import {RaceWeatherMap} from '../../../components/weather/RaceWeatherMap';
 import {useCurrentTimeMs} from '../../../hooks/device/useCurrentTimeMs';
 import {useRaceWeather} from '../../../hooks/weather/useRaceWeather';
 import type {Race} from '../../../services/api/generated';
+import {isRaceActive} from '../../../services/myRaceChanges';
 import {formatInstant} from '../../../services/timeFormat';
 import {formatKilometers} from '../../../utils/numberFormat';
 import {listScheduleSteps} from '../scheduleSteps';
@@ -34,9 +35,7 @@ export function RaceDetailContent({
   const refreshControl = useRefreshControl(() =>
     Promise.all([refetchRace(), refetchWeather()]),
   );
-  const isAwaitingArrivals =
-    (race.status === 'upcoming' || race.status === 'live') &&
-    race.arrivalCount === 0;
+  const isAwaitingArrivals = isRaceActive(race) && race.arrivalCount === 0;
   const shareText = t('raceDetail.shareText', {
     race: race.name,
     organizer: race.organizerName,

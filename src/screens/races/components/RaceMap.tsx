@@ -10,13 +10,16 @@ import {
 } from '../../../components/icons/glyphs';
 import {createLinePolylines} from '../../../components/map/linePolylines';
 import {LoftPin, ReleaseRing} from '../../../components/map/mapPins';
-import {SatelliteMap} from '../../../components/map/SatelliteMap';
+import {
+  SatelliteMap,
+  type MapViewport,
+} from '../../../components/map/SatelliteMap';
 import {RaceCard} from '../../../components/races/RaceCard';
 import {PALETTES} from '../../../constants/colors';
 import {useContentBottomPadding} from '../../../hooks/device/useBottomInsets';
 import type {MapMarker, MapPolyline} from '../../../platform/views';
 import type {Race} from '../../../services/api/generated';
-import {getRaceLine} from '../../../utils/greatCircle';
+import {getRaceLine, type GeoPoint} from '../../../utils/greatCircle';
 
 const MAP_PADDING = {top: 36, right: 36, bottom: 60, left: 36};
 
@@ -74,18 +77,26 @@ function createMarkers(
   ];
 }
 
+/** The viewport changes only with the lines, so a refetched arrival count does not undo the user's zoom. */
+function useLinesViewport(races: Race[]): MapViewport {
+  const serializedPoints = JSON.stringify(
+    races.map(getRaceLine).flatMap(({start, end}) => [start, end]),
+  );
+  return useMemo(
+    () => ({
+      fitPoints: JSON.parse(serializedPoints) as GeoPoint[],
+      padding: MAP_PADDING,
+    }),
+    [serializedPoints],
+  );
+}
+
 /** Draws every race's line on one map, above the card of the selected race. */
 export function RaceMap({races, onLoadMore}: RaceMapProps): ReactNode {
   const {t} = useTranslation();
   const paddingBottom = useContentBottomPadding();
   const [selectedId, setSelectedId] = useState<string>();
-  const viewport = useMemo(
-    () => ({
-      fitPoints: races.map(getRaceLine).flatMap(({start, end}) => [start, end]),
-      padding: MAP_PADDING,
-    }),
-    [races],
-  );
+  const viewport = useLinesViewport(races);
   const selectedRace = races.find(race => race.id === selectedId) ?? races[0];
   if (!selectedRace) {
     return null;

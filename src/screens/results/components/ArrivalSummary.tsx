@@ -1,4 +1,3 @@
-import {clsx} from 'clsx';
 import Cup from 'iconsax-react-nativejs/dist/esm/Cup';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -8,12 +7,11 @@ import {Badge} from '../../../components/base/Badge';
 import {Card} from '../../../components/base/Card';
 import {LineChart} from '../../../components/charts/LineChart';
 import {SkeletonBlock} from '../../../components/feedback/Skeleton';
-import {RaceStatusBadge} from '../../../components/races/RaceStatusBadge';
 import {useCurrentTimeMs} from '../../../hooks/device/useCurrentTimeMs';
 import {useArrivalCurve} from '../../../hooks/results/useArrivalCurve';
 import type {Race, ResultEntry} from '../../../services/api/generated';
 import {formatCount} from '../../../utils/numberFormat';
-import {createArrivalChart, hasEarlyRise} from '../arrivalChart';
+import {createArrivalChart} from '../arrivalChart';
 
 interface ArrivalSummaryProps {
   race: Race;
@@ -53,38 +51,28 @@ function ArrivalChart({race, myResults}: ArrivalSummaryProps): ReactNode {
       )
     );
   }
-  const chart = createArrivalChart({race, curve, myResults, nowMs});
   return (
-    <View>
-      <LineChart
-        {...chart}
-        height={96}
-        isSmooth
-        yAxisSide="right"
-        formatYTick={count =>
-          Number.isInteger(count) ? formatCount(count) : ''
-        }
-        accessibilityLabel={t('results.curveLabel', {
-          total: formatCount(race.arrivalCount),
-        })}
-      />
-      {myResults.length > 0 && (
-        <View
-          className={clsx(
-            'absolute flex-row items-center gap-1.5 rounded-full bg-surfaceRaised px-1.5',
-            hasEarlyRise(chart.points)
-              ? 'bottom-8 right-[72px]'
-              : 'left-0 top-1',
-          )}>
-          <View className="h-2.5 w-2.5 rounded-full border border-onPrimary bg-primary" />
-          <AppText
-            variant="labelSmall"
-            color="textSecondary"
-            allowFontScaling={false}>
-            {t('results.yourBirds')}
-          </AppText>
-        </View>
-      )}
+    <LineChart
+      {...createArrivalChart({race, curve, myResults, nowMs})}
+      height={96}
+      isSmooth
+      yAxisSide="right"
+      formatYTick={count => (Number.isInteger(count) ? formatCount(count) : '')}
+      accessibilityLabel={t('results.curveLabel', {
+        total: formatCount(race.arrivalCount),
+      })}
+    />
+  );
+}
+
+function MarkerLegend(): ReactNode {
+  const {t} = useTranslation();
+  return (
+    <View className="flex-row items-center gap-1.5">
+      <View className="h-2.5 w-2.5 rounded-full border border-onPrimary bg-primary" />
+      <AppText variant="labelSmall" color="textSecondary">
+        {t('results.yourBirds')}
+      </AppText>
     </View>
   );
 }
@@ -109,7 +97,7 @@ export function ArrivalSummary({
           </AppText>
         </AppText>
         <PrizeBadge race={race} />
-        {race.status !== 'live' && <RaceStatusBadge status={race.status} />}
+        {myResults.length > 0 && <MarkerLegend />}
       </View>
       <ArrivalChart race={race} myResults={myResults} />
     </Card>

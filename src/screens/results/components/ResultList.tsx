@@ -20,12 +20,13 @@ import {
 import {useResultSheet} from '../useResultSheet';
 import {ArrivalSummary} from './ArrivalSummary';
 import {ClaimAllBanner} from './ClaimAllBanner';
+import {ColumnHeaders} from './ColumnHeaders';
+import {PendingRow} from './PendingRow';
 import {ResultControls} from './ResultControls';
 import {ResultDetails} from './ResultDetails';
 import {ResultRow} from './ResultRow';
 import {ResultsEmptyState} from './ResultsEmptyState';
 import {ScrollToTopButton} from './ScrollToTopButton';
-import {ColumnHeaders, PendingRow} from './tableParts';
 import {TableRow} from './TableRow';
 
 interface ResultListProps {

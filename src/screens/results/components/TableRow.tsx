@@ -6,7 +6,7 @@ import {
   isResultEntry,
   type ResultItem,
 } from '../resultItems';
-import {PrizeLine, ProvisionalLine} from './tableParts';
+import {PrizeLine, ProvisionalLine} from './rowSeparators';
 
 interface TableRowProps {
   items: ResultItem[];

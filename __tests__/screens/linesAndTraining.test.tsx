@@ -59,6 +59,20 @@ describe('lines', () => {
     ).toBeOnTheScreen();
   });
 
+  it('takes the release point from a coordinate pair in one field', async () => {
+    await openDrawMyLine();
+
+    await pressControl(/^Release:/);
+    await fillField('Latitude', '37.22, 115.04');
+    await pressControl('Use this point');
+
+    expect(
+      await screen.findByRole('button', {
+        name: 'Release: 37.220° N, 115.040° E',
+      }),
+    ).toBeOnTheScreen();
+  });
+
   it('opens a line that is saved offline and marks it as waiting', async () => {
     await openDrawMyLine();
     await setDeviceState({isOnline: false});
@@ -117,6 +131,14 @@ describe('training releases', () => {
     expect(
       await screen.findByRole('link', {name: 'Set loft'}),
     ).toBeOnTheScreen();
+  });
+
+  it('shows the not-found screen for an unknown releaseId', async () => {
+    await renderApp(
+      `training-releases/edit?releaseId=${createTrainingRelease().id}`,
+    );
+
+    expect(await screen.findByText('Nothing here')).toBeOnTheScreen();
   });
 
   it('refuses more than 500 birds', async () => {

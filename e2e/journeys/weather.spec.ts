@@ -122,6 +122,17 @@ test('dragging a pin changes the bearing', async ({page}) => {
   await expect(getVisibleText(page, '0°')).toBeVisible();
 });
 
+test('the point picker splits a coordinate pair when its field loses focus', async ({
+  page,
+}) => {
+  await openApp(page, 'pick-point/release');
+
+  await getField(page, 'Latitude').fill('37.22, 115.04');
+  await getField(page, 'Latitude').blur();
+
+  await expect(getField(page, 'Longitude')).toHaveValue('115.040000');
+});
+
 test.describe('while the forecast source fails', () => {
   test.beforeEach(({request}) =>
     request.put(`${API_URL}/dev/forecast`, {data: {isAvailable: false}}),

@@ -18,6 +18,12 @@ const AXES: Record<
   },
 };
 const UNIT_PATTERN = /[\s°:'"′″‘’“”度分秒-]+/;
+/** Both halves need a fraction or a hemisphere, because "39,68" and "39 40" are single coordinates. */
+const PAIR_PATTERNS = [
+  /^\(?([-−]?\d+\.\d+)°?[\s,;，；]+([-−]?\d+\.\d+)°?\)?$/,
+  /^(.+[NS])[\s,;，；]+(.+[EW])$/i,
+  /^([北南]纬.+?)[\s,;，；]*([东西]经.+)$/,
+];
 
 /**
  * Reads decimal degrees, or degrees, minutes and seconds, with an optional sign or hemisphere.
@@ -47,6 +53,16 @@ export function parseCoordinate(input: string, axis: Axis): number | undefined {
     return undefined;
   }
   return isNegative ? -valueDeg : valueDeg;
+}
+
+/** Reads a latitude followed by a longitude, as map apps copy them. Returns undefined when `input` is no such pair. */
+export function parsePoint(input: string): GeoPoint | undefined {
+  const [, latText = '', lngText = ''] =
+    PAIR_PATTERNS.map(pattern => pattern.exec(input.trim())).find(Boolean) ??
+    [];
+  const lat = parseCoordinate(latText, 'lat');
+  const lng = parseCoordinate(lngText, 'lng');
+  return lat === undefined || lng === undefined ? undefined : {lat, lng};
 }
 
 /** Returns text such as "39.680° N, 116.400° E". */

@@ -1,5 +1,9 @@
-import {degreesToRadians, radiansToDegrees} from '@turf/helpers';
-import type {GeoLine, GeoPoint} from './greatCircle';
+import {
+  degreesToRadians,
+  lengthToRadians,
+  radiansToDegrees,
+} from '@turf/helpers';
+import {computeDistanceM, type GeoLine, type GeoPoint} from './greatCircle';
 
 /** A line as the API and the route parameters spell it. */
 export interface LineCoordinates {
@@ -53,17 +57,22 @@ function convertToUnitVector({lat, lng}: GeoPoint): {
   };
 }
 
-/** Returns the point halfway along the great circle. */
-export function computeMidpoint({start, end}: GeoLine): GeoPoint {
-  const [first, second] = [
-    convertToUnitVector(start),
-    convertToUnitVector(end),
-  ];
-  const [x, y, z] = [
-    first.x + second.x,
-    first.y + second.y,
-    first.z + second.z,
-  ];
+/** Returns the point at `fraction`, from 0 to 1, of the way along the great circle. */
+export function interpolateLine(
+  {start, end}: GeoLine,
+  fraction: number,
+): GeoPoint {
+  const arcRad = lengthToRadians(computeDistanceM(start, end), 'meters');
+  if (arcRad === 0) {
+    return start;
+  }
+  const startWeight = Math.sin((1 - fraction) * arcRad);
+  const endWeight = Math.sin(fraction * arcRad);
+  const startVector = convertToUnitVector(start);
+  const endVector = convertToUnitVector(end);
+  const x = startWeight * startVector.x + endWeight * endVector.x;
+  const y = startWeight * startVector.y + endWeight * endVector.y;
+  const z = startWeight * startVector.z + endWeight * endVector.z;
   return {
     lat: radiansToDegrees(Math.atan2(z, Math.hypot(x, y))),
     lng: radiansToDegrees(Math.atan2(y, x)),

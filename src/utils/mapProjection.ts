@@ -17,6 +17,9 @@ export interface Size {
   height: number;
 }
 
+/** The size that a map view is assumed to have until it has been measured. */
+export const MAP_SIZE_BEFORE_LAYOUT: Size = {width: 390, height: 400};
+
 export interface ScreenPoint {
   x: number;
   y: number;

@@ -1,10 +1,12 @@
-import {useEffect, useState, type ReactNode} from 'react';
+import {useEffect, type ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import Svg, {Polyline} from 'react-native-svg';
 import {useStore} from 'zustand';
 import {useLayoutSize} from '../../../src/hooks/device/useLayoutSize';
+import {useVisibleCamera} from '../../../src/hooks/lines/useVisibleCamera';
 import type {MapViewProps} from '../../../src/platform/views';
 import {
+  MAP_SIZE_BEFORE_LAYOUT,
   projectPoint,
   unprojectPoint,
   type MapCamera,
@@ -15,7 +17,6 @@ import {FakeMapBackdrop} from './FakeMapBackdrop';
 import {FakeMapMarker} from './FakeMapMarker';
 import {useDragResponder} from './useDragResponder';
 
-const SIZE_BEFORE_LAYOUT = {width: 390, height: 400};
 const POLYLINE_TAP_DISTANCE = 14;
 const ZOOM_PER_WHEEL_UNIT = -0.004;
 
@@ -43,13 +44,8 @@ export function FakeMapView({
 }: MapViewProps & {device: FakeDevice}): ReactNode {
   const {polylines, markers, onPress, onCameraChange, onTilesLoaded} = props;
   const hasMapTiles = useStore(device, state => state.hasMapTiles);
-  const [size = SIZE_BEFORE_LAYOUT, handleLayout] = useLayoutSize();
-  const [gesture, setGesture] = useState<{
-    baseCamera: MapCamera;
-    camera: MapCamera;
-  }>();
-  const camera =
-    gesture?.baseCamera === props.camera ? gesture.camera : props.camera;
+  const [size = MAP_SIZE_BEFORE_LAYOUT, handleLayout] = useLayoutSize();
+  const [camera, setCamera] = useVisibleCamera(props.camera);
   const paths = polylines.map(polyline => ({
     ...polyline,
     path: polyline.points.map(point => projectPoint(point, camera, size)),
@@ -62,7 +58,7 @@ export function FakeMapView({
   }, [hasMapTiles, onTilesLoaded]);
 
   function moveCamera(nextCamera: MapCamera): void {
-    setGesture({baseCamera: props.camera, camera: nextCamera});
+    setCamera(nextCamera);
     onCameraChange?.(nextCamera, true);
   }
 

@@ -1,32 +1,18 @@
 import {useIsFocused} from '@react-navigation/native';
 import type {ReactNode} from 'react';
-import {StatusBar, StyleSheet, View} from 'react-native';
+import {StatusBar, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {useTheme} from '../../hooks/theme/useTheme';
-import {getPlatform} from '../../platform/appPlatform';
 import {AppText} from '../base/AppText';
 import {BackButton} from '../layout/BackButton';
 
 export const MAP_HEADER_HEIGHT = 56;
 
-/** Darkens the top of a full-bleed map and makes the status bar light. Render it after the map. */
-export function MapScrim(): ReactNode {
-  const {Gradient} = getPlatform();
-  const {colors} = useTheme();
-  const isFocused = useIsFocused();
-  return (
-    <View className="pointer-events-none absolute inset-x-0 top-0 h-[150px]">
-      {isFocused && <StatusBar barStyle="light-content" />}
-      <Gradient
-        colors={[colors.mapScrim, colors.mapScrimClear]}
-        direction="down"
-        style={StyleSheet.absoluteFill}
-      />
-    </View>
-  );
+/** Makes the status bar light while the screen of a full-bleed map is focused. */
+export function MapStatusBar(): ReactNode {
+  return useIsFocused() && <StatusBar barStyle="light-content" />;
 }
 
-/** The scrim and controls over the top of a full-bleed map. Render it after the map. */
+/** The controls over the top of a full-bleed map. Render it after the map. */
 export function MapHeader({
   title,
   action,
@@ -37,7 +23,7 @@ export function MapHeader({
   const top = useSafeAreaInsets().top + 6;
   return (
     <>
-      <MapScrim />
+      <MapStatusBar />
       {title !== undefined && (
         <View
           className="pointer-events-none absolute inset-x-[68px] h-11 justify-center"

@@ -2,8 +2,8 @@ import GpsSlash from 'iconsax-react-nativejs/dist/esm/GpsSlash';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {PositionFailure} from '../../hooks/device/useCurrentPosition';
-import {getPlatform} from '../../platform/appPlatform';
 import {Banner} from '../feedback/Banner';
+import {createLocationSettingsLink} from './locationSettingsLink';
 
 export function PositionFailureBanner({
   failure,
@@ -14,19 +14,15 @@ export function PositionFailureBanner({
   if (!failure) {
     return null;
   }
-  const {permissions} = getPlatform();
-  const settingsLink = {
-    label: t('common.settings'),
-    onPress: () =>
-      void (failure === 'servicesOff'
-        ? permissions.openLocationSettings()
-        : permissions.openSettings()),
-  };
   return (
     <Banner
       icon={GpsSlash}
       message={t(`map.positionFailure.${failure}`)}
-      link={failure === 'unavailable' ? undefined : settingsLink}
+      link={
+        failure === 'unavailable'
+          ? undefined
+          : createLocationSettingsLink(failure)
+      }
     />
   );
 }

@@ -9,14 +9,15 @@ import type {MapViewProps} from '../../platform/views';
 import type {GeoPoint} from '../../utils/greatCircle';
 import {
   fitCamera,
+  MAP_SIZE_BEFORE_LAYOUT,
   type MapCamera,
   type Padding,
 } from '../../utils/mapProjection';
-import {AppText} from '../base/AppText';
+import {MapMessage} from './MapMessage';
+import {MapScrim} from './MapScrim';
 
 /** The map library reports no tile errors, so tiles that take this long count as failed. */
 const TILE_TIMEOUT_MS = 8000;
-const SIZE_BEFORE_LAYOUT = {width: 390, height: 400};
 
 export type MapViewport = MapCamera | {fitPoints: GeoPoint[]; padding: Padding};
 
@@ -27,12 +28,15 @@ interface SatelliteMapProps extends Partial<
   viewport: MapViewport;
   /** Where the notice about failed tiles appears. Without it a map, such as a thumbnail, shows none. */
   noticeTop?: number;
+  /** Set it on a map that extends under the status bar. */
+  hasScrim?: boolean;
   className: string;
 }
 
 export function SatelliteMap({
   viewport,
   noticeTop,
+  hasScrim = false,
   className,
   polylines = [],
   markers = [],
@@ -43,7 +47,7 @@ export function SatelliteMap({
   const {t} = useTranslation();
   const {MapView} = getPlatform();
   const isOnline = useIsOnline();
-  const [size = SIZE_BEFORE_LAYOUT, handleLayout] = useLayoutSize();
+  const [size = MAP_SIZE_BEFORE_LAYOUT, handleLayout] = useLayoutSize();
   const [tileStatus, setTileStatus] = useState<'loading' | 'loaded' | 'failed'>(
     'loading',
   );
@@ -67,39 +71,26 @@ export function SatelliteMap({
   const hasNotice =
     noticeTop !== undefined && (tileStatus === 'failed' || !isOnline);
   return (
-    <>
-      <View
-        onLayout={handleLayout}
-        className={clsx(
-          'overflow-hidden bg-overlay',
-          !isInteractive && 'pointer-events-none',
-          className,
-        )}>
-        <MapView
-          camera={camera}
-          polylines={polylines}
-          markers={markers}
-          isInteractive={isInteractive}
-          attributionInset={attributionInset}
-          onTilesLoaded={() => setTileStatus('loaded')}
-          {...mapProps}
-        />
-      </View>
-      {/* A sibling of the map, so that it can be stacked above the header's scrim. */}
+    <View
+      onLayout={handleLayout}
+      className={clsx(
+        'overflow-hidden bg-overlay',
+        !isInteractive && 'pointer-events-none',
+        className,
+      )}>
+      <MapView
+        camera={camera}
+        polylines={polylines}
+        markers={markers}
+        isInteractive={isInteractive}
+        attributionInset={attributionInset}
+        onTilesLoaded={() => setTileStatus('loaded')}
+        {...mapProps}
+      />
+      {hasScrim && <MapScrim />}
       {hasNotice && (
-        <View
-          className="pointer-events-none absolute inset-x-16 z-10 items-center"
-          style={{top: noticeTop}}>
-          <View className="rounded-medium border border-overlayBorder bg-overlayTranslucent px-3 py-1.5">
-            <AppText
-              variant="labelSmall"
-              color="onOverlay"
-              className="text-center">
-              {t('map.tilesUnavailable')}
-            </AppText>
-          </View>
-        </View>
+        <MapMessage text={t('map.tilesUnavailable')} top={noticeTop} />
       )}
-    </>
+    </View>
   );
 }

@@ -22,6 +22,13 @@ export function ReleaseRing(): ReactNode {
   );
 }
 
+/** A point on a line at which the weather is sampled. */
+export function SampleDot(): ReactNode {
+  return (
+    <View className="h-2.5 w-2.5 rounded-full border-2 border-onOverlay bg-overlay" />
+  );
+}
+
 /** The release point while it can be dragged. */
 export function ReleaseHandle({size = 44}: {size?: number}): ReactNode {
   return (

@@ -91,7 +91,7 @@ export function SkyIcon({symbol, size, isGreyed}: SkyIconProps): ReactNode {
       {sunTransform !== undefined && (
         <G transform={isNight && cloudTransform ? CORNER_MOON : sunTransform}>
           {isNight ? (
-            <Path d={MOON_PATH} fill={getColor('secondary')} />
+            <Path d={MOON_PATH} fill={getColor('skySun')} />
           ) : (
             <>
               <Circle cx={12} cy={12} r={5.2} fill={getColor('skySun')} />

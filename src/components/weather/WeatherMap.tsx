@@ -9,6 +9,7 @@ import {
   convertToGeoLine,
   convertToLineCoordinates,
 } from '../../utils/lineGeometry';
+import {MAP_SIZE_BEFORE_LAYOUT} from '../../utils/mapProjection';
 import {ThemeScope} from '../base/ThemeScope';
 import {createLinePolylines} from '../map/linePolylines';
 import {SatelliteMap} from '../map/SatelliteMap';
@@ -18,7 +19,6 @@ import {NoticeChip} from './mapChips';
 import {createWeatherMarkers, positionWeatherCallouts} from './weatherMarkers';
 import {createWeatherNotice} from './weatherNotice';
 
-const SIZE_BEFORE_LAYOUT = {width: 390, height: 400};
 const CAPTION_HEIGHT = 34;
 const EMPTY_SIZE = {width: 0, height: 0};
 
@@ -30,6 +30,7 @@ export interface WeatherMapProps {
   /** Selects the hour that the chips show. */
   timeMs: number;
   utcOffset?: string;
+  /** Given for a full-bleed map. */
   insets?: MapInsets;
   /** Where the forecast's age and the notice about failed tiles appear. */
   noticeTop: number;
@@ -50,7 +51,7 @@ export function WeatherMap({
   className,
   ...labels
 }: WeatherMapProps): ReactNode {
-  const [size = SIZE_BEFORE_LAYOUT, handleLayout] = useLayoutSize();
+  const [size = MAP_SIZE_BEFORE_LAYOUT, handleLayout] = useLayoutSize();
   const [controlsSize = EMPTY_SIZE, handleControlsLayout] = useLayoutSize();
   const {top = 0, bottom = 0} = insets ?? {};
   const {startLat, startLng, endLat, endLng} = convertToLineCoordinates(line);
@@ -91,6 +92,7 @@ export function WeatherMap({
         markers={createWeatherMarkers(line, callouts)}
         onCameraChange={handleCameraChange}
         noticeTop={caption ? noticeTop + CAPTION_HEIGHT : noticeTop}
+        hasScrim={insets !== undefined}
         attributionInset={bottom}
         className="flex-1"
       />

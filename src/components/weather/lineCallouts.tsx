@@ -6,7 +6,7 @@ import {
   type Rect,
 } from '../../utils/calloutLayout';
 import type {GeoLine, GeoPoint} from '../../utils/greatCircle';
-import {computeMidpoint} from '../../utils/lineGeometry';
+import {interpolateLine} from '../../utils/lineGeometry';
 import {
   projectPoint,
   type MapCamera,
@@ -67,14 +67,11 @@ export function createLabelCallout(
 /** Returns alternatives at a half, a quarter and three quarters of the line; the last ones may cover it. */
 export function createNoticeCallouts(
   notice: MapNotice,
-  {start, end}: GeoLine,
+  line: GeoLine,
 ): Callout[] {
-  const midpoint = computeMidpoint({start, end});
-  const points = [
-    midpoint,
-    computeMidpoint({start, end: midpoint}),
-    computeMidpoint({start: midpoint, end}),
-  ];
+  const points = [0.5, 0.25, 0.75].map(fraction =>
+    interpolateLine(line, fraction),
+  );
   return [false, true].flatMap(mayCoverLine =>
     points.map(point => ({
       id: `notice:${notice.text}`,
@@ -91,16 +88,21 @@ export function createNoticeCallouts(
 
 /**
  * Positions `callouts` in order and omits each one that would leave the visible map or cover an earlier one,
- * a pin, a control or the line between the pins. Of callouts with the same id, only the first that fits is kept.
+ * a pin, a control, one of `reservedRects` or the line between the pins.
+ * Of callouts with the same id, only the first that fits is kept.
  */
 export function positionCallouts(
   callouts: Callout[],
   [startPin, endPin]: [Pin, Pin],
   {camera, size, insets, controlsSize}: MapFrame,
+  reservedRects: Rect[] = [],
 ): PositionedCallout[] {
   const project = (point: GeoPoint): ScreenPoint =>
     projectPoint(point, camera, size);
-  const midpoint = computeMidpoint({start: startPin.point, end: endPin.point});
+  const midpoint = interpolateLine(
+    {start: startPin.point, end: endPin.point},
+    0.5,
+  );
   const linePath = [startPin.point, midpoint, endPin.point].map(project);
   const bottomY = size.height - insets.bottom;
   const bounds = expandRect(
@@ -108,6 +110,7 @@ export function positionCallouts(
     -EDGE_MARGIN,
   );
   const obstacles: Rect[] = [
+    ...reservedRects,
     {x: 0, y: bottomY - ATTRIBUTION_SIZE.height, ...ATTRIBUTION_SIZE},
     {
       x: size.width - controlsSize.width,

@@ -6,7 +6,7 @@ import {
   formatTemperature,
 } from '../../services/weatherFormat';
 import type {GeoLine} from '../../utils/greatCircle';
-import {computeMidpoint} from '../../utils/lineGeometry';
+import {interpolateLine} from '../../utils/lineGeometry';
 import {LoftPin, ReleaseRing} from '../map/mapPins';
 import {
   createCalloutMarker,
@@ -47,7 +47,7 @@ function createSampleCallouts({
       ? samples.slice(1, -1)
       : samples
           .slice(0, 1)
-          .map(sample => ({...sample, ...computeMidpoint(line)}));
+          .map(sample => ({...sample, ...interpolateLine(line, 0.5)}));
   return chipSamples.map(sample => ({
     id: `weather-chip:${[sample.lat, sample.lng, sample.symbol, isGreyed, describeSample(sample)].join()}`,
     point: {lat: sample.lat, lng: sample.lng},

@@ -20,7 +20,11 @@ import type {GeoPoint} from '../../utils/greatCircle';
 import {getOverviewCamera} from '../../utils/mapProjection';
 import type {ScreenProps} from '../screenProps';
 import {PickerMap} from './components/PickerMap';
-import {convertToFormValues, pointFormSchema} from './pointForm';
+import {
+  convertToFormValues,
+  pointFormSchema,
+  splitCoordinatePair,
+} from './pointForm';
 
 const POINT_ZOOM = 14;
 
@@ -45,6 +49,7 @@ export function PointPickerScreen({
     resolver: zodResolver(pointFormSchema),
     defaultValues: convertToFormValues(initialPoint),
   });
+  const {isDirty} = form.formState;
   const point = pointFormSchema.safeParse(
     useWatch({control: form.control}),
   ).data;
@@ -64,8 +69,9 @@ export function PointPickerScreen({
   }
 
   function showTypedPoint(): void {
-    if (point) {
-      setCamera({...camera, center: point});
+    if (point && isDirty) {
+      form.reset(splitCoordinatePair(form.getValues()));
+      setCamera({center: point, zoom: POINT_ZOOM});
     }
   }
 

@@ -7,6 +7,7 @@ import {ScrollContent} from '../../components/layout/ScrollContent';
 import {StackHeader} from '../../components/layout/StackHeader';
 import {useFailedAction} from '../../hooks/actionQueue/useQueuedActions';
 import {useTrainingReleases} from '../../hooks/trainingReleases/useTrainingReleases';
+import {NotFoundScreen} from '../notFound/NotFoundScreen';
 import type {ScreenProps} from '../screenProps';
 import {TrainingReleaseForm} from './components/TrainingReleaseForm';
 
@@ -19,8 +20,10 @@ export function TrainingReleaseFormScreen({
   const failedAction = useFailedAction('saveTrainingRelease', actionId);
   const release =
     failedAction?.payload ?? releases.find(({id}) => id === releaseId);
-  const isLoading =
-    releaseId !== undefined && !release && query.data === undefined;
+  const isReleaseMissing = releaseId !== undefined && !release;
+  if (isReleaseMissing && query.isSuccess && !query.isFetching) {
+    return <NotFoundScreen />;
+  }
   return (
     <Screen
       header={
@@ -30,7 +33,7 @@ export function TrainingReleaseFormScreen({
           )}
         />
       }>
-      {isLoading ? (
+      {isReleaseMissing ? (
         <ScrollContent>
           <QueryFallback query={query} skeleton={<RowSkeleton count={4} />} />
         </ScrollContent>

@@ -3,7 +3,7 @@ import {LoftPin} from '../../components/map/mapPins';
 import {PALETTES} from '../../constants/colors';
 import type {MapMarker, MapPolyline} from '../../platform/views';
 import {
-  getCurrentStep,
+  getUpcomingSteps,
   type Guidance,
   type GuidanceStep,
 } from '../../store/venueNavigation/guidance';
@@ -21,36 +21,29 @@ interface MapOverlays {
   markers: MapMarker[];
 }
 
-/** The long lines change once per step; only the part driven within the current step changes with each fix. */
+/** Draws the route ahead in two parts, so that only the part up to the next maneuver changes with each fix. */
 function useRoutePolylines(guidance: Guidance | undefined): MapPolyline[] {
-  const points = guidance?.points;
-  const stepStartIndex = guidance && getCurrentStep(guidance)?.pointIndex;
-  const remainingPoints = useMemo(
-    () => points?.slice(stepStartIndex) ?? [],
-    [points, stepStartIndex],
+  const routePoints = guidance?.points;
+  const maneuverIndex = guidance && getUpcomingSteps(guidance)[0]?.pointIndex;
+  const pointsAfterManeuver = useMemo(
+    () => routePoints?.slice(maneuverIndex) ?? [],
+    [routePoints, maneuverIndex],
   );
-  if (!guidance) {
+  if (!guidance || maneuverIndex === undefined) {
     return [];
   }
   const {segment, point} = guidance.position;
-  const drivenPoints = [
-    ...guidance.points.slice(stepStartIndex, segment.index + 1),
+  const pointsToManeuver = [
     point,
+    ...guidance.points.slice(segment.index + 1, maneuverIndex + 1),
   ];
+  const outline = {color: COLORS.onOverlay, width: 13};
+  const fill = {color: COLORS.loftMarker, width: 9};
   return [
-    {
-      id: 'route-outline',
-      points: guidance.points,
-      color: COLORS.onOverlay,
-      width: 13,
-    },
-    {id: 'route', points: remainingPoints, color: COLORS.loftMarker, width: 9},
-    {
-      id: 'route-driven',
-      points: drivenPoints,
-      color: COLORS.onOverlay,
-      width: 11,
-    },
+    {id: 'route-outline', points: pointsAfterManeuver, ...outline},
+    {id: 'step-outline', points: pointsToManeuver, ...outline},
+    {id: 'route', points: pointsAfterManeuver, ...fill},
+    {id: 'step', points: pointsToManeuver, ...fill},
   ];
 }
 

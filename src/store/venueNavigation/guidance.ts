@@ -47,14 +47,6 @@ export function getUpcomingSteps({steps, position}: Guidance): GuidanceStep[] {
   return steps.filter(step => step.offsetM > position.offsetM);
 }
 
-/** Returns the step whose maneuver was passed last. */
-export function getCurrentStep({
-  steps,
-  position,
-}: Guidance): GuidanceStep | undefined {
-  return steps.filter(step => step.offsetM <= position.offsetM).at(-1);
-}
-
 export function computeRemainingM({lengthM, position}: Guidance): number {
   return lengthM - position.offsetM;
 }

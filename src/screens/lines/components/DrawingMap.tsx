@@ -5,10 +5,10 @@ import {useMemo, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View, type LayoutChangeEvent} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {AppText} from '../../../components/base/AppText';
 import {IconButton} from '../../../components/buttons/IconButton';
 import {createLinePolylines} from '../../../components/map/linePolylines';
 import {MAP_HEADER_HEIGHT} from '../../../components/map/MapHeader';
+import {MapMessage} from '../../../components/map/MapMessage';
 import {MAP_PANEL_OVERLAP} from '../../../components/map/MapPanel';
 import {SatelliteMap} from '../../../components/map/SatelliteMap';
 import {useProfile} from '../../../hooks/account/useProfile';
@@ -78,23 +78,14 @@ export function DrawingMap({editor}: {editor: LineEditorState}): ReactNode {
         onCameraChange={handleCameraChange}
         onPress={point => editor.dispatch({type: 'tap', point})}
         noticeTop={headerBottom + INSTRUCTION_HEIGHT}
+        hasScrim
         attributionInset={MAP_PANEL_OVERLAP}
         className="flex-1"
       />
-      <View
-        className="pointer-events-none absolute inset-x-4 items-center"
-        style={{top: headerBottom}}>
-        <View className="rounded-medium border border-overlayBorder bg-overlayTranslucent px-3 py-1.5">
-          <AppText
-            aria-live="polite"
-            variant="labelSmall"
-            color="onOverlay"
-            maxFontSizeMultiplier={1.3}
-            className="text-center">
-            {t(`lines.instructions.${line ? 'adjust' : unsetEnd}`)}
-          </AppText>
-        </View>
-      </View>
+      <MapMessage
+        text={t(`lines.instructions.${line ? 'adjust' : unsetEnd}`)}
+        top={headerBottom}
+      />
       <View className="absolute bottom-11 right-4 gap-2">
         {line && (
           <IconButton

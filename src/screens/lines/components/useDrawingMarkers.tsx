@@ -1,5 +1,9 @@
 import Ruler from 'iconsax-react-nativejs/dist/esm/Ruler';
-import {LoftPin, ReleaseHandle} from '../../../components/map/mapPins';
+import {
+  LoftPin,
+  ReleaseHandle,
+  SampleDot,
+} from '../../../components/map/mapPins';
 import {createCalloutMarker} from '../../../components/weather/calloutMarker';
 import {
   createLabelCallout,
@@ -10,10 +14,10 @@ import {
 import {useLineLabels} from '../../../hooks/lines/useLineLabels';
 import type {MapMarker} from '../../../platform/views';
 import {formatCourse} from '../../../services/weatherFormat';
-import {isOverlapping} from '../../../utils/calloutLayout';
 import {computeBearingDeg, type GeoLine} from '../../../utils/greatCircle';
 import {projectPoint} from '../../../utils/mapProjection';
 import {getCompleteLine} from '../lineDraft';
+import {listSampleDots} from '../sampleDots';
 import type {LineEditorState} from '../useLineEditor';
 import {
   BEARING_DIAL_ANCHOR,
@@ -23,7 +27,7 @@ import {
 
 const PIN_SIZE = 44;
 
-/** Returns the bearing dial, the end's label and the distance chip. */
+/** Returns the bearing dial, the sample dots, the end's label and the distance chip. */
 function createAnnotationMarkers(
   line: GeoLine,
   endLabel: string,
@@ -38,7 +42,10 @@ function createAnnotationMarkers(
   );
   const callouts = [
     createLabelCallout('end-label', endLabel, endPin),
-    ...distanceCallouts.filter(callout => !callout.mayCoverLine),
+    // A connector's dot would read as a sample point.
+    ...distanceCallouts
+      .filter(callout => !callout.mayCoverLine)
+      .map(callout => ({...callout, hasConnector: false})),
   ];
   const northBadgeRect = computeNorthBadgeRect(
     projectPoint(line.start, frame.camera, frame.size),
@@ -50,9 +57,14 @@ function createAnnotationMarkers(
       anchor: BEARING_DIAL_ANCHOR,
       content: <BearingDial bearingDeg={bearingDeg} />,
     },
-    ...positionCallouts(callouts, [startPin, endPin], frame)
-      .filter(({rect}) => !isOverlapping(rect, northBadgeRect))
-      .map(createCalloutMarker),
+    ...listSampleDots(line).map((point, index) => ({
+      id: `sample-dot:${index}`,
+      point,
+      content: <SampleDot />,
+    })),
+    ...positionCallouts(callouts, [startPin, endPin], frame, [
+      northBadgeRect,
+    ]).map(createCalloutMarker),
   ];
 }
 

@@ -30,6 +30,7 @@ export function PickerMap({
       markers={point ? [{id: purpose, point, content, onDrag: onSelect}] : []}
       onPress={onSelect}
       noticeTop={insets.top + MAP_HEADER_HEIGHT}
+      hasScrim
       attributionInset={MAP_PANEL_OVERLAP}
       className="min-h-36 flex-1"
     />

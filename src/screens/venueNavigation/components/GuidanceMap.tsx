@@ -6,7 +6,7 @@ import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {IconButton} from '../../../components/buttons/IconButton';
 import {BackButton} from '../../../components/layout/BackButton';
-import {MapScrim} from '../../../components/map/MapHeader';
+import {MapStatusBar} from '../../../components/map/MapHeader';
 import {MAP_PANEL_OVERLAP} from '../../../components/map/MapPanel';
 import {SatelliteMap} from '../../../components/map/SatelliteMap';
 import {useLayoutSize} from '../../../hooks/device/useLayoutSize';
@@ -52,6 +52,7 @@ export function GuidanceMap({
         {...overlays}
         viewport={viewport}
         noticeTop={contentTop}
+        hasScrim
         attributionInset={MAP_PANEL_OVERLAP}
         onCameraChange={(_camera, isGesture) => {
           if (isGesture) {
@@ -60,7 +61,7 @@ export function GuidanceMap({
         }}
         className="flex-1"
       />
-      <MapScrim />
+      <MapStatusBar />
       <View
         className="absolute inset-x-4"
         style={{top: cardTop}}

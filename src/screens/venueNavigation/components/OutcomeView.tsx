@@ -84,6 +84,7 @@ export function OutcomeView({
         viewport={viewport}
         markers={[{id: 'venue', point: venue, content: <LoftPin size={44} />}]}
         noticeTop={insets.top + MAP_HEADER_HEIGHT}
+        hasScrim
         attributionInset={MAP_PANEL_OVERLAP}
         className="flex-1"
       />

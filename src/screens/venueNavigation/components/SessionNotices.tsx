@@ -9,9 +9,8 @@ import {Card} from '../../../components/base/Card';
 import {Button} from '../../../components/buttons/Button';
 import {Banner} from '../../../components/feedback/Banner';
 import {OfflineGlyph} from '../../../components/icons/glyphs';
+import {createLocationSettingsLink} from '../../../components/map/locationSettingsLink';
 import {LocationNeededBanner} from '../../../components/venueNavigation/LocationNeededBanner';
-import {getPlatform} from '../../../platform/appPlatform';
-import {showErrorToast} from '../../../services/toast';
 import {continueNavigation} from '../../../store/venueNavigation/navigationController';
 import {
   getStatus,
@@ -19,10 +18,6 @@ import {
 } from '../../../store/venueNavigation/navigationRules';
 import type {NavigationSession} from '../../../store/venueNavigation/navigationSession';
 import {openVenueInMapApp} from '../mapApp';
-
-function openSettings(): void {
-  getPlatform().permissions.openSettings().catch(showErrorToast);
-}
 
 /** The answer "Stop" is the panel's own button, directly above. */
 function StationaryPrompt(): ReactNode {
@@ -77,7 +72,7 @@ export function SessionNotices({
           icon={PauseCircle}
           tone="accent"
           message={t('navigation.foregroundOnly')}
-          link={{label: t('common.settings'), onPress: openSettings}}
+          link={createLocationSettingsLink('permissionDenied')}
         />
       )}
       <Banner icon={BatteryCharging} message={t('navigation.batteryWarning')} />

@@ -1,4 +1,3 @@
-import Slider from '@react-native-community/slider';
 import TickCircle from 'iconsax-react-nativejs/dist/esm/TickCircle';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -9,13 +8,10 @@ import {Badge} from '../../../components/base/Badge';
 import {Button} from '../../../components/buttons/Button';
 import {SHADOWS} from '../../../constants/shadows';
 import {useCurrentTimeMs} from '../../../hooks/device/useCurrentTimeMs';
-import {useTheme} from '../../../hooks/theme/useTheme';
 import {formatDayAndTime} from '../../../services/timeFormat';
 import type {HourSelection} from '../useHourSelection';
+import {HourSlider} from './HourSlider';
 import {HourStrip, type HourStripProps} from './HourStrip';
-
-const SLIDER_STYLE = {height: 46, marginHorizontal: 16};
-const THUMB_SIZE = 28;
 
 /** Marks the selected hour as the best of its day, or offers the nearest best hour that is still ahead. */
 function BestHourControl({
@@ -51,9 +47,8 @@ function BestHourControl({
 
 export function HourPanel(props: HourStripProps): ReactNode {
   const {t} = useTranslation();
-  const {colors} = useTheme();
   const insets = useSafeAreaInsets();
-  const {hours, hour, estimate, isReleased, selectTimeMs} = props.selection;
+  const {hour, estimate, isReleased} = props.selection;
   const label = t(isReleased ? 'weather.forecastTime' : 'weather.releaseTime');
   const hazard = isReleased ? undefined : estimate?.hazards[0];
   const timeText = formatDayAndTime(
@@ -79,20 +74,10 @@ export function HourPanel(props: HourStripProps): ReactNode {
         {!isReleased && <BestHourControl selection={props.selection} />}
       </View>
       <HourStrip {...props} />
-      <Slider
-        aria-label={label}
-        aria-valuetext={timeText}
-        minimumValue={0}
-        maximumValue={hours.length - 1}
-        step={1}
-        value={hours.indexOf(hour)}
-        onValueChange={index => selectTimeMs((hours[index] ?? hour).timeMs)}
-        tapToSeek
-        thumbSize={THUMB_SIZE}
-        thumbTintColor={colors.action}
-        minimumTrackTintColor={colors.action}
-        maximumTrackTintColor={colors.divider}
-        style={SLIDER_STYLE}
+      <HourSlider
+        selection={props.selection}
+        label={label}
+        valueText={timeText}
       />
     </View>
   );

@@ -23,8 +23,8 @@ const MIN_WIDTH_FOR_SKY_NAME = 375;
 const COLUMN_CLASS_NAMES = {
   distance: 'w-9 text-right',
   sky: 'flex-1 pl-2.5',
-  temperature: 'w-11 text-right',
-  wind: 'w-[98px]',
+  temperature: 'w-10 text-right',
+  wind: 'w-[104px] pl-3 pr-2',
   tailwind: 'min-w-12',
 };
 
@@ -51,7 +51,7 @@ function HeaderRow(): ReactNode {
     },
     {
       label: t('weather.columns.wind'),
-      className: clsx(COLUMN_CLASS_NAMES.wind, 'pl-3'),
+      className: clsx(COLUMN_CLASS_NAMES.wind, 'text-right'),
     },
     {
       label: t('weather.columns.tailwind'),
@@ -115,15 +115,13 @@ function SampleRow({
       <View
         className={clsx(
           COLUMN_CLASS_NAMES.wind,
-          'flex-row items-center gap-[3px]',
+          'flex-row items-center gap-0.5',
         )}>
-        <CellText color={color} className="w-9 text-right">
-          {sample.windMs.toFixed(1)}
-        </CellText>
         <WindArrow windFromDeg={sample.windFromDeg} color="textSecondary" />
         <CellText variant="labelSmall" color="textSecondary" className="flex-1">
           {formatCompassPoint(sample.windFromDeg)}
         </CellText>
+        <CellText color={color}>{sample.windMs.toFixed(1)}</CellText>
       </View>
       <View
         className={clsx(

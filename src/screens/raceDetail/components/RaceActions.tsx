@@ -8,7 +8,6 @@ import {View} from 'react-native';
 import {Button} from '../../../components/buttons/Button';
 import {FollowButton} from '../../../components/follows/FollowButton';
 import {ScreenFooter} from '../../../components/layout/ScreenFooter';
-import {ArrivalReminderButton} from '../../../components/notifications/ArrivalReminderButton';
 import {useApprovedOrganizerId} from '../../../hooks/account/useUserId';
 import {useIsNarrowScreen} from '../../../hooks/device/useIsNarrowScreen';
 import type {Race} from '../../../services/api/generated';
@@ -16,13 +15,12 @@ import {createRaceFollowTarget} from '../../../store/actions/followActions';
 
 interface RaceActionsProps {
   race: Race;
-  /** The time that a reminder is offered for. */
-  estimatedArrivalAt: string | undefined;
+  reminderButton: ReactNode;
 }
 
 export function RaceActions({
   race,
-  estimatedArrivalAt,
+  reminderButton,
 }: RaceActionsProps): ReactNode {
   const {t} = useTranslation();
   const navigation = useNavigation();
@@ -49,9 +47,7 @@ export function RaceActions({
         </View>
       )}
       <View className="flex-row flex-wrap gap-2">
-        {estimatedArrivalAt !== undefined && (
-          <ArrivalReminderButton race={race} arrivalAt={estimatedArrivalAt} />
-        )}
+        {reminderButton}
         {isOwner && (
           <Button
             label={t('raceDetail.manage')}

@@ -7,8 +7,11 @@ import {ShareButton} from '../../../components/buttons/ShareButton';
 import {Banner} from '../../../components/feedback/Banner';
 import {StatusBars} from '../../../components/layout/Screen';
 import {useRefreshControl} from '../../../components/layout/useRefreshControl';
+import {ArrivalReminderButton} from '../../../components/notifications/ArrivalReminderButton';
+import {ForecastCredit} from '../../../components/weather/ForecastCredit';
 import {RaceWeatherMap} from '../../../components/weather/RaceWeatherMap';
 import {useCurrentTimeMs} from '../../../hooks/device/useCurrentTimeMs';
+import {useIsNarrowScreen} from '../../../hooks/device/useIsNarrowScreen';
 import {useRaceWeather} from '../../../hooks/weather/useRaceWeather';
 import type {Race} from '../../../services/api/generated';
 import {isRaceActive} from '../../../services/myRaceChanges';
@@ -31,11 +34,23 @@ export function RaceDetailContent({
 }): ReactNode {
   const {t} = useTranslation();
   const nowMs = useCurrentTimeMs();
-  const {arrivalEstimate, refetch: refetchWeather} = useRaceWeather(race);
+  const isNarrowScreen = useIsNarrowScreen();
+  const {
+    state: weatherState,
+    arrivalEstimate,
+    refetch: refetchWeather,
+  } = useRaceWeather(race);
   const refreshControl = useRefreshControl(() =>
     Promise.all([refetchRace(), refetchWeather()]),
   );
   const isAwaitingArrivals = isRaceActive(race) && race.arrivalCount === 0;
+  // On a narrow screen this button scrolls, because a third footer row would cover the schedule.
+  const reminderButton = isAwaitingArrivals && arrivalEstimate?.window && (
+    <ArrivalReminderButton
+      race={race}
+      arrivalAt={arrivalEstimate.window.earliestAt}
+    />
+  );
   const shareText = t('raceDetail.shareText', {
     race: race.name,
     organizer: race.organizerName,
@@ -78,14 +93,14 @@ export function RaceDetailContent({
               utcOffset={race.utcOffset}
             />
           </Card>
+          {isNarrowScreen && reminderButton}
         </View>
         <RaceFacts race={race} />
+        {'weather' in weatherState && <ForecastCredit />}
       </ScrollView>
       <RaceActions
         race={race}
-        estimatedArrivalAt={
-          isAwaitingArrivals ? arrivalEstimate?.window?.earliestAt : undefined
-        }
+        reminderButton={!isNarrowScreen && reminderButton}
       />
     </RaceDetailLayout>
   );

@@ -19,13 +19,16 @@ export function RaceFacts({race}: {race: Race}): ReactNode {
       }),
     neutralization &&
       `${t('raceDetail.nightHours')} ${neutralization.startTime} – ${neutralization.endTime}`,
-  ];
+  ].filter(Boolean);
+  if (facts.length === 0) {
+    return null;
+  }
   return (
     <AppText
       variant="labelSmall"
       color="textSecondary"
       className="pt-1 text-center">
-      {facts.filter(Boolean).join(' · ')}
+      {facts.join(' · ')}
     </AppText>
   );
 }

@@ -13,8 +13,9 @@ export function RaceHeading({race}: {race: Race}): ReactNode {
   const navigation = useNavigation();
   return (
     <View className="px-1">
-      <View className="flex-row items-start gap-2">
-        <AppText role="heading" variant="titleMedium" className="flex-1">
+      {/* A long name takes the full width, and the badge moves above it. */}
+      <View className="flex-row flex-wrap-reverse items-center justify-between gap-x-2 gap-y-1">
+        <AppText role="heading" variant="titleMedium" className="shrink">
           {race.name}
         </AppText>
         <RaceStatusBadge status={race.status} />

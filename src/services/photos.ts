@@ -50,6 +50,19 @@ export function listStoredFileNames(photos: Photo[]): string[] {
   );
 }
 
+/** Deletes the stored files of `photos`, except those that `usedPhotos` also has. */
+export async function deleteUnusedPhotos(
+  photos: Photo[],
+  usedPhotos: Photo[],
+): Promise<void> {
+  const usedFileNames = listStoredFileNames(usedPhotos);
+  await Promise.all(
+    listStoredFileNames(photos)
+      .filter(fileName => !usedFileNames.includes(fileName))
+      .map(fileName => getPlatform().fileStorage.deleteFile(fileName)),
+  );
+}
+
 /** Returns the photo's relative URL, after uploading it if it has none. */
 export async function uploadPhoto(
   photo: Photo,

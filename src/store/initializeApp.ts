@@ -5,7 +5,7 @@ import {configureApiClient} from '../services/api/configureApiClient';
 import {describeValidationIssue} from '../services/errorMessages';
 import {restoreQueryCache} from '../services/queryCachePersistence';
 import {initializeTranslations} from '../services/translations';
-import {restorePersistedStores} from './persistedStore';
+import {restorePersistedStores} from './restorePersistedStores';
 import {
   clearSession,
   getToken,

@@ -7,12 +7,11 @@ type PersistedStore<State> = UseBoundStore<
 > & {
   /** Updates the state synchronously and resolves when it is stored. */
   saveState(update: Partial<State>): Promise<void>;
+  restoreState(): Promise<void>;
 };
 
-const restoreCallbacks: (() => Promise<void>)[] = [];
-
 /**
- * Creates a store that is kept under `storageKey`, in format version 1.
+ * Creates a store that is kept under `storageKey`, in format version 1. List it in `restorePersistedStores`.
  * Changing a released state's shape needs a new version and a tested migration.
  */
 export function createPersistedStore<State extends object>(
@@ -42,14 +41,12 @@ export function createPersistedStore<State extends object>(
       },
     }),
   );
-  restoreCallbacks.push(async () => store.persist.rehydrate());
   return Object.assign(store, {
     async saveState(update: Partial<State>) {
       await store.setState(update);
     },
+    async restoreState() {
+      await store.persist.rehydrate();
+    },
   });
-}
-
-export async function restorePersistedStores(): Promise<void> {
-  await Promise.all(restoreCallbacks.map(restoreStore => restoreStore()));
 }

@@ -1,5 +1,4 @@
-import {getPlatform} from '../platform/appPlatform';
-import {listStoredFileNames, type Photo} from '../services/photos';
+import {deleteUnusedPhotos, type Photo} from '../services/photos';
 import {listActions} from './actionQueue/actionQueueStore';
 import {createPersistedStore} from './persistedStore';
 
@@ -13,7 +12,7 @@ export interface PostDraft {
   isOrganizerPost: boolean;
 }
 
-const usePostDraftStore = createPersistedStore<{
+export const usePostDraftStore = createPersistedStore<{
   draftsByUserId: Record<string, PostDraft | undefined>;
 }>('postDrafts', {draftsByUserId: {}});
 
@@ -26,24 +25,17 @@ export async function savePostDraft(
   userId: string,
   draft: PostDraft | undefined,
 ): Promise<void> {
-  const usedFileNames = listStoredFileNames([
-    ...(draft?.photos ?? []),
-    ...listActions().flatMap(action => action.photos),
-  ]);
-  const unusedFileNames = listStoredFileNames(
-    findPostDraft(userId)?.photos ?? [],
-  ).filter(fileName => !usedFileNames.includes(fileName));
+  const previousPhotos = findPostDraft(userId)?.photos ?? [];
   await usePostDraftStore.saveState({
     draftsByUserId: {
       ...usePostDraftStore.getState().draftsByUserId,
       [userId]: draft,
     },
   });
-  await Promise.all(
-    unusedFileNames.map(fileName =>
-      getPlatform().fileStorage.deleteFile(fileName),
-    ),
-  );
+  await deleteUnusedPhotos(previousPhotos, [
+    ...(draft?.photos ?? []),
+    ...listActions().flatMap(action => action.photos),
+  ]);
 }
 
 export function deletePostDraft(userId: string): Promise<void> {

@@ -1,7 +1,7 @@
 import {v4 as createUuid} from 'uuid';
 import {getPlatform} from '../../platform/appPlatform';
 import {
-  listStoredFileNames,
+  deleteUnusedPhotos,
   storePhoto,
   type Photo,
 } from '../../services/photos';
@@ -58,20 +58,12 @@ export async function removeAction(
   actionId: string,
   retainedPhotos: Photo[] = [],
 ): Promise<void> {
-  const fileNames = listStoredFileNames(findAction(actionId)?.photos ?? []);
+  const photos = findAction(actionId)?.photos ?? [];
   await useActionQueueStore.saveState({
     actions: removeById(listActions(), actionId),
   });
-  const usedFileNames = listStoredFileNames([
+  await deleteUnusedPhotos(photos, [
     ...retainedPhotos,
     ...listActions().flatMap(action => action.photos),
   ]);
-  const unusedFileNames = fileNames.filter(
-    fileName => !usedFileNames.includes(fileName),
-  );
-  await Promise.all(
-    unusedFileNames.map(fileName =>
-      getPlatform().fileStorage.deleteFile(fileName),
-    ),
-  );
 }

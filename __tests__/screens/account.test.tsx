@@ -130,6 +130,17 @@ describe('session', () => {
   });
 });
 
+it('signs out after the account is deleted', async () => {
+  await storeSession();
+  await renderApp('me/delete');
+
+  await pressControl('Delete my account');
+  await pressControl('Delete for good');
+  await screen.findByText('Your account has been deleted.');
+
+  expect(await platform.tokenStorage.readToken()).toBeNull();
+});
+
 describe('settings', () => {
   it('follows a Chinese system language', async () => {
     platform.device.setState({languageCode: 'zh'});

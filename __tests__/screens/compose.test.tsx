@@ -1,5 +1,5 @@
 import {screen, waitFor} from '@testing-library/react-native';
-import {http} from 'msw';
+import {http, HttpResponse} from 'msw';
 import {OTHER_FANCIER} from '../../dev/api/feedApi';
 import {
   createProblemResponse,
@@ -188,7 +188,7 @@ it('saves a new display name and avatar', async () => {
   );
 });
 
-it("removes the account's queued post, draft and photo files when it is deleted", async () => {
+it("removes a deleted account's queued post, draft and photo files although the response is lost", async () => {
   await setDeviceState({isOnline: false});
   await renderApp('compose');
   await writePostWithPhoto('Queued text');
@@ -199,13 +199,14 @@ it("removes the account's queued post, draft and photo files when it is deleted"
     handleOperation('post', '/uploads', () =>
       createProblemResponse(503, 'serviceUnavailable'),
     ),
+    handleOperation('delete', '/me', () => HttpResponse.error()),
   );
   await restartApp('me/delete');
   await setDeviceState({isOnline: true});
 
   await pressControl('Delete my account');
   await pressControl('Delete for good');
-  await screen.findByText('Your account has been deleted.');
+  await screen.findByRole('alert');
 
   expect(storedFiles.size).toBe(0);
   expect(await platform.keyValueStorage.getItem('actionQueue')).not.toContain(

@@ -58,6 +58,15 @@ it('marks a refused action as failed and sends the next one', async () => {
   ]);
 });
 
+it("marks an action as failed after a proxy's 413 page", async () => {
+  overrideSave('a', () => HttpResponse.html('Too large', {status: 413}));
+  await enqueueAction(createSavePigeonAction('a'));
+
+  await replayActions();
+
+  expect(listActions()).toMatchObject([{failure: {code: 'fileTooLarge'}}]);
+});
+
 it('keeps the action when a 401 signs the user out', async () => {
   overrideSave('a', () => createProblemResponse(401, 'unauthorized'));
   await enqueueAction(createSavePigeonAction('a'));

@@ -23,8 +23,9 @@ export function useDeleteAccount(
 ): UseMutationResult<void, Error, string> {
   return useMutation({
     async mutationFn(userId: string) {
-      await deleteMe();
+      // If the response is lost, the next request gets a 401, which cannot be told from an expired session.
       await deleteUnsentData(userId);
+      await deleteMe();
       await clearSession();
     },
     onSuccess: onDeleted,

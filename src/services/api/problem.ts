@@ -2,11 +2,23 @@ import {isAxiosError} from 'axios';
 import type {Problem} from './generated';
 import {zProblem} from './generated/zod.gen';
 
+/** A reverse proxy refuses an oversized upload with its own page, before the server receives the request. */
+const PROXY_SIZE_PROBLEM: Problem = {
+  status: 413,
+  code: 'fileTooLarge',
+  title: 'Content Too Large',
+  detail: 'a proxy refused the size of the request body',
+};
+
 /** Returns the server's problem, or undefined when `error` has no problem response, as after a timeout. */
 export function getProblem(error: unknown): Problem | undefined {
-  return isAxiosError(error)
-    ? zProblem.safeParse(error.response?.data).data
-    : undefined;
+  if (!isAxiosError(error) || !error.response) {
+    return undefined;
+  }
+  return (
+    zProblem.safeParse(error.response.data).data ??
+    (error.response.status === 413 ? PROXY_SIZE_PROBLEM : undefined)
+  );
 }
 
 /** Returns the problem of a 4xx response that repeating the request cannot change. */

@@ -58,7 +58,7 @@ describe('NativeMapView', () => {
 
   it.each([
     ['press', [[{lat: 35.75, lng: 114.3}]]],
-    ['marker-press', []],
+    ['polyline-press', []],
   ])(
     'maps the action "%s" to the onPress calls %j',
     (action, expectedCalls) => {

@@ -41,3 +41,17 @@ test('a pigeon that is added offline is saved after a restart and a reconnection
 
   await expect(getVisibleText(page, '2024-10-0000777')).toBeVisible();
 });
+
+test('a sheet that is opened again while it closes stays usable', async ({
+  page,
+}) => {
+  await openApp(page, 'me');
+  await getButton(page, /Appearance/).click();
+  await page.getByRole('radio', {name: 'Dark'}).click();
+
+  // click() would wait until the closing sheet's backdrop is gone.
+  await getButton(page, /Appearance/).dispatchEvent('click');
+  await page.getByRole('radio', {name: 'Light'}).last().click();
+
+  await expect(getButton(page, /Appearance/)).toContainText('Light');
+});

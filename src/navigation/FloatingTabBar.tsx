@@ -1,4 +1,5 @@
 import type {BottomTabBarProps} from '@react-navigation/bottom-tabs';
+import type {Route} from '@react-navigation/native';
 import Cup from 'iconsax-react-nativejs/dist/esm/Cup';
 import Flag from 'iconsax-react-nativejs/dist/esm/Flag';
 import Home2 from 'iconsax-react-nativejs/dist/esm/Home2';
@@ -81,6 +82,13 @@ export function FloatingTabBar({
   const {Gradient} = getPlatform();
   const {colors} = useTheme();
   const bottom = useTabBarOffset();
+
+  function selectTab({key, name, params}: Route<string>): void {
+    // useScrollToTop listens for this event.
+    navigation.emit({type: 'tabPress', target: key, canPreventDefault: true});
+    navigation.navigate(name, params);
+  }
+
   return (
     <>
       <View
@@ -105,7 +113,7 @@ export function FloatingTabBar({
             key={route.key}
             name={route.name as TabName}
             isActive={index === state.index}
-            onPress={() => navigation.navigate(route.name)}
+            onPress={() => selectTab(route)}
           />
         ))}
       </View>

@@ -11,3 +11,12 @@ export const TONES = {
 } satisfies Record<string, {className: string; color: ColorName}>;
 
 export type Tone = keyof typeof TONES;
+
+/** Derives one of `tones` from `name`, so that the name has the same tone on every screen. */
+export function selectTone(name: string, tones: Tone[]): Tone {
+  const checksum = Array.from(name).reduce(
+    (sum, character) => sum + character.charCodeAt(0),
+    0,
+  );
+  return tones[checksum % tones.length] ?? 'accent';
+}

@@ -4,6 +4,12 @@ import Message from 'iconsax-react-nativejs/dist/esm/Message';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withSequence,
+  withTiming,
+} from 'react-native-reanimated';
 import {useDispatchAction} from '../../hooks/actionQueue/useDispatchAction';
 import {getPublisherName} from '../../hooks/feed/feedPost';
 import type {Post} from '../../services/api/generated';
@@ -13,6 +19,9 @@ import {AppText} from '../base/AppText';
 import {Touchable} from '../base/Touchable';
 import {Icon} from '../icons/Icon';
 import {PostMenu} from './PostMenu';
+
+const LIKE_PEAK_SCALE = 1.3;
+const LIKE_TIMING = {duration: 120};
 
 interface CountButtonProps {
   label: string;
@@ -54,8 +63,20 @@ export function PostActionRow({
   const dispatchAction = useDispatchAction();
   const {id: postId, isLiked, likeCount, commentCount} = post;
   const publisherName = getPublisherName(post);
+  const heartScale = useSharedValue(1);
+  const heartStyle = useAnimatedStyle(() => ({
+    transform: [{scale: heartScale.get()}],
+  }));
 
   function toggleLike(): void {
+    if (!isLiked) {
+      heartScale.set(
+        withSequence(
+          withTiming(LIKE_PEAK_SCALE, LIKE_TIMING),
+          withTiming(1, LIKE_TIMING),
+        ),
+      );
+    }
     dispatchAction({
       type: 'setLike',
       payload: {postId, isLiked: !isLiked, publisherName},
@@ -78,11 +99,13 @@ export function PostActionRow({
         })}
         count={likeCount}
         onPress={toggleLike}>
-        <Icon
-          icon={Heart}
-          variant={isLiked ? 'Bold' : 'Linear'}
-          color={isLiked ? 'textDanger' : 'textSecondary'}
-        />
+        <Animated.View style={heartStyle}>
+          <Icon
+            icon={Heart}
+            variant={isLiked ? 'Bold' : 'Linear'}
+            color={isLiked ? 'textDanger' : 'textSecondary'}
+          />
+        </Animated.View>
       </CountButton>
       <CountButton
         label={t('comments.count', {count: commentCount})}

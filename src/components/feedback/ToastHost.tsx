@@ -11,11 +11,14 @@ import {
   TAB_BAR_HEIGHT,
   useTabBarOffset,
 } from '../../hooks/device/useBottomInsets';
+import {useKeyboardHeight} from '../../hooks/device/useKeyboardHeight';
 import type {ToastOptions} from '../../services/toast';
 import {AppText} from '../base/AppText';
 import {ThemeScope} from '../base/ThemeScope';
 import {Touchable} from '../base/Touchable';
 import {Icon} from '../icons/Icon';
+
+const BOTTOM_GAP = 12;
 
 function ToastMessage({
   message,
@@ -63,11 +66,14 @@ const TOAST_CONFIG: ToastConfig = {
 };
 
 export function ToastHost(): ReactNode {
-  const bottomOffset = useTabBarOffset() + TAB_BAR_HEIGHT + 12;
+  const tabBarTop = useTabBarOffset() + TAB_BAR_HEIGHT;
+  const bottomOffset = Math.max(tabBarTop, useKeyboardHeight()) + BOTTOM_GAP;
   return (
     <Toast
       config={TOAST_CONFIG}
       position="bottom"
+      // The library avoids the keyboard only on iOS.
+      avoidKeyboard={false}
       bottomOffset={bottomOffset}
     />
   );

@@ -1,6 +1,6 @@
 import {clsx} from 'clsx';
 import {useState, type ReactNode, type Ref} from 'react';
-import {TextInput, View, type TextInputProps} from 'react-native';
+import {Platform, TextInput, View, type TextInputProps} from 'react-native';
 import {SHADOWS} from '../../constants/shadows';
 import {useTheme} from '../../hooks/theme/useTheme';
 import {FieldFrame, type FieldFrameProps} from './FieldFrame';
@@ -12,6 +12,15 @@ export interface TextFieldProps extends FieldFrameProps, TextInputProps {
   isRound?: boolean;
 }
 
+/** Android shows letters for the iOS type "numbers-and-punctuation"; its "numeric" keyboard has the dash and the point. */
+function resolveKeyboardType(
+  keyboardType: TextInputProps['keyboardType'],
+): TextInputProps['keyboardType'] {
+  return Platform.OS === 'android' && keyboardType === 'numbers-and-punctuation'
+    ? 'numeric'
+    : keyboardType;
+}
+
 export function TextField({
   label,
   hint,
@@ -20,6 +29,7 @@ export function TextField({
   leading,
   trailing,
   isRound,
+  keyboardType,
   onFocus,
   onBlur,
   ...inputProps
@@ -45,6 +55,7 @@ export function TextField({
         {leading}
         <TextInput
           aria-label={label}
+          keyboardType={resolveKeyboardType(keyboardType)}
           maxFontSizeMultiplier={2}
           placeholderTextColor={colors.iconInactive}
           selectionColor={colors.secondary}

@@ -11,6 +11,7 @@ import {useContentBottomPadding} from '../../hooks/device/useBottomInsets';
 import {useTheme} from '../../hooks/theme/useTheme';
 import {Button} from '../buttons/Button';
 import {QueryFallback, type QueryStatus} from '../feedback/QueryFallback';
+import {ListCell} from './ListCell';
 import {useRefreshControl} from './useRefreshControl';
 
 const SCREEN_MARGIN = 16;
@@ -95,6 +96,7 @@ export function QueryList<Item>({
       contentContainerStyle={{paddingHorizontal: SCREEN_MARGIN, paddingBottom}}
       // With anchoring, a row that is added at the top stays out of view.
       maintainVisibleContentPosition={SCROLL_ANCHORING_OFF}
+      CellRendererComponent={ListCell}
       refreshControl={refreshControl}
       onEndReached={loadNextPage}
       onEndReachedThreshold={1}

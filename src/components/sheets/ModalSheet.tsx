@@ -5,7 +5,7 @@ import {
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
-import {useEffect, useRef, type ReactNode} from 'react';
+import {useEffect, useRef, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Keyboard, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
@@ -15,6 +15,7 @@ import {useKeyboardHeight} from '../../hooks/device/useKeyboardHeight';
 import {AppText} from '../base/AppText';
 
 const TOP_GAP = 24;
+const BOTTOM_GAP = 16;
 const ANIMATION = {duration: 220};
 
 interface ModalSheetProps {
@@ -55,8 +56,8 @@ function SheetHandle(): ReactNode {
   );
 }
 
-/** A bottom sheet that is as tall as its content, scrolls past the screen's height and stays above the keyboard. */
-export function ModalSheet({
+/** One presentation of a sheet: it mounts open, and `isOpen` changes at most once. */
+function SheetPresentation({
   isOpen,
   onClose,
   title,
@@ -87,9 +88,10 @@ export function ModalSheet({
     }
   }
 
+  // An open BottomSheetModal does not move when its bottomInset changes, so the content grows instead.
   const paddingBottom = Math.max(
-    16,
-    keyboardHeight > 0 ? 0 : insets.bottom + 2,
+    keyboardHeight + BOTTOM_GAP,
+    insets.bottom + 2,
   );
   return (
     <BottomSheetModal
@@ -100,7 +102,6 @@ export function ModalSheet({
       stackBehavior="push"
       animationConfigs={ANIMATION}
       topInset={insets.top + TOP_GAP}
-      bottomInset={keyboardHeight}
       backdropComponent={SheetBackdrop}
       handleComponent={SheetHandle}
       backgroundComponent={SheetBackground}
@@ -125,5 +126,24 @@ export function ModalSheet({
         </View>
       </BottomSheetScrollView>
     </BottomSheetModal>
+  );
+}
+
+/** A bottom sheet that is as tall as its content, scrolls past the screen's height and stays above the keyboard. */
+export function ModalSheet(props: ModalSheetProps): ReactNode {
+  const {isOpen} = props;
+  const [wasOpen, setWasOpen] = useState(false);
+  const [presentationCount, setPresentationCount] = useState(0);
+  if (isOpen !== wasOpen) {
+    setWasOpen(isOpen);
+    if (isOpen) {
+      setPresentationCount(presentationCount + 1);
+    }
+  }
+  // A BottomSheetModal that is still closing ignores present(), so each opening mounts a new one.
+  return (
+    presentationCount > 0 && (
+      <SheetPresentation key={presentationCount} {...props} />
+    )
   );
 }

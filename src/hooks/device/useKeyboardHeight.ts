@@ -5,7 +5,10 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 /** Returns the height of the screen that the keyboard covers, or 0 while it is hidden. */
 export function useKeyboardHeight(): number {
   const insets = useSafeAreaInsets();
-  const [height, setHeight] = useState(0);
+  // Unlike iOS, Android emits no event when the focus moves while the keyboard is open.
+  const [height, setHeight] = useState(() =>
+    Platform.OS === 'android' ? (Keyboard.metrics()?.height ?? 0) : 0,
+  );
   useEffect(() => {
     // Android emits no "will" events.
     const phase = Platform.OS === 'ios' ? 'Will' : 'Did';

@@ -32,8 +32,8 @@ export function NativeMapView({
   }, [camera, isReady]);
 
   function handlePress({nativeEvent}: MapPressEvent): void {
-    // Android also sends a marker's press to the map.
-    if (nativeEvent.action !== 'marker-press') {
+    // Android also sends a polyline's press to the map, with its own action.
+    if (nativeEvent.action === 'press') {
       onPress?.(convertToGeoPoint(nativeEvent.coordinate));
     }
   }

@@ -12,6 +12,7 @@ import {CheckGlyph, PigeonGlyph} from '../../../components/icons/glyphs';
 import {IconCircle} from '../../../components/icons/IconCircle';
 import {PigeonPhoto} from '../../../components/pigeons/PigeonPhoto';
 import {useMyPigeons, type MyPigeon} from '../../../hooks/pigeons/useMyPigeons';
+import {filterPigeons} from '../../../utils/pigeonSearch';
 
 /** A loft can hold hundreds of birds; past this count the user searches. */
 const MAX_ROW_COUNT = 8;
@@ -75,12 +76,7 @@ export function PigeonChoices({
       />
     );
   }
-  const matches = pigeons.filter(({name, ringNumber}) =>
-    `${name ?? ''} ${ringNumber}`
-      .toLowerCase()
-      .includes(search.trim().toLowerCase()),
-  );
-  const visiblePigeons = matches.slice(0, MAX_ROW_COUNT);
+  const visiblePigeons = filterPigeons(pigeons, search).slice(0, MAX_ROW_COUNT);
   return (
     <>
       {pigeons.length > MAX_ROW_COUNT && (

@@ -1,4 +1,4 @@
-import {restorePersistedStores} from '../../src/store/persistedStore';
+import {restorePersistedStores} from '../../src/store/restorePersistedStores';
 import {
   cleanUpInterruptedSession,
   startNavigation,

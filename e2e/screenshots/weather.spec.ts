@@ -108,6 +108,7 @@ test('saved lines', async ({page}) => {
   await saveScreenshot(page, 'weather-along-line');
   await page.getByRole('radio', {name: /18:00/}).first().click();
   await saveScreenshot(page, 'weather-along-line-evening');
+  await page.getByRole('slider').click();
   await pressButton(page, 'weather.showMap');
   await saveScreenshot(page, 'weather-along-line-map');
   await pressButton(page, 'common.back');

@@ -1,18 +1,21 @@
+import {clsx} from 'clsx';
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
 import {AppText} from '../base/AppText';
 
-/** A sentence centred over a map, `top` points below its top edge. Touches pass through it. */
-export function MapMessage({
-  text,
-  top,
-}: {
+interface MapMessageProps {
   text: string;
+  /** The distance from the map's top edge. */
   top: number;
-}): ReactNode {
+  /** Sets the horizontal insets. */
+  className: string;
+}
+
+/** A sentence centred over a map. Touches pass through it. */
+export function MapMessage({text, top, className}: MapMessageProps): ReactNode {
   return (
     <View
-      className="pointer-events-none absolute inset-x-4 items-center"
+      className={clsx('pointer-events-none absolute items-center', className)}
       style={{top}}>
       <View className="rounded-medium border border-overlayBorder bg-overlayTranslucent px-3 py-1.5">
         <AppText

@@ -89,7 +89,11 @@ export function SatelliteMap({
       />
       {hasScrim && <MapScrim />}
       {hasNotice && (
-        <MapMessage text={t('map.tilesUnavailable')} top={noticeTop} />
+        <MapMessage
+          text={t('map.tilesUnavailable')}
+          top={noticeTop}
+          className="inset-x-16"
+        />
       )}
     </View>
   );

@@ -1,5 +1,6 @@
 import {startOfMinute} from 'date-fns/startOfMinute';
 import {t} from 'i18next';
+import type {Control} from 'react-hook-form';
 import {z} from 'zod';
 import {getTrainingLine} from '../../hooks/trainingReleases/useTrainingReleases';
 import {zTrainingReleaseInput} from '../../services/api/generated/zod.gen';
@@ -39,11 +40,12 @@ export const trainingReleaseFormSchema = z
     },
   );
 
-export type TrainingReleaseFormValues = z.input<
-  typeof trainingReleaseFormSchema
->;
-export type TrainingReleaseFormOutput = z.output<
-  typeof trainingReleaseFormSchema
+type TrainingReleaseFormValues = z.input<typeof trainingReleaseFormSchema>;
+type TrainingReleaseFormOutput = z.output<typeof trainingReleaseFormSchema>;
+export type TrainingReleaseControl = Control<
+  TrainingReleaseFormValues,
+  unknown,
+  TrainingReleaseFormOutput
 >;
 
 export function convertToFormValues(

@@ -17,7 +17,7 @@ import {useVisibleCamera} from '../../../hooks/lines/useVisibleCamera';
 import {fitCamera, getOverviewCamera} from '../../../utils/mapProjection';
 import {getCompleteLine} from '../lineDraft';
 import type {LineEditorState} from '../useLineEditor';
-import {useDrawingMarkers} from './useDrawingMarkers';
+import {useDrawingMarkers} from '../useDrawingMarkers';
 
 const INSTRUCTION_HEIGHT = 36;
 const PIN_PADDING = 48;
@@ -85,6 +85,7 @@ export function DrawingMap({editor}: {editor: LineEditorState}): ReactNode {
       <MapMessage
         text={t(`lines.instructions.${line ? 'adjust' : unsetEnd}`)}
         top={headerBottom}
+        className="inset-x-4"
       />
       <View className="absolute bottom-11 right-4 gap-2">
         {line && (

@@ -24,10 +24,8 @@ import {
   convertToPayload,
   trainingReleaseFormSchema,
 } from '../trainingReleaseForm';
-import {
-  FlightPreviewCard,
-  TrainingReleaseFields,
-} from './TrainingReleaseFields';
+import {FlightPreviewCard} from './FlightPreviewCard';
+import {TrainingReleaseFields} from './TrainingReleaseFields';
 
 interface TrainingReleaseFormProps {
   /** Undefined for a new release. */

@@ -1,29 +1,25 @@
 import Ruler from 'iconsax-react-nativejs/dist/esm/Ruler';
-import {
-  LoftPin,
-  ReleaseHandle,
-  SampleDot,
-} from '../../../components/map/mapPins';
-import {createCalloutMarker} from '../../../components/weather/calloutMarker';
+import {LoftPin, ReleaseHandle, SampleDot} from '../../components/map/mapPins';
+import {createCalloutMarker} from '../../components/weather/calloutMarker';
 import {
   createLabelCallout,
   createNoticeCallouts,
   positionCallouts,
   type MapFrame,
-} from '../../../components/weather/lineCallouts';
-import {useLineLabels} from '../../../hooks/lines/useLineLabels';
-import type {MapMarker} from '../../../platform/views';
-import {formatCourse} from '../../../services/weatherFormat';
-import {computeBearingDeg, type GeoLine} from '../../../utils/greatCircle';
-import {projectPoint} from '../../../utils/mapProjection';
-import {getCompleteLine} from '../lineDraft';
-import {listSampleDots} from '../sampleDots';
-import type {LineEditorState} from '../useLineEditor';
+} from '../../components/weather/lineCallouts';
+import {useLineLabels} from '../../hooks/lines/useLineLabels';
+import type {MapMarker} from '../../platform/views';
+import {formatCourse} from '../../services/weatherFormat';
+import {computeBearingDeg, type GeoLine} from '../../utils/greatCircle';
+import {projectPoint} from '../../utils/mapProjection';
+import {getCompleteLine} from './lineDraft';
+import {listSampleDots} from './sampleDots';
+import type {LineEditorState} from './useLineEditor';
 import {
   BEARING_DIAL_ANCHOR,
   BearingDial,
   computeNorthBadgeRect,
-} from './BearingDial';
+} from './components/BearingDial';
 
 const PIN_SIZE = 44;
 

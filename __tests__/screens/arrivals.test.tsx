@@ -1,27 +1,13 @@
-import {screen, waitFor} from '@testing-library/react-native';
+import {act, screen, waitFor} from '@testing-library/react-native';
 import {createProblemResponse, handleOperation} from '../../dev/api/handler';
-import {
-  createRace,
-  createResult,
-  FAKE_ORGANIZER_ID,
-} from '../../dev/api/raceApi';
+import {createRace, createResult} from '../../dev/api/raceApi';
 import type {Race, ResultEntry} from '../../src/services/api/generated';
-import {
-  api,
-  apiServer,
-  requestLog,
-  setClock,
-  storeSession,
-} from '../support/environment';
+import {refreshRaceResults} from '../../src/hooks/arrivals/refreshRaceResults';
+import {api, apiServer, requestLog, setClock} from '../support/environment';
+import {storeOrganizerSession} from '../support/organizerSession';
 import {fillField, pressControl, renderApp} from '../support/renderApp';
 
-beforeEach(() =>
-  storeSession({
-    role: 'organizer',
-    organizerId: FAKE_ORGANIZER_ID,
-    organizerStatus: 'approved',
-  }),
-);
+beforeEach(storeOrganizerSession);
 
 function storeRace(fields: Partial<Race> = {}) {
   const race = createRace(fields);
@@ -139,6 +125,33 @@ it('keeps the milliseconds and the provisional rank when only the owner is edite
       isProvisional: true,
     },
   ]);
+});
+
+it('merges typed text with a correction made on another phone', async () => {
+  const resultId = storeResult();
+  await renderApp(`${storeRace()}/results/${resultId}`);
+  await fillField('Owner', 'Li Wen');
+  api.races.records.results = [
+    createResult({id: resultId, arrivalAt: '2026-11-14T07:00:00.000Z'}),
+  ];
+
+  await act(refreshRaceResults);
+
+  await screen.findByDisplayValue('15:00:00');
+  expect(screen.getByLabelText('Owner')).toHaveDisplayValue('Li Wen');
+});
+
+it('shows an arrival after an offset change in the new offset', async () => {
+  storeResult({arrivalAt: '2026-10-25T06:15:00.000Z'});
+  const racePath = storeRace({
+    releaseAt: '2026-10-24T06:00:00.000Z',
+    utcOffset: '+02:00',
+    offsetChange: {startsAt: '2026-10-25T01:00:00.000Z', utcOffset: '+01:00'},
+  });
+
+  await renderApp(`${racePath}/results`);
+
+  expect(await screen.findByText('Sun 07:15:00')).toBeOnTheScreen();
 });
 
 it('removes a deleted result from the list', async () => {

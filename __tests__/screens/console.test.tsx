@@ -1,14 +1,9 @@
 import {act, screen} from '@testing-library/react-native';
 import {createProblemResponse, handleOperation} from '../../dev/api/handler';
-import {createRace, FAKE_ORGANIZER_ID} from '../../dev/api/raceApi';
+import {createRace} from '../../dev/api/raceApi';
 import type {Race} from '../../src/services/api/generated';
-import {
-  api,
-  apiServer,
-  requestLog,
-  setClock,
-  storeSession,
-} from '../support/environment';
+import {api, apiServer, requestLog, setClock} from '../support/environment';
+import {storeOrganizerSession} from '../support/organizerSession';
 import {emitServerEvent} from '../support/fakeSocket';
 import {
   fillField,
@@ -17,13 +12,7 @@ import {
   setDeviceState,
 } from '../support/renderApp';
 
-beforeEach(() =>
-  storeSession({
-    role: 'organizer',
-    organizerId: FAKE_ORGANIZER_ID,
-    organizerStatus: 'approved',
-  }),
-);
+beforeEach(storeOrganizerSession);
 
 function storeRace(fields: Partial<Race>) {
   const race = createRace(fields);

@@ -1,6 +1,6 @@
 import {screen} from '@testing-library/react-native';
 import {createImportReport} from '../../dev/api/importApi';
-import {createRace, FAKE_ORGANIZER_ID} from '../../dev/api/raceApi';
+import {createRace} from '../../dev/api/raceApi';
 import type {
   ImportProblem,
   ImportReport,
@@ -10,8 +10,8 @@ import {
   createPickedFile,
   platform,
   requestLog,
-  storeSession,
 } from '../support/environment';
+import {storeOrganizerSession} from '../support/organizerSession';
 import {pressControl, renderApp, setDeviceState} from '../support/renderApp';
 
 const REPORT_WITH_ABSENT_ROW = createImportReport({
@@ -20,13 +20,7 @@ const REPORT_WITH_ABSENT_ROW = createImportReport({
   resultsVersion: 7,
 });
 
-beforeEach(() =>
-  storeSession({
-    role: 'organizer',
-    organizerId: FAKE_ORGANIZER_ID,
-    organizerStatus: 'approved',
-  }),
-);
+beforeEach(storeOrganizerSession);
 
 function createRefusal(
   code: string,

@@ -1,15 +1,14 @@
 import {screen, waitFor} from '@testing-library/react-native';
 import {createProblemResponse, handleOperation} from '../../dev/api/handler';
 import {createNewsItem} from '../../dev/api/organizerApi';
-import {FAKE_ORGANIZER_ID} from '../../dev/api/raceApi';
 import {
   api,
   apiServer,
   createPickedFile,
   platform,
   requestLog,
-  storeSession,
 } from '../support/environment';
+import {storeOrganizerSession} from '../support/organizerSession';
 import {
   fillField,
   pressControl,
@@ -19,11 +18,7 @@ import {
 } from '../support/renderApp';
 
 async function openEditor(query = '') {
-  await storeSession({
-    role: 'organizer',
-    organizerId: FAKE_ORGANIZER_ID,
-    organizerStatus: 'approved',
-  });
+  await storeOrganizerSession();
   await renderApp(`console/news/edit${query}`);
 }
 

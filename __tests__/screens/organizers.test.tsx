@@ -9,6 +9,7 @@ import {
   requestLog,
   storeSession,
 } from '../support/environment';
+import {storeOrganizerSession} from '../support/organizerSession';
 import {
   fillField,
   pressControl,
@@ -107,6 +108,18 @@ it("lists a suspended organizer's races without a Follow button", async () => {
   expect(screen.queryByRole('button', {name: 'Follow'})).toBeNull();
 });
 
+it('lists a live race before a later one', async () => {
+  api.races.records.races = [
+    createRace({name: 'Winter Open', status: 'upcoming'}),
+    createRace({name: 'Autumn Open', status: 'live'}),
+  ];
+
+  await renderApp(DETAIL_PATH);
+
+  const [firstName] = await screen.findAllByText(/ Open$/);
+  expect(firstName).toHaveTextContent('Autumn Open');
+});
+
 it('marks the five required fields of an empty application', async () => {
   await storeSession();
   await renderApp('me/organizer-application');
@@ -138,11 +151,7 @@ it('sends a corrected application with a region outside China', async () => {
 });
 
 it('uploads the logo before it saves the profile', async () => {
-  await storeSession({
-    role: 'organizer',
-    organizerId: FAKE_ORGANIZER_ID,
-    organizerStatus: 'approved',
-  });
+  await storeOrganizerSession();
   api.organizers.records.ownOrganizer = createOrganizer();
   await renderApp('console/profile');
   platform.pickers.setNextSelection([createPickedFile()]);

@@ -45,7 +45,7 @@ export function createImportApi(raceRecords: RaceRecords): {
     importOutcome: createImportReport(),
   };
 
-  function answerImport(): Api.ImportReport | Response {
+  function createImportResponse(): Api.ImportReport | Response {
     const outcome = records.importOutcome;
     return 'status' in outcome
       ? HttpResponse.json(outcome, {status: outcome.status})
@@ -79,12 +79,12 @@ export function createImportApi(raceRecords: RaceRecords): {
     handleOperation<Api.ImportResultsData, Api.ImportReport>(
       'post',
       '/races/{id}/results/import',
-      answerImport,
+      createImportResponse,
     ),
     handleOperation<Api.ImportEntriesData, Api.ImportReport>(
       'post',
       '/races/{id}/entries/import',
-      answerImport,
+      createImportResponse,
     ),
     handleOperation<Api.ListRaceEntriesData, Api.ListRaceEntriesResponse>(
       'get',

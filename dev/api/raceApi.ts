@@ -30,6 +30,7 @@ export function createRace(fields: Partial<Api.Race> = {}): Api.Race {
     closingAt: null,
     timeZone: 'Asia/Shanghai',
     utcOffset: '+08:00',
+    offsetChange: null,
     distanceM: 500_000,
     officialDistanceM: 500_000,
     neutralization: null,

@@ -1,15 +1,17 @@
 import {t} from 'i18next';
+import {getRaceOffset} from '../utils/raceOffset';
 import type {Race} from './api/generated';
 import {computeDayOffset, formatInstant} from './timeFormat';
 
 /** Returns "14:20:00" in the race's time, after the weekday when the arrival is not on the release day. */
 export function formatArrivalTime(
   arrivalAt: string,
-  {releaseAt, utcOffset}: Pick<Race, 'releaseAt' | 'utcOffset'>,
+  race: Pick<Race, 'releaseAt' | 'utcOffset' | 'offsetChange'>,
 ): string {
+  const utcOffset = getRaceOffset(race, arrivalAt);
   const time = formatInstant(arrivalAt, 'timeWithSeconds', utcOffset);
   return computeDayOffset(arrivalAt, utcOffset) ===
-    computeDayOffset(releaseAt, utcOffset)
+    computeDayOffset(race.releaseAt, race.utcOffset)
     ? time
     : `${formatInstant(arrivalAt, 'weekday', utcOffset)} ${time}`;
 }

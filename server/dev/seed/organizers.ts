@@ -43,15 +43,18 @@ export const SAMPLE_ORGANIZERS: Record<OrganizerKey, SampleOrganizer> = {
   bohai: createSampleOrganizer('bohai', 12),
 };
 
-/** The other organizers show their initials. */
+/** The other organizers show the placeholder logo. */
 const LOGO_KEYS: OrganizerKey[] = [
   'jingyun',
   'haihe',
   'yanzhao',
   'chaobai',
+  'qilu',
   'daxing',
+  'zhongyuan',
   'langfang',
   'jinnan',
+  'fenghuang',
 ];
 
 async function seedLogos({database, imageStorage}: SeedContext): Promise<void> {

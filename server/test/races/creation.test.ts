@@ -74,6 +74,25 @@ it.each([
 );
 
 it.each([
+  [
+    '2026-10-24T06:07:01Z',
+    {startsAt: '2026-10-25T01:00:00.000Z', utcOffset: '+01:00'},
+  ],
+  [
+    '2026-03-20T06:00:00Z',
+    {startsAt: '2026-03-29T01:00:00.000Z', utcOffset: '+02:00'},
+  ],
+  ['2026-10-25T06:00:00Z', null],
+])(
+  'finds the offset change after a release in Brussels at %s',
+  async (releaseAt, expected) => {
+    const response = await postRace({releaseAt, timeZone: 'Europe/Brussels'});
+
+    expect(response.body.offsetChange).toEqual(expected);
+  },
+);
+
+it.each([
   '+08:00',
   'UTC+8',
   'CET',

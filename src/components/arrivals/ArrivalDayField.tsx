@@ -28,8 +28,12 @@ export function ArrivalDayField({
     name: 'day',
     rules: {deps: 'time'},
   });
+  // Steps of 24 hours from noon reach each day once, also across an offset change.
+  const releaseNoonMs = Date.parse(
+    `${splitInstant(race.releaseAt, race).day}T12:00:00${race.utcOffset}`,
+  );
   const options = Array.from({length: DAY_COUNT}, (_, index) => {
-    const instantMs = Date.parse(race.releaseAt) + index * millisecondsInDay;
+    const instantMs = releaseNoonMs + index * millisecondsInDay;
     const name =
       index === 0
         ? t('arrivals.releaseDay')

@@ -17,7 +17,8 @@ interface FieldsProps {
 }
 
 interface ArrivalFieldsProps extends FieldsProps {
-  onRingFocus?: () => void;
+  /** Called when the ring field takes the focus, and again when its suggestions appear, because typing cancels a running scroll. */
+  onScrollRequest?: () => void;
   onSubmit: () => void;
 }
 
@@ -25,7 +26,7 @@ interface ArrivalFieldsProps extends FieldsProps {
 export function ArrivalFields({
   form,
   race,
-  onRingFocus,
+  onScrollRequest,
   onSubmit,
 }: ArrivalFieldsProps): ReactNode {
   const {t} = useTranslation();
@@ -67,7 +68,8 @@ export function ArrivalFields({
         autoCorrect={false}
         keyboardType="numbers-and-punctuation"
         enterKeyHint="next"
-        onFocus={onRingFocus}
+        submitBehavior="submit"
+        onFocus={onScrollRequest}
         onSubmitEditing={() => form.setFocus('ownerName')}
       />
       {isSearching && (
@@ -75,6 +77,7 @@ export function ArrivalFields({
           raceId={race.id}
           search={search}
           onSelect={completeFromEntry}
+          onLayout={onScrollRequest}
         />
       )}
       <View className="flex-row flex-wrap gap-2">
@@ -85,6 +88,7 @@ export function ArrivalFields({
           autoCapitalize="words"
           autoCorrect={false}
           enterKeyHint="next"
+          submitBehavior="submit"
           className="grow basis-[160px]"
           onSubmitEditing={() => form.setFocus('time')}
         />

@@ -45,6 +45,7 @@ export function ArrivalTimeField({
       placeholder="--:--:--"
       keyboardType="number-pad"
       enterKeyHint="done"
+      submitBehavior="submit"
       className={className}
       onChangeText={setTime}
       onSubmitEditing={onSubmit}

@@ -11,12 +11,14 @@ interface EntrySuggestionsProps {
   raceId: string;
   search: string;
   onSelect: (entry: RaceEntry) => void;
+  onLayout?: () => void;
 }
 
 export function EntrySuggestions({
   raceId,
   search,
   onSelect,
+  onLayout,
 }: EntrySuggestionsProps): ReactNode {
   const {t} = useTranslation();
   const entries = useEntrySuggestions(raceId, search);
@@ -24,7 +26,9 @@ export function EntrySuggestions({
     return null;
   }
   return (
-    <View className="rounded-medium bg-secondarySubtle px-3.5 pt-2">
+    <View
+      className="rounded-medium bg-secondarySubtle px-3.5 pt-2"
+      onLayout={onLayout}>
       <AppText aria-live="polite" variant="badge" color="textAccent">
         {t('arrivals.suggestions')}
       </AppText>
@@ -32,16 +36,18 @@ export function EntrySuggestions({
         <Fragment key={entry.ringNumber}>
           {index > 0 && <View className="h-px bg-border" />}
           <Touchable
-            className="min-h-12 flex-row flex-wrap content-center items-center gap-x-2.5 py-1.5"
+            className="min-h-12 flex-row items-center gap-2 py-1.5"
             onPress={() => onSelect(entry)}>
-            <AppText variant="bodyStrong">{entry.ringNumber}</AppText>
-            <AppText
-              variant="label"
-              color="textSecondary"
-              numberOfLines={1}
-              className="min-w-14 flex-1">
-              {entry.ownerName}
-            </AppText>
+            <View className="flex-1 flex-row flex-wrap items-center gap-x-2.5">
+              <AppText variant="bodyStrong">{entry.ringNumber}</AppText>
+              <AppText
+                variant="label"
+                color="textSecondary"
+                numberOfLines={1}
+                className="grow basis-14">
+                {entry.ownerName}
+              </AppText>
+            </View>
             {entry.arrivalAt !== null && (
               <Badge label={t('arrivals.alreadyHome')} tone="primary" />
             )}

@@ -4,6 +4,7 @@ import DocumentUpload from 'iconsax-react-nativejs/dist/esm/DocumentUpload';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+import {useIsNarrowScreen} from '../../hooks/device/useIsNarrowScreen';
 import type {ImportTarget} from '../../hooks/imports/useImport';
 import type {Race} from '../../services/api/generated';
 import {AppText} from '../base/AppText';
@@ -22,9 +23,12 @@ export function ImportCard({
 }): ReactNode {
   const {t} = useTranslation();
   const navigation = useNavigation();
+  const isNarrowScreen = useIsNarrowScreen();
   return (
     <Card className="flex-row items-center gap-2.5 px-3.5 py-2.5">
-      <IconCircle icon={ICONS_BY_TARGET[target]} size={44} />
+      {!isNarrowScreen && (
+        <IconCircle icon={ICONS_BY_TARGET[target]} size={44} />
+      )}
       <View className="flex-1">
         <AppText variant="headline">{t(`imports.${target}.cardTitle`)}</AppText>
         <AppText variant="label" color="textSecondary">

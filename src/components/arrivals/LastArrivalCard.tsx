@@ -5,7 +5,7 @@ import {View} from 'react-native';
 import {useManagedResult} from '../../hooks/arrivals/useManagedResults';
 import type {Race, ResultEntry} from '../../services/api/generated';
 import {getProblem} from '../../services/api/problem';
-import {formatInstant} from '../../services/timeFormat';
+import {formatArrivalTime} from '../../services/arrivalFormat';
 import {AppText} from '../base/AppText';
 import {TouchableCard} from '../base/Card';
 import {ChevronRightGlyph} from '../icons/glyphs';
@@ -39,7 +39,7 @@ export function LastArrivalCard({
         <AppText variant="bodyStrong">{ringNumber}</AppText>
       </View>
       <AppText variant="bodyMedium">
-        {formatInstant(arrivalAt, 'timeWithSeconds', race.utcOffset)}
+        {formatArrivalTime(arrivalAt, race)}
       </AppText>
       <Icon icon={ChevronRightGlyph} size={18} color="textSecondary" />
     </TouchableCard>

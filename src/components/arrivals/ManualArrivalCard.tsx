@@ -7,25 +7,23 @@ import {useDiscardGuard} from '../../hooks/forms/useDiscardGuard';
 import type {Race} from '../../services/api/generated';
 import {formatDay, formatForeignOffset} from '../../services/timeFormat';
 import {convertToInstant} from '../../utils/localDateTime';
+import {getRaceOffset} from '../../utils/raceOffset';
 import {AppText} from '../base/AppText';
 import {Card} from '../base/Card';
 import {Touchable} from '../base/Touchable';
 import {Button} from '../buttons/Button';
 import {Banner} from '../feedback/Banner';
-import {
-  ChevronDownGlyph,
-  ChevronUpGlyph,
-  OfflineGlyph,
-  PlusGlyph,
-} from '../icons/glyphs';
+import {ChevronDownGlyph, ChevronUpGlyph, PlusGlyph} from '../icons/glyphs';
 import {Icon} from '../icons/Icon';
 import {useScrollToOffset} from '../layout/ScrollContent';
+import {ConnectionRequiredBanner} from '../organizers/ConnectionRequiredBanner';
 import {ArrivalFields, OptionalArrivalFields} from './ArrivalFields';
 import {ArrivalSummary} from './ArrivalSummary';
 import {LastArrivalCard} from './LastArrivalCard';
 
-function describeDay(day: string, {utcOffset}: Race): string {
-  const instant = convertToInstant(`${day}T12:00`, utcOffset);
+function describeDay(day: string, race: Race): string {
+  const instant = convertToInstant(`${day}T12:00`, race.utcOffset);
+  const utcOffset = getRaceOffset(race, instant);
   return [
     formatDay(instant, utcOffset),
     formatForeignOffset(instant, utcOffset),
@@ -67,7 +65,7 @@ export function ManualArrivalCard({race}: {race: Race}): ReactNode {
           form={form}
           race={race}
           // Lower on the screen, the keyboard would cover the suggestions and the button.
-          onRingFocus={() => scrollToOffset(cardOffset)}
+          onScrollRequest={() => scrollToOffset(cardOffset)}
           onSubmit={() => void addArrival()}
         />
         <Touchable
@@ -93,9 +91,7 @@ export function ManualArrivalCard({race}: {race: Race}): ReactNode {
         </Touchable>
         {isExpanded && <OptionalArrivalFields form={form} race={race} />}
         <Banner tone="danger" message={errors.root?.message} />
-        {!isOnline && (
-          <Banner icon={OfflineGlyph} message={t('offline.needsConnection')} />
-        )}
+        <ConnectionRequiredBanner />
         <ArrivalSummary
           form={form}
           race={race}

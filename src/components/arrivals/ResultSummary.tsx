@@ -40,7 +40,7 @@ export function ResultSummary({
             </AppText>
           )}
         </View>
-        <View className="flex-row flex-wrap items-center gap-x-2">
+        <View className="flex-row flex-wrap items-baseline gap-x-2">
           <View className="grow basis-24 flex-row flex-wrap items-center gap-x-2">
             <AppText variant="label" color="textSecondary" className="shrink">
               {ownerName}

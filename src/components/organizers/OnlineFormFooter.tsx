@@ -1,10 +1,9 @@
 import type {ReactNode} from 'react';
-import {useTranslation} from 'react-i18next';
 import {useIsOnline} from '../../hooks/device/useIsOnline';
 import {Button} from '../buttons/Button';
 import {Banner} from '../feedback/Banner';
-import {OfflineGlyph} from '../icons/glyphs';
 import {ScreenFooter} from '../layout/ScreenFooter';
+import {ConnectionRequiredBanner} from './ConnectionRequiredBanner';
 
 interface OnlineFormFooterProps {
   submitLabel: string;
@@ -23,15 +22,11 @@ export function OnlineFormFooter({
   onSubmit,
   children,
 }: OnlineFormFooterProps): ReactNode {
-  const {t} = useTranslation();
   const isOnline = useIsOnline();
   return (
     <ScreenFooter>
-      {isOnline ? (
-        <Banner tone="danger" message={errorMessage} />
-      ) : (
-        <Banner icon={OfflineGlyph} message={t('offline.needsConnection')} />
-      )}
+      {isOnline && <Banner tone="danger" message={errorMessage} />}
+      <ConnectionRequiredBanner />
       {children}
       <Button
         label={submitLabel}

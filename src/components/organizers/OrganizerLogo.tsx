@@ -3,29 +3,31 @@ import Buildings from 'iconsax-react-nativejs/dist/esm/Buildings';
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
 import type {Photo} from '../../services/photos';
-import {getInitials} from '../../utils/initials';
 import {AppText} from '../base/AppText';
 import {TONES, type Tone} from '../base/tones';
 import {Icon} from '../icons/Icon';
 import {PhotoImage} from '../media/PhotoImage';
 
-const INITIALS_TONES: Tone[] = ['accent', 'primary', 'warning'];
+const PLACEHOLDER_TONES: Tone[] = [
+  'accent',
+  'primary',
+  'warning',
+  'positive',
+  'danger',
+];
 const RADIUS_RATIO = 15 / 48;
 
 interface OrganizerLogoProps {
   name: string;
-  /** A string is an upload's relative URL. Without a logo the name's initials are shown. */
+  /** A string is an upload's relative URL. Without a logo the name's first character is shown. */
   logo: Photo | string | null;
   size?: number;
 }
 
-/** Derives the tone from `initials`, so that an organizer has the same one on every screen. */
-function selectTone(initials: string): Tone {
-  const checksum = Array.from(initials).reduce(
-    (sum, character) => sum + character.charCodeAt(0),
-    0,
-  );
-  return INITIALS_TONES[checksum % INITIALS_TONES.length] ?? 'accent';
+/** Derives the tone from `initial`, so that an organizer has the same one on every screen. */
+function selectTone(initial: string): Tone {
+  const codePoint = initial.codePointAt(0) ?? 0;
+  return PLACEHOLDER_TONES[codePoint % PLACEHOLDER_TONES.length] ?? 'accent';
 }
 
 export function OrganizerLogo({
@@ -33,18 +35,14 @@ export function OrganizerLogo({
   logo,
   size = 48,
 }: OrganizerLogoProps): ReactNode {
-  const initials = getInitials(name);
-  const {className, color} = TONES[selectTone(initials)];
-  const placeholder = initials ? (
+  const [initial = ''] = Array.from(name.trim().toUpperCase());
+  const {className, color} = TONES[selectTone(initial)];
+  const placeholder = initial ? (
     <AppText
-      variant={
-        size >= 56 || (size >= 44 && initials.length === 1)
-          ? 'titleMedium'
-          : 'headline'
-      }
+      variant={size >= 56 ? 'titleLarge' : 'titleMedium'}
       color={color}
       allowFontScaling={false}>
-      {initials}
+      {initial}
     </AppText>
   ) : (
     <Icon icon={Buildings} variant="Bold" size={size / 2} color={color} />

@@ -13,6 +13,7 @@ import {zResultInput} from '../../services/api/generated/zod.gen';
 import {getProblem} from '../../services/api/problem';
 import {isClockTime} from '../../utils/clockTimeInput';
 import {convertToWallClock} from '../../utils/localDateTime';
+import {getRaceOffset} from '../../utils/raceOffset';
 import {setFormError, setFormProblem} from '../forms/formErrors';
 
 const optionalNumberSchema = z
@@ -46,7 +47,7 @@ export function splitInstant(
   instant: string | number,
   race: Race,
 ): Pick<ArrivalValues, 'day' | 'time'> {
-  const wallClock = convertToWallClock(instant, race.utcOffset);
+  const wallClock = convertToWallClock(instant, getRaceOffset(race, instant));
   return {
     day: format(wallClock, 'yyyy-MM-dd'),
     time: format(wallClock, 'HH:mm:ss.SSS').replace('.000', ''),
@@ -74,18 +75,30 @@ function convertToValues(result: ResultEntry, race: Race): ArrivalValues {
   };
 }
 
-/** Without `result` the form starts empty, on the release day. */
-export function useArrivalForm(race: Race, result?: ResultEntry): ArrivalForm {
+/** The form starts empty, on the release day. */
+export function useNewArrivalForm(race: Race): ArrivalForm {
   return useForm({
     resolver: zodResolver(formSchema),
-    defaultValues: result
-      ? convertToValues(result, race)
-      : createEmptyValues(splitInstant(race.releaseAt, race).day),
+    defaultValues: createEmptyValues(splitInstant(race.releaseAt, race).day),
   });
 }
 
+/** A save replaces every field, so untouched fields follow `result` when it changes on the server. */
+export function useStoredArrivalForm(
+  race: Race,
+  result: ResultEntry,
+): ArrivalForm {
+  return useForm({
+    resolver: zodResolver(formSchema),
+    values: convertToValues(result, race),
+    resetOptions: {keepDirtyValues: true, keepErrors: true},
+  });
+}
+
+/** A time that an offset change repeats is read as its first occurrence. */
 function joinInstant(day: string, time: string, race: Race): string {
-  return `${day}T${time}${race.utcOffset}`;
+  const localTime = `${day}T${time}`;
+  return localTime + getRaceOffset(race, localTime + race.utcOffset);
 }
 
 export function convertToResultInput(

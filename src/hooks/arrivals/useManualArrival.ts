@@ -12,7 +12,7 @@ import {
   convertToResultInput,
   createEmptyValues,
   setArrivalError,
-  useArrivalForm,
+  useNewArrivalForm,
   type ArrivalForm,
 } from './arrivalForm';
 import {useAddResults} from './useResultMutations';
@@ -26,15 +26,15 @@ interface ManualArrival {
 }
 
 export function useManualArrival(race: Race): ManualArrival {
-  const form = useArrivalForm(race);
-  const addition = useAddResults();
+  const form = useNewArrivalForm(race);
+  const addMutation = useAddResults();
   const [lastResult, setLastResult] = useState<ResultEntry>();
 
   /** A mistyped ring would overwrite another pigeon's arrival, so replacing one needs a confirmation. */
   async function saveRow(row: ResultInput): Promise<SavedResults | undefined> {
     const path = {id: race.id};
     try {
-      return await addition.mutateAsync({
+      return await addMutation.mutateAsync({
         path,
         body: {rows: [row], onConflict: 'refuse'},
       });
@@ -50,7 +50,7 @@ export function useManualArrival(race: Race): ManualArrival {
       isDestructive: true,
     });
     return isConfirmed
-      ? addition.mutateAsync({path, body: {rows: [row]}})
+      ? addMutation.mutateAsync({path, body: {rows: [row]}})
       : undefined;
   }
 
@@ -67,5 +67,5 @@ export function useManualArrival(race: Race): ManualArrival {
     }
   });
 
-  return {form, lastResult, isSaving: addition.isPending, addArrival};
+  return {form, lastResult, isSaving: addMutation.isPending, addArrival};
 }

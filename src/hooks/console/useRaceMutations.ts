@@ -17,6 +17,7 @@ import {
   updateRaceMutation,
 } from '../../services/api/generated/@tanstack/react-query.gen';
 import {invalidateOperations, queryClient} from '../../services/queryClient';
+import {refreshRaceResults} from '../arrivals/refreshRaceResults';
 
 function refreshRaceLists(): void {
   void invalidateOperations(['listRaces', 'listMyRaces']);
@@ -48,7 +49,12 @@ export function useUpdateRace(): UseMutationResult<
   Error,
   Options<UpdateRaceData>
 > {
-  return useMutation({...updateRaceMutation(), ...CACHE_UPDATES});
+  return useMutation({
+    ...updateRaceMutation(),
+    ...CACHE_UPDATES,
+    // An edit can recompute the speeds and provisional ranks.
+    onSettled: refreshRaceResults,
+  });
 }
 
 export function useSetRaceStatus(): UseMutationResult<

@@ -42,7 +42,7 @@ export interface ImportFlow {
   /** 0 to 1, for the preview's upload and then for the saving one. */
   uploadFraction: number;
   previewQuery: UseQueryResult<ImportReport>;
-  saving: UseMutationResult<
+  saveMutation: UseMutationResult<
     ImportReport,
     Error,
     Selection & {mode: ImportMode}
@@ -93,7 +93,7 @@ export function useImport(race: Race, target: ImportTarget): ImportFlow {
     gcTime: 0,
   });
 
-  const saving = useMutation({
+  const saveMutation = useMutation({
     // Only rows that the organizer saw in the preview may be removed.
     mutationFn: ({mode, ...savedSelection}: Selection & {mode: ImportMode}) =>
       uploadFile(savedSelection, {
@@ -128,7 +128,7 @@ export function useImport(race: Race, target: ImportTarget): ImportFlow {
     selection,
     uploadFraction,
     previewQuery,
-    saving,
+    saveMutation,
     pickFile,
     clearFile: () => setSelection(undefined),
     setEncoding: encoding =>

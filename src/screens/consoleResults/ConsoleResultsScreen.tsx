@@ -17,14 +17,14 @@ export function ConsoleResultsScreen({
 }: ScreenProps<'ConsoleResults'>): ReactNode {
   const {t} = useTranslation();
   const query = useLiveRace(route.params.raceId);
-  const download = useExportResults();
+  const exportMutation = useExportResults();
   const race = query.data;
   const exportButton = race && race.arrivalCount > 0 && (
     <IconButton
       icon={DocumentDownload}
       label={t('consoleResults.export')}
-      isLoading={download.isPending}
-      onPress={() => download.mutate(race)}
+      isLoading={exportMutation.isPending}
+      onPress={() => exportMutation.mutate(race)}
     />
   );
   return (

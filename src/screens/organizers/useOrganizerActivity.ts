@@ -14,6 +14,14 @@ export type ActivityRow =
   | {tab: 'posts'; record: FeedPost}
   | {tab: 'news'; record: NewsSummary};
 
+/** Lists live races first and omits drafts, which the server includes for their owner. */
+function listPublicRaces(races: Race[]): Race[] {
+  return [
+    ...races.filter(({status}) => status === 'live'),
+    ...races.filter(({status}) => status !== 'live' && status !== 'draft'),
+  ];
+}
+
 /** Returns the rows of `tab`. All tabs load together, so each is ready when it is chosen and is cached for offline use. */
 export function useOrganizerActivity(
   organizerId: string,
@@ -26,10 +34,10 @@ export function useOrganizerActivity(
     case 'races':
       return {
         query: racesQuery,
-        // The owner's list includes drafts, but this screen shows them what the public sees.
-        rows: (racesQuery.data ?? [])
-          .filter(race => race.status !== 'draft')
-          .map(record => ({tab, record})),
+        rows: listPublicRaces(racesQuery.data ?? []).map(record => ({
+          tab,
+          record,
+        })),
       };
     case 'posts':
       return {query: postsQuery, rows: posts.map(record => ({tab, record}))};

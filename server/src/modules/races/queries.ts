@@ -14,6 +14,7 @@ export const RACE_COLUMNS = `
   races.end_lat AS "endLat", races.end_lng AS "endLng", races.release_at AS "releaseAt",
   races.basketing_at AS "basketingAt", races.closing_at AS "closingAt", races.time_zone AS "timeZone",
   format_utc_offset(races.release_at, races.time_zone) AS "utcOffset",
+  find_offset_change(races.release_at, races.time_zone) AS "offsetChange",
   races.distance_m AS "distanceM", races.official_distance_m AS "officialDistanceM",
   CASE WHEN races.neutralization_start_time IS NOT NULL THEN json_build_object(
     'startTime', to_char(races.neutralization_start_time, 'HH24:MI'),

@@ -66,6 +66,10 @@ export const raceSchema = z
     utcOffset: z
       .string()
       .describe('The offset of timeZone at releaseAt, such as +08:00.'),
+    offsetChange: z
+      .object({startsAt: timestampSchema, utcOffset: z.string()})
+      .nullable()
+      .describe('A change of that offset within 14 days after releaseAt.'),
     distanceM: z.int(),
     officialDistanceM: z.int().nullable(),
     neutralization: neutralizationSchema.nullable(),

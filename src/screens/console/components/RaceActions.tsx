@@ -3,36 +3,33 @@ import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Button} from '../../../components/buttons/Button';
-import {Banner} from '../../../components/feedback/Banner';
-import {OfflineGlyph} from '../../../components/icons/glyphs';
 import {ScreenFooter} from '../../../components/layout/ScreenFooter';
+import {ConnectionRequiredBanner} from '../../../components/organizers/ConnectionRequiredBanner';
 import {useIsOnline} from '../../../hooks/device/useIsOnline';
 import {useKeyboardHeight} from '../../../hooks/device/useKeyboardHeight';
 import type {Race} from '../../../services/api/generated';
 import {PostponeSheet} from './PostponeSheet';
 import {DeleteDraftButton, TransitionButton} from './raceActionButtons';
 
-export function RaceActions({race}: {race: Race}): ReactNode {
+function ActionFooter({
+  race,
+  onPostpone,
+}: {
+  race: Race;
+  onPostpone: () => void;
+}): ReactNode {
   const {t} = useTranslation();
   const isOnline = useIsOnline();
-  // Above the keyboard these buttons would be hit by accident while arrivals are typed.
-  const isTyping = useKeyboardHeight() > 0;
-  const [isPostponing, setIsPostponing] = useState(false);
   const {status} = race;
-  if (isTyping || status === 'finished' || status === 'cancelled') {
-    return null;
-  }
   const postponeProps = {
     label: t('console.postpone.label'),
     icon: Clock,
     isDisabled: !isOnline,
-    onPress: () => setIsPostponing(true),
+    onPress: onPostpone,
   };
   return (
     <ScreenFooter>
-      {!isOnline && (
-        <Banner icon={OfflineGlyph} message={t('offline.needsConnection')} />
-      )}
+      <ConnectionRequiredBanner />
       {status === 'live' && race.arrivalCount === 0 && (
         <Button {...postponeProps} variant="raised" size="small" />
       )}
@@ -52,11 +49,27 @@ export function RaceActions({race}: {race: Race}): ReactNode {
           <TransitionButton race={race} transition="finish" />
         )}
       </View>
+    </ScreenFooter>
+  );
+}
+
+export function RaceActions({race}: {race: Race}): ReactNode {
+  // Above the keyboard the buttons would be pressed by accident while arrivals are typed.
+  const isKeyboardVisible = useKeyboardHeight() > 0;
+  const [isPostponing, setIsPostponing] = useState(false);
+  if (race.status === 'finished' || race.status === 'cancelled') {
+    return null;
+  }
+  return (
+    <>
+      {!isKeyboardVisible && (
+        <ActionFooter race={race} onPostpone={() => setIsPostponing(true)} />
+      )}
       <PostponeSheet
         race={race}
         isOpen={isPostponing}
         onClose={() => setIsPostponing(false)}
       />
-    </ScreenFooter>
+    </>
   );
 }

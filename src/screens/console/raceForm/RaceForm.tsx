@@ -49,7 +49,7 @@ export function RaceForm({race, firstGroup}: RaceFormProps): ReactNode {
         submitLabel={t(race ? 'raceForm.saveChanges' : 'raceForm.saveDraft')}
         errorMessage={
           invalidFieldNames.length > 0
-            ? t('raceForm.checkFields')
+            ? t('form.checkFields')
             : rootError?.message
         }
         isSubmitting={formState.isSubmitting}

@@ -17,7 +17,7 @@ export function ClaimCard({
   isDisabled: boolean;
 }): ReactNode {
   const {t} = useTranslation();
-  const release = useReleaseFancierClaim();
+  const releaseMutation = useReleaseFancierClaim();
 
   async function releaseClaim(): Promise<void> {
     const isConfirmed = await requestConfirmation({
@@ -27,7 +27,7 @@ export function ClaimCard({
       isDestructive: true,
     });
     if (isConfirmed) {
-      await release.mutateAsync({path: {id: resultId}});
+      await releaseMutation.mutateAsync({path: {id: resultId}});
       showToast({message: t('consoleResults.released')});
     }
   }
@@ -43,7 +43,7 @@ export function ClaimCard({
         variant="outline"
         size="small"
         isDisabled={isDisabled}
-        isLoading={release.isPending}
+        isLoading={releaseMutation.isPending}
         onPress={() => void releaseClaim().catch(showErrorToast)}
       />
     </Card>

@@ -9,14 +9,12 @@ import {ResultSummary} from '../../../components/arrivals/ResultSummary';
 import {AppText} from '../../../components/base/AppText';
 import {Card} from '../../../components/base/Card';
 import {Button} from '../../../components/buttons/Button';
-import {Banner} from '../../../components/feedback/Banner';
-import {OfflineGlyph} from '../../../components/icons/glyphs';
-import {ScreenFooter} from '../../../components/layout/ScreenFooter';
 import {ScrollContent} from '../../../components/layout/ScrollContent';
+import {OnlineFormFooter} from '../../../components/organizers/OnlineFormFooter';
 import {
   convertToResultInput,
   setArrivalError,
-  useArrivalForm,
+  useStoredArrivalForm,
 } from '../../../hooks/arrivals/arrivalForm';
 import {
   useDeleteResult,
@@ -38,10 +36,10 @@ export function ResultForm({
 }): ReactNode {
   const {t} = useTranslation();
   const isOnline = useIsOnline();
-  const form = useArrivalForm(race, result);
+  const form = useStoredArrivalForm(race, result);
   const closeForm = useDiscardGuard(form.formState.isDirty);
-  const update = useUpdateResult();
-  const deletion = useDeleteResult();
+  const updateMutation = useUpdateResult();
+  const deleteMutation = useDeleteResult();
   const path = {id: result.id};
 
   function closeWithToast(message: string): void {
@@ -50,7 +48,7 @@ export function ResultForm({
   }
 
   const saveResult = form.handleSubmit(values =>
-    update.mutate(
+    updateMutation.mutate(
       {path, body: convertToResultInput(values, race)},
       {
         onSuccess: () => closeWithToast(t('consoleResults.saved')),
@@ -69,7 +67,7 @@ export function ResultForm({
       isDestructive: true,
     });
     if (isConfirmed) {
-      deletion.mutate(
+      deleteMutation.mutate(
         {path},
         {
           onSuccess: () => closeWithToast(t('consoleResults.deleted')),
@@ -113,22 +111,16 @@ export function ResultForm({
           variant="dangerOutline"
           size="medium"
           isDisabled={!isOnline}
-          isLoading={deletion.isPending}
+          isLoading={deleteMutation.isPending}
           onPress={() => void deleteResult()}
         />
       </ScrollContent>
-      <ScreenFooter>
-        <Banner tone="danger" message={form.formState.errors.root?.message} />
-        {!isOnline && (
-          <Banner icon={OfflineGlyph} message={t('offline.needsConnection')} />
-        )}
-        <Button
-          label={t('consoleResults.save')}
-          isDisabled={!isOnline}
-          isLoading={update.isPending}
-          onPress={() => void saveResult()}
-        />
-      </ScreenFooter>
+      <OnlineFormFooter
+        submitLabel={t('consoleResults.save')}
+        errorMessage={form.formState.errors.root?.message}
+        isSubmitting={updateMutation.isPending}
+        onSubmit={() => void saveResult()}
+      />
     </>
   );
 }

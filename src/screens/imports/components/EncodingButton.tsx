@@ -21,6 +21,7 @@ export function EncodingButton({
         label={t('imports.changeEncoding')}
         variant="plain"
         size="small"
+        isDisabled={flow.saveMutation.isPending}
         onPress={() => setIsOpen(true)}
       />
       <OptionSheet

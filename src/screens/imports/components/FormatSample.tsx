@@ -8,6 +8,7 @@ import {Card} from '../../../components/base/Card';
 import {CheckGlyph} from '../../../components/icons/glyphs';
 import {IconCircle} from '../../../components/icons/IconCircle';
 import {splitInstant} from '../../../hooks/arrivals/arrivalForm';
+import {useIsNarrowScreen} from '../../../hooks/device/useIsNarrowScreen';
 import type {ImportColumn} from '../../../services/api/generated';
 import type {StepProps} from './stepProps';
 
@@ -28,11 +29,13 @@ function SampleColumn({
       <AppText
         variant="badge"
         color="textAccent"
-        className="bg-secondarySubtle px-2 py-2">
+        className="bg-secondarySubtle px-1 py-2 text-center">
         {t(`imports.columns.${column}`)}
       </AppText>
       {values.map(value => (
-        <View key={value} className="border-t border-divider px-2 py-2">
+        <View
+          key={value}
+          className="items-center border-t border-divider px-1 py-2">
           <AppText variant="labelSmall">{value}</AppText>
         </View>
       ))}
@@ -45,6 +48,7 @@ export function FormatSample({
   target,
 }: Pick<StepProps, 'race' | 'target'>): ReactNode {
   const {t} = useTranslation();
+  const isNarrowScreen = useIsNarrowScreen();
   const isResults = target === 'results';
   const nextDay = splitInstant(
     Date.parse(race.releaseAt) + millisecondsInDay,
@@ -62,7 +66,11 @@ export function FormatSample({
       <AppText role="heading" variant="headline">
         {t('imports.sampleTitle')}
       </AppText>
-      <View className="overflow-hidden rounded-small border border-divider bg-surfaceRaised">
+      <View
+        className={clsx(
+          'overflow-hidden rounded-small border border-divider bg-surfaceRaised',
+          isNarrowScreen && '-mx-2.5',
+        )}>
         <ScrollView
           horizontal
           persistentScrollbar
@@ -72,7 +80,7 @@ export function FormatSample({
           )}
           <SampleColumn
             column="ring"
-            values={['2026-01-0123456', '2026-03-0772415']}
+            values={['2026-01-0121317', '2026-11-0172115']}
             isFirst={!isResults}
           />
           <SampleColumn

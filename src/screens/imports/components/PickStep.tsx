@@ -2,11 +2,10 @@ import DocumentUpload from 'iconsax-react-nativejs/dist/esm/DocumentUpload';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button} from '../../../components/buttons/Button';
-import {Banner} from '../../../components/feedback/Banner';
-import {OfflineGlyph} from '../../../components/icons/glyphs';
 import {IconCircle} from '../../../components/icons/IconCircle';
 import {ScreenFooter} from '../../../components/layout/ScreenFooter';
 import {ScrollContent} from '../../../components/layout/ScrollContent';
+import {ConnectionRequiredBanner} from '../../../components/organizers/ConnectionRequiredBanner';
 import {useIsOnline} from '../../../hooks/device/useIsOnline';
 import {FormatSample} from './FormatSample';
 import {StepIntro} from './StepIntro';
@@ -30,9 +29,7 @@ export function PickStep({
         <FormatSample race={race} target={target} />
       </ScrollContent>
       <ScreenFooter>
-        {!isOnline && (
-          <Banner icon={OfflineGlyph} message={t('offline.needsConnection')} />
-        )}
+        <ConnectionRequiredBanner />
         <Button
           label={t('imports.chooseFile')}
           icon={DocumentUpload}

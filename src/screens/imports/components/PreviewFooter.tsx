@@ -7,8 +7,9 @@ import {ProgressBar} from '../../../components/base/ProgressBar';
 import {Button} from '../../../components/buttons/Button';
 import {FilterChip} from '../../../components/buttons/FilterChip';
 import {Banner} from '../../../components/feedback/Banner';
-import {CheckGlyph, OfflineGlyph} from '../../../components/icons/glyphs';
+import {CheckGlyph} from '../../../components/icons/glyphs';
 import {ScreenFooter} from '../../../components/layout/ScreenFooter';
+import {ConnectionRequiredBanner} from '../../../components/organizers/ConnectionRequiredBanner';
 import {useIsOnline} from '../../../hooks/device/useIsOnline';
 import type {ImportMode} from '../../../hooks/imports/useImport';
 import type {ImportReport} from '../../../services/api/generated';
@@ -70,10 +71,8 @@ export function PreviewFooter({
           ))}
         </View>
       )}
-      {!isOnline && (
-        <Banner icon={OfflineGlyph} message={t('offline.needsConnection')} />
-      )}
-      {flow.saving.isPending && (
+      <ConnectionRequiredBanner />
+      {flow.saveMutation.isPending && (
         <ProgressBar
           fraction={flow.uploadFraction}
           label={t('imports.uploading')}
@@ -87,10 +86,13 @@ export function PreviewFooter({
         }
         variant={mode === 'replace' ? 'danger' : 'action'}
         isDisabled={!isOnline || !mode}
-        isLoading={flow.saving.isPending}
+        isLoading={flow.saveMutation.isPending}
         onPress={() =>
           mode &&
-          flow.saving.mutate({...selection, mode}, {onSuccess: handleSaved})
+          flow.saveMutation.mutate(
+            {...selection, mode},
+            {onSuccess: handleSaved},
+          )
         }
       />
     </ScreenFooter>

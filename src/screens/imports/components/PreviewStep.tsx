@@ -100,7 +100,7 @@ export function PreviewStep(
           label={t('imports.chooseAnotherFile')}
           variant="outline"
           size="medium"
-          isDisabled={flow.saving.isPending}
+          isDisabled={flow.saveMutation.isPending}
           onPress={() => void flow.pickFile()}
         />
       </ScrollContent>

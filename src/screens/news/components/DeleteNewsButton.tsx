@@ -18,7 +18,7 @@ export function DeleteNewsButton({
 }: DeleteNewsButtonProps): ReactNode {
   const {t} = useTranslation();
   const isOnline = useIsOnline();
-  const deletion = useDeleteNewsItem(item.id);
+  const deleteMutation = useDeleteNewsItem(item.id);
 
   async function confirmDeletion(): Promise<void> {
     const isConfirmed = await requestConfirmation({
@@ -28,7 +28,7 @@ export function DeleteNewsButton({
       isDestructive: true,
     });
     if (isConfirmed) {
-      deletion.mutate(undefined, {onSuccess: onDeleted});
+      deleteMutation.mutate(undefined, {onSuccess: onDeleted});
     }
   }
 
@@ -39,7 +39,7 @@ export function DeleteNewsButton({
       variant="dangerOutline"
       size="medium"
       isDisabled={!isOnline}
-      isLoading={deletion.isPending}
+      isLoading={deleteMutation.isPending}
       onPress={() => void confirmDeletion()}
     />
   );

@@ -41,7 +41,7 @@ export function OrganizerForm({
   const closeForm = useDiscardGuard(Object.keys(dirtyFields).length > 0);
   // The invalid field can be scrolled out of view, and a picker cannot take the focus.
   const fieldErrorSummary =
-    Object.keys(errors).length > 0 ? t('organizerForm.incomplete') : undefined;
+    Object.keys(errors).length > 0 ? t('form.checkFields') : undefined;
 
   const submitForm = form.handleSubmit(async draft => {
     try {

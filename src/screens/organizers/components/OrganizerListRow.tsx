@@ -2,18 +2,16 @@ import {useNavigation} from '@react-navigation/native';
 import {clsx} from 'clsx';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useWindowDimensions, View} from 'react-native';
+import {View} from 'react-native';
 import {AppText} from '../../../components/base/AppText';
 import {CardSegment} from '../../../components/base/Card';
 import {Divider} from '../../../components/base/Divider';
 import {Touchable} from '../../../components/base/Touchable';
 import {OrganizerLogo} from '../../../components/organizers/OrganizerLogo';
+import {useIsNarrowScreen} from '../../../hooks/device/useIsNarrowScreen';
 import {useFollowerCount} from '../../../hooks/organizers/useFollowerCount';
 import type {Organizer} from '../../../services/api/generated';
 import {formatCount} from '../../../utils/numberFormat';
-
-/** Below this width, after allowing for the text size, the follower count moves under the name. */
-const TWO_COLUMN_MIN_WIDTH = 360;
 
 interface OrganizerListRowProps {
   organizer: Organizer;
@@ -29,8 +27,7 @@ export function OrganizerListRow({
   const {t} = useTranslation();
   const navigation = useNavigation();
   const followerCount = useFollowerCount(organizer);
-  const {width, fontScale} = useWindowDimensions();
-  const hasTwoColumns = width / fontScale >= TWO_COLUMN_MIN_WIDTH;
+  const hasTwoColumns = !useIsNarrowScreen();
   return (
     <CardSegment isFirst={isFirst} isLast={isLast}>
       {!isFirst && <Divider className="ml-[74px] mr-4" />}

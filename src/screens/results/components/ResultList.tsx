@@ -71,6 +71,7 @@ export function ResultList({
         isRecent={results.recentIds.includes(item.id)}
         releaseAt={race.releaseAt}
         utcOffset={race.utcOffset}
+        offsetChange={race.offsetChange}
         speedDecimalCount={race.speedDecimalCount}
         onPress={sheet.openSheet}
         onClaim={myResult && myRace.claimResult}

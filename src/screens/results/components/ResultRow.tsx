@@ -24,7 +24,7 @@ const CLAIM_CLASS_NAMES: Record<MyResult['claimState'], string> = {
 
 interface ResultRowProps extends Pick<
   Race,
-  'releaseAt' | 'utcOffset' | 'speedDecimalCount'
+  'releaseAt' | 'utcOffset' | 'offsetChange' | 'speedDecimalCount'
 > {
   entry: ResultEntry;
   /** Set when the ring is one of the user's pigeons. */

@@ -16,6 +16,7 @@ import {
   formatKilometers,
   formatSpeed,
 } from '../../../utils/numberFormat';
+import {getRaceOffset} from '../../../utils/raceOffset';
 
 const MS_PER_MINUTE = 60_000;
 
@@ -45,7 +46,6 @@ export function SpeedBreakdown({
   entry: ResultEntry;
 }): ReactNode {
   const {t} = useTranslation();
-  const {utcOffset} = race;
   const distanceM = entry.distanceM ?? race.distanceM;
   const elapsedMs = Date.parse(entry.arrivalAt) - Date.parse(race.releaseAt);
   // A computed speed is unrounded, so it gives back the server's flight time without repeating the night rules.
@@ -53,14 +53,18 @@ export function SpeedBreakdown({
     ? elapsedMs
     : Math.round((distanceM / entry.speedMpm) * MS_PER_MINUTE);
   const neutralizedMs = elapsedMs - flightTimeMs;
-  const formatTime = (instant: string): string =>
-    [
+
+  function formatTime(instant: string): string {
+    const utcOffset = getRaceOffset(race, instant);
+    return [
       `${formatDay(instant, utcOffset)} ·`,
       formatInstant(instant, 'timeWithSeconds', utcOffset),
       formatForeignOffset(instant, utcOffset),
     ]
       .filter(Boolean)
       .join(' ');
+  }
+
   return (
     <Card className="px-4 py-3">
       <View className="flex-row flex-wrap items-baseline gap-x-1.5">

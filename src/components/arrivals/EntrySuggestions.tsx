@@ -44,7 +44,7 @@ export function EntrySuggestions({
                 variant="label"
                 color="textSecondary"
                 numberOfLines={1}
-                className="grow basis-14">
+                className="shrink">
                 {entry.ownerName}
               </AppText>
             </View>

@@ -32,13 +32,13 @@ export function LastArrivalCard({
       onPress={() =>
         navigation.navigate('ConsoleResult', {raceId: race.id, resultId: id})
       }>
-      <View className="flex-1">
+      <View className="min-w-[140px] flex-1">
         <AppText aria-live="polite" variant="labelSmall" color="textSecondary">
           {t('arrivals.lastAdded', {rank})}
         </AppText>
         <AppText variant="bodyStrong">{ringNumber}</AppText>
       </View>
-      <AppText variant="bodyMedium">
+      <AppText variant="bodyMedium" className="shrink text-right">
         {formatArrivalTime(arrivalAt, race)}
       </AppText>
       <Icon icon={ChevronRightGlyph} size={18} color="textSecondary" />

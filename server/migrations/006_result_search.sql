@@ -9,6 +9,11 @@ CREATE INDEX result_entries_search ON result_entries USING gin (
   separate_han_characters(ring_key) gin_trgm_ops,
   separate_han_characters(owner_name) gin_trgm_ops
 ) WITH (gin_pending_list_limit = 512);
+CREATE INDEX race_entries_search ON race_entries USING gin (
+  race_id,
+  separate_han_characters(ring_key) gin_trgm_ops,
+  separate_han_characters(owner_name) gin_trgm_ops
+) WITH (gin_pending_list_limit = 512);
 
 -- Arrivals per minute, so the cost of the arrival curve does not depend on the number of results.
 CREATE TABLE arrival_buckets (

@@ -1,4 +1,3 @@
-import compression from 'compression';
 import express, {type Express} from 'express';
 import helmet from 'helmet';
 import type {AppContext} from './context.js';
@@ -15,8 +14,6 @@ export function createApp(context: AppContext): Express {
   app.set('etag', false);
   app.use(createRequestLogger(context.logger));
   app.use(helmet({crossOriginResourcePolicy: {policy: 'cross-origin'}}));
-  app.use(compression());
-  app.use(express.json({limit: '1mb'}));
   app.use(createRouter(routes, context));
   app.use(request => {
     throw createNotFoundError('route', `${request.method} ${request.path}`);

@@ -28,6 +28,10 @@ export function createPageSchema<Item extends z.ZodType>(
   });
 }
 
+export function encodeCursor(sortKey: SortKey): string {
+  return Buffer.from(JSON.stringify(sortKey)).toString('base64url');
+}
+
 /** `rows` must be selected with `LIMIT limit + 1`; the extra row shows that a next page exists. */
 export function createPage<Item>(
   rows: Item[],
@@ -39,12 +43,7 @@ export function createPage<Item>(
   if (rows.length <= limit || lastItem === undefined) {
     return {items, nextCursor: null};
   }
-  return {
-    items,
-    nextCursor: Buffer.from(JSON.stringify(getSortKey(lastItem))).toString(
-      'base64url',
-    ),
-  };
+  return {items, nextCursor: encodeCursor(getSortKey(lastItem))};
 }
 
 /** Returns the sort key in `cursor`. A missing or empty cursor selects the first page and gives undefined. */

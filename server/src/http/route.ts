@@ -36,6 +36,8 @@ interface RouteDefinition<
   status?: number;
   /** Defaults to application/json. */
   contentType?: string;
+  /** True when the handler negotiates Content-Encoding itself. */
+  isPrecompressed?: boolean;
   /** Problems that the handler throws, by status. Access and validation problems are implied. */
   problems?: Record<number, string | {description: string; schema: z.ZodType}>;
   /** Returns the response body. A Buffer is sent unchanged. */

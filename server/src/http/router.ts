@@ -1,4 +1,5 @@
-import {Router, type RequestHandler} from 'express';
+import compression from 'compression';
+import {json, Router, type RequestHandler} from 'express';
 import type {AppContext} from '../context.js';
 import {authorizeRequest} from '../modules/auth/access.js';
 import type {Route} from './route.js';
@@ -44,10 +45,26 @@ function createRequestHandler(
   };
 }
 
+/** Middleware costs time even when it has nothing to do, so a route gets only what it needs. */
+function createMiddleware(route: Route): RequestHandler[] {
+  const middleware: RequestHandler[] = [];
+  if (!route.isPrecompressed) {
+    middleware.push(compression());
+  }
+  if (route.body) {
+    middleware.push(json({limit: '1mb'}));
+  }
+  return middleware;
+}
+
 export function createRouter(routes: Route[], context: AppContext): Router {
   const router = Router();
   for (const route of routes) {
-    router[route.method](route.path, createRequestHandler(route, context));
+    router[route.method](
+      route.path,
+      ...createMiddleware(route),
+      createRequestHandler(route, context),
+    );
   }
   return router;
 }

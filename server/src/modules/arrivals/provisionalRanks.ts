@@ -1,6 +1,19 @@
 import type {Database} from '../../database/pool.js';
 import {getOnlyRow} from '../../database/rows.js';
 
+/** Selects the slowest provisional row of race $1 that is faster than $2. */
+const ANCHOR_QUERY = `
+  SELECT rank, speed_mpm FROM result_entries
+  WHERE race_id = $1 AND is_provisional AND speed_mpm > $2
+  ORDER BY speed_mpm LIMIT 1`;
+
+/** The rank before that of `anchor`; without an anchor, the last given rank of race $1. */
+const PRECEDING_RANK = `coalesce(
+  (SELECT rank - 1 FROM anchor),
+  (SELECT max(rank) FROM result_entries WHERE race_id = $1 AND NOT is_provisional),
+  0
+)`;
+
 /**
  * Ranks the provisional rows by speed after the last given rank; equal speeds share a rank.
  * Returns the ring keys whose rank changed. The caller holds the race's lock.
@@ -14,16 +27,8 @@ export async function rankProvisionalResults(
   maxChangedSpeedMpm = Infinity,
 ): Promise<string[]> {
   const {rows} = await transaction.query<{ringKey: string}>(
-    `WITH anchor AS (
-       SELECT rank, speed_mpm FROM result_entries
-       WHERE race_id = $1 AND is_provisional AND speed_mpm > $2
-       ORDER BY speed_mpm LIMIT 1
-     ), ranked AS MATERIALIZED (
-       SELECT id, rank AS old_rank, rank() OVER (ORDER BY speed_mpm DESC) + coalesce(
-         (SELECT rank - 1 FROM anchor),
-         (SELECT max(rank) FROM result_entries WHERE race_id = $1 AND NOT is_provisional),
-         0
-       ) AS new_rank
+    `WITH anchor AS (${ANCHOR_QUERY}), ranked AS MATERIALIZED (
+       SELECT id, rank AS old_rank, rank() OVER (ORDER BY speed_mpm DESC) + ${PRECEDING_RANK} AS new_rank
        FROM result_entries
        WHERE race_id = $1 AND is_provisional
          AND speed_mpm <= coalesce((SELECT speed_mpm FROM anchor), 'Infinity')
@@ -45,9 +50,10 @@ export async function predictProvisionalRank(
   speedMpm: number,
 ): Promise<number> {
   const result = await database.query<{rank: number}>(
-    `SELECT 1
-       + (SELECT coalesce(max(rank), 0) FROM result_entries WHERE race_id = $1 AND NOT is_provisional)
-       + (SELECT count(*) FROM result_entries WHERE race_id = $1 AND is_provisional AND speed_mpm > $2) AS rank`,
+    `WITH anchor AS (${ANCHOR_QUERY})
+     SELECT ${PRECEDING_RANK} + count(*) + 1 AS rank
+     FROM result_entries
+     WHERE race_id = $1 AND is_provisional AND speed_mpm = (SELECT speed_mpm FROM anchor)`,
     [raceId, speedMpm],
   );
   return getOnlyRow(result).rank;

@@ -36,8 +36,10 @@ export async function findCaller(
   database: Database,
   token: string,
 ): Promise<Caller | undefined> {
-  const {rows} = await database.query<Caller>(
-    `WITH session AS (
+  // Every signed-in request runs this statement; a name lets each connection reuse its plan.
+  const {rows} = await database.query<Caller>({
+    name: 'findCaller',
+    text: `WITH session AS (
        SELECT id, user_id, last_used_at FROM sessions
        WHERE token_hash = $1 AND last_used_at > now() - $2::interval
      ), renewal AS (
@@ -51,8 +53,8 @@ export async function findCaller(
      JOIN users ON users.id = session.user_id
      LEFT JOIN organizers ON organizers.id = users.organizer_id
        AND organizers.status = 'approved' AND users.role = 'organizer'`,
-    [hashToken(token), IDLE_TIMEOUT],
-  );
+    values: [hashToken(token), IDLE_TIMEOUT],
+  });
   return rows[0];
 }
 

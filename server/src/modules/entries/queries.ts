@@ -3,7 +3,10 @@ import type {Database} from '../../database/pool.js';
 import {createPage, decodeCursor, type Page} from '../../http/pagination.js';
 import {createTextSchema} from '../../http/schemas.js';
 import {getRingKey} from '../rings/ringNumber.js';
-import {createSearchPatterns} from '../rings/searchPatterns.js';
+import {
+  createSearchCondition,
+  createSearchPatterns,
+} from '../rings/searchPatterns.js';
 import type {RaceEntry, SearchPageQuery} from './schemas.js';
 
 export async function listRaceEntries(
@@ -20,7 +23,7 @@ export async function listRaceEntries(
      FROM (
        SELECT race_id, ring_key, ring_number, owner_name FROM race_entries
        WHERE race_id = $1 AND ($2::text IS NULL OR ring_key > $2)
-         AND ($3::text IS NULL OR owner_name ILIKE $3 OR ring_key LIKE $4)
+         AND ${createSearchCondition('$4', '$3')}
        ORDER BY ring_key
        LIMIT $5
      ) AS page

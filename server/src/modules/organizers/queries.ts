@@ -34,6 +34,7 @@ export async function listOrganizers(
   const wordPatterns = search
     .normalize('NFKC')
     .split(/\s+/)
+    .filter(word => word !== '')
     .map(createSubstringPattern);
   const {organizers, totalCount} = getOnlyRow(
     await database.query<{organizers: Organizer[]; totalCount: number}>(

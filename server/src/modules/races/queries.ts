@@ -36,22 +36,20 @@ export async function listRaces(
 ): Promise<Page<Race>> {
   const [cursorReleaseAt, cursorId] =
     decodeCursor(cursor, z.tuple([timestampSchema, z.uuid()])) ?? [];
-  const statuses =
-    status === 'finished' ? ['finished', 'cancelled'] : status && [status];
   const [comparison, direction] =
     status === 'upcoming' ? ['>', 'ASC'] : ['<', 'DESC'];
   const {rows} = await database.query<Race>(
     `SELECT ${RACE_COLUMNS}
      FROM races JOIN organizers ON organizers.id = races.organizer_id
      WHERE (races.status <> 'draft' OR races.organizer_id = $1)
-       AND ($2::text[] IS NULL OR races.status = ANY ($2))
+       AND ($2::text IS NULL OR races.status = $2 OR ($2 = 'finished' AND races.status = 'cancelled'))
        AND ($3::uuid IS NULL OR races.organizer_id = $3)
        AND ($4::timestamptz IS NULL OR (races.release_at, races.id) ${comparison} ($4, $5::uuid))
      ORDER BY races.release_at ${direction}, races.id ${direction}
      LIMIT $6`,
     [
       callerOrganizerId,
-      statuses,
+      status,
       organizerId,
       cursorReleaseAt,
       cursorId,
@@ -67,12 +65,14 @@ export async function getVisibleRace(
   raceId: string,
   callerOrganizerId?: CallerOrganizerId,
 ): Promise<Race> {
-  const {rows} = await database.query<Race>(
-    `SELECT ${RACE_COLUMNS}
+  // Every open app reads the race after a change; a name lets each connection reuse the plan.
+  const {rows} = await database.query<Race>({
+    name: 'getVisibleRace',
+    text: `SELECT ${RACE_COLUMNS}
      FROM races JOIN organizers ON organizers.id = races.organizer_id
      WHERE races.id = $1 AND (races.status <> 'draft' OR races.organizer_id = $2)`,
-    [raceId, callerOrganizerId],
-  );
+    values: [raceId, callerOrganizerId],
+  });
   if (!rows[0]) {
     throw createNotFoundError('race', raceId);
   }

@@ -51,17 +51,31 @@ function getDisplayName(timeZone: string, language: Language): string {
   return parts.find(part => part.type === 'timeZoneName')?.value ?? timeZone;
 }
 
+interface NamedTimeZone {
+  name: string;
+  displayName: string;
+}
+
+// Building a list creates hundreds of Intl formatters, which blocks the event loop.
+const timeZonesByLanguage = new Map<Language, NamedTimeZone[]>();
+
 /** Lists the geographic zones that both Node and PostgreSQL know. */
 export async function listTimeZones(
   database: Database,
   language: Language,
-): Promise<{name: string; displayName: string}[]> {
+): Promise<NamedTimeZone[]> {
+  const cachedTimeZones = timeZonesByLanguage.get(language);
+  if (cachedTimeZones) {
+    return cachedTimeZones;
+  }
   const {rows} = await database.query<{name: string}>(
     `SELECT name FROM pg_timezone_names
      WHERE name ~ '^(Africa|America|Asia|Atlantic|Australia|Europe|Indian|Pacific)/'
      ORDER BY name`,
   );
-  return rows
+  const timeZones = rows
     .filter(({name}) => isTimeZoneName(name))
     .map(({name}) => ({name, displayName: getDisplayName(name, language)}));
+  timeZonesByLanguage.set(language, timeZones);
+  return timeZones;
 }

@@ -4,7 +4,10 @@ import {createPage, decodeCursor, type Page} from '../../http/pagination.js';
 import {createNotFoundError} from '../../http/problem.js';
 import {createTextSchema} from '../../http/schemas.js';
 import {getRingKey} from '../rings/ringNumber.js';
-import {createSearchPatterns} from '../rings/searchPatterns.js';
+import {
+  createSearchCondition,
+  createSearchPatterns,
+} from '../rings/searchPatterns.js';
 import type {ArrivalCurve, ResultEntry, ResultListQuery} from './schemas.js';
 
 /** Selects a ResultEntry from `result_entries`. */
@@ -46,9 +49,7 @@ export async function listResults(
      FROM result_entries
      WHERE race_id = $1
        AND ($2::integer IS NULL OR (rank, ring_key) > ($2, $3::text))
-       AND ($5::text IS NULL
-         OR separate_han_characters(ring_key) LIKE separate_han_characters($4)
-         OR separate_han_characters(owner_name) ILIKE separate_han_characters($5))
+       AND ${createSearchCondition('$4', '$5')}
      ORDER BY rank, ring_key
      LIMIT $6`,
     [raceId, cursorRank, cursorRingKey, ringPattern, ownerPattern, limit + 1],

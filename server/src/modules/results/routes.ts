@@ -40,6 +40,7 @@ const listResultsRoute = defineRoute({
   params: idParamsSchema,
   query: resultListQuerySchema,
   response: resultPageSchema,
+  isPrecompressed: true,
   problems: PROBLEMS,
   async handler(
     {params, query, request, response},
@@ -65,6 +66,7 @@ const getArrivalCurveRoute = defineRoute({
   params: idParamsSchema,
   query: versionQuerySchema,
   response: arrivalCurveSchema,
+  isPrecompressed: true,
   problems: PROBLEMS,
   async handler(
     {params, query, request, response},

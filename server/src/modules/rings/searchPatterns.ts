@@ -17,3 +17,16 @@ export function createSearchPatterns(search = ''): SearchPatterns {
     ownerPattern: search ? createSubstringPattern(search) : null,
   };
 }
+
+/**
+ * Returns the SQL condition that the search indexes of result_entries and race_entries serve.
+ * The arguments are the placeholders of the two patterns, such as $3.
+ */
+export function createSearchCondition(
+  ringPlaceholder: string,
+  ownerPlaceholder: string,
+): string {
+  return `(${ownerPlaceholder}::text IS NULL
+    OR separate_han_characters(ring_key) LIKE separate_han_characters(${ringPlaceholder})
+    OR separate_han_characters(owner_name) ILIKE separate_han_characters(${ownerPlaceholder}))`;
+}

@@ -4,7 +4,7 @@ import type {ReactNode} from 'react';
 import {View} from 'react-native';
 import type {Photo} from '../../services/photos';
 import {AppText} from '../base/AppText';
-import {TONES, type Tone} from '../base/tones';
+import {selectTone, TONES, type Tone} from '../base/tones';
 import {Icon} from '../icons/Icon';
 import {PhotoImage} from '../media/PhotoImage';
 
@@ -24,19 +24,13 @@ interface OrganizerLogoProps {
   size?: number;
 }
 
-/** Derives the tone from `initial`, so that an organizer has the same one on every screen. */
-function selectTone(initial: string): Tone {
-  const codePoint = initial.codePointAt(0) ?? 0;
-  return PLACEHOLDER_TONES[codePoint % PLACEHOLDER_TONES.length] ?? 'accent';
-}
-
 export function OrganizerLogo({
   name,
   logo,
   size = 48,
 }: OrganizerLogoProps): ReactNode {
   const [initial = ''] = Array.from(name.trim().toUpperCase());
-  const {className, color} = TONES[selectTone(initial)];
+  const {className, color} = TONES[selectTone(initial, PLACEHOLDER_TONES)];
   const placeholder = initial ? (
     <AppText
       variant={size >= 56 ? 'titleLarge' : 'titleMedium'}

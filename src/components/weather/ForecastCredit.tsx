@@ -6,7 +6,7 @@ import {AppText} from '../base/AppText';
 import {Touchable} from '../base/Touchable';
 
 const LICENSE = {
-  name: 'CC BY 4.0',
+  name: 'CC\u00a0BY\u00a04.0',
   url: 'https://creativecommons.org/licenses/by/4.0/',
 };
 

@@ -23,8 +23,8 @@ import {openVenueInMapApp} from '../mapApp';
 function StationaryPrompt(): ReactNode {
   const {t} = useTranslation();
   return (
-    <Card className="flex-row items-center gap-3 py-3 pl-4 pr-3">
-      <View accessible role="alert" className="flex-1">
+    <Card className="flex-row flex-wrap items-center justify-end gap-2 py-3 pl-4 pr-3">
+      <View accessible role="alert" className="grow basis-36">
         <AppText variant="headline">{t('navigation.stationary.title')}</AppText>
         <AppText variant="label" color="textSecondary">
           {t('navigation.stationary.message')}

@@ -22,9 +22,9 @@ import {getTailwindTone} from '../tailwindTone';
 const MIN_WIDTH_FOR_SKY_NAME = 375;
 const COLUMN_CLASS_NAMES = {
   distance: 'w-9 text-right',
-  sky: 'flex-1 pl-2.5',
+  sky: 'flex-1 pl-2',
   temperature: 'w-10 text-right',
-  wind: 'w-[104px] pl-3 pr-2',
+  wind: 'w-[102px] pl-2.5 pr-2',
   tailwind: 'min-w-12',
 };
 

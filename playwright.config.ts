@@ -44,6 +44,7 @@ export default defineConfig({
   },
   projects: [
     {name: 'journeys', testDir: 'e2e/journeys'},
+    {name: 'bench', testDir: 'e2e/bench', timeout: 600_000},
     {name: 'screenshots-light', testDir: 'e2e/screenshots'},
     {
       name: 'screenshots-dark-chinese',

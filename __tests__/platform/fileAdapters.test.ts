@@ -49,18 +49,16 @@ describe('imagePicker', () => {
   });
 
   it('maps an asset to a picked file', async () => {
-    jest
-      .mocked(launchImageLibrary)
-      .mockResolvedValue({
-        assets: [
-          {
-            uri: 'file:///tmp/a.jpg',
-            fileName: 'a.jpg',
-            type: 'image/jpg',
-            fileSize: 12,
-          },
-        ],
-      });
+    jest.mocked(launchImageLibrary).mockResolvedValue({
+      assets: [
+        {
+          uri: 'file:///tmp/a.jpg',
+          fileName: 'a.jpg',
+          type: 'image/jpg',
+          fileSize: 12,
+        },
+      ],
+    });
 
     expect(await imagePicker.pickImages(1)).toEqual([
       {

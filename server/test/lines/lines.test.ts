@@ -18,15 +18,13 @@ function saveLine(
 it('computes the distance and the bearing', async () => {
   const user = await createUser(server);
 
-  const response = await user.api
-    .put(`/me/lines/${randomUUID()}`)
-    .send({
-      name: 'Date line',
-      startLat: 0,
-      startLng: 179.5,
-      endLat: 0,
-      endLng: -179.5,
-    });
+  const response = await user.api.put(`/me/lines/${randomUUID()}`).send({
+    name: 'Date line',
+    startLat: 0,
+    startLng: 179.5,
+    endLat: 0,
+    endLng: -179.5,
+  });
 
   expect(response.body).toMatchObject({distanceM: 111_195, bearingDeg: 90});
 });

@@ -7,15 +7,13 @@ const organizer = await createOrganizerUser(server);
 
 /** Defaults to a loft in Brussels on the longest day. */
 async function fetchDefaults(query: object) {
-  const response = await organizer.api
-    .get('/race-defaults')
-    .query({
-      endLat: 50.85,
-      endLng: 4.35,
-      releaseDate: '2026-06-21',
-      releaseTime: '07:00',
-      ...query,
-    });
+  const response = await organizer.api.get('/race-defaults').query({
+    endLat: 50.85,
+    endLng: 4.35,
+    releaseDate: '2026-06-21',
+    releaseTime: '07:00',
+    ...query,
+  });
   return response.body;
 }
 

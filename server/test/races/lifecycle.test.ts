@@ -97,14 +97,12 @@ describe('postponement', () => {
   });
 
   it('moves the closing time by the same delay', async () => {
-    const {body: race} = await organizer.api
-      .post('/races')
-      .send(
-        createRaceInput({
-          releaseAt: '2126-11-14T00:00:00Z',
-          closingAt: '2126-11-15T10:00:00Z',
-        }),
-      );
+    const {body: race} = await organizer.api.post('/races').send(
+      createRaceInput({
+        releaseAt: '2126-11-14T00:00:00Z',
+        closingAt: '2126-11-15T10:00:00Z',
+      }),
+    );
     await putStatus(race.id, 'upcoming');
 
     const response = await postponeRace(race.id, '2126-11-16T01:00:00Z');

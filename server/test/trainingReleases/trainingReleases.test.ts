@@ -13,15 +13,13 @@ async function createUserWithLoft() {
 }
 
 function saveRelease(user: TestUser, fields = {}, id: string = randomUUID()) {
-  return user.api
-    .put(`/me/training-releases/${id}`)
-    .send({
-      releaseLat: 39,
-      releaseLng: 116,
-      releasedAt: '2026-10-03T08:00:00+08:00',
-      birdCount: 40,
-      ...fields,
-    });
+  return user.api.put(`/me/training-releases/${id}`).send({
+    releaseLat: 39,
+    releaseLng: 116,
+    releasedAt: '2026-10-03T08:00:00+08:00',
+    birdCount: 40,
+    ...fields,
+  });
 }
 
 it('computes the distance to the loft and the speed over 100 minutes', async () => {

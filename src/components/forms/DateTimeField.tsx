@@ -3,6 +3,7 @@ import Clock from 'iconsax-react-nativejs/dist/esm/Clock';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+import {useIsNarrowScreen} from '../../hooks/device/useIsNarrowScreen';
 import {getPlatform} from '../../platform/appPlatform';
 import {formatInstant} from '../../services/timeFormat';
 import {
@@ -19,6 +20,7 @@ import {SelectButton} from './SelectButton';
 /** The pickers run in UTC, which has no daylight-saving gaps, so they accept any wall-clock time. */
 const PICKER_OFFSET = '+00:00';
 const MODES = ['date', 'time'] as const;
+const ICONS_BY_MODE = {date: Calendar, time: Clock};
 
 interface DateTimeFieldProps extends FieldFrameProps {
   label: string;
@@ -38,6 +40,7 @@ export function DateTimeField({
   ...frameProps
 }: DateTimeFieldProps): ReactNode {
   const {t} = useTranslation();
+  const isNarrowScreen = useIsNarrowScreen();
   const [openMode, setOpenMode] = useState<(typeof MODES)[number]>();
   const pickerValue =
     value ??
@@ -63,7 +66,7 @@ export function DateTimeField({
                 : undefined
             }
             placeholder={t(`form.${mode}`)}
-            icon={mode === 'date' ? Calendar : Clock}
+            icon={isNarrowScreen ? null : ICONS_BY_MODE[mode]}
             hasError={frameProps.errorMessage !== undefined}
             onPress={() => setOpenMode(mode)}
             className="grow"

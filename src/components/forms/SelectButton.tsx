@@ -10,7 +10,8 @@ interface SelectButtonProps {
   label: string;
   value: string | undefined;
   placeholder: string;
-  icon?: IconComponent;
+  /** Null shows no icon. */
+  icon?: IconComponent | null;
   hasError?: boolean;
   onPress: () => void;
   className?: string;
@@ -41,7 +42,7 @@ export function SelectButton({
         className="shrink grow">
         {value ?? placeholder}
       </AppText>
-      <Icon icon={icon} size={20} color="textSecondary" />
+      {icon && <Icon icon={icon} size={20} color="textSecondary" />}
     </Touchable>
   );
 }

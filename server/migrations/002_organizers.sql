@@ -21,6 +21,7 @@ CREATE TABLE organizers (
 );
 -- Search filters this index's rows: a trigram index cannot serve a term of one or two Chinese characters.
 CREATE INDEX organizers_directory ON organizers (follower_count, id) WHERE status = 'approved';
+CREATE INDEX organizers_province ON organizers (province) WHERE status = 'approved';
 CREATE INDEX organizers_logo ON organizers (logo_url) WHERE logo_url IS NOT NULL;
 
 ALTER TABLE users ADD FOREIGN KEY (organizer_id) REFERENCES organizers ON DELETE SET NULL;

@@ -13,7 +13,8 @@ CREATE TABLE posts (
   deleted boolean NOT NULL DEFAULT false
 );
 CREATE INDEX posts_newest ON posts (created_at, id) WHERE NOT deleted;
-CREATE INDEX posts_publisher ON posts (publisher_id, created_at, id) WHERE NOT deleted;
+-- With like_count, a profile's totals are read from the index alone.
+CREATE INDEX posts_publisher ON posts (publisher_id, created_at, id) INCLUDE (like_count) WHERE NOT deleted;
 CREATE INDEX posts_author ON posts (author_user_id);
 CREATE INDEX posts_organizer ON posts (organizer_id) WHERE organizer_id IS NOT NULL;
 CREATE INDEX posts_pigeon ON posts (pigeon_id) WHERE pigeon_id IS NOT NULL;

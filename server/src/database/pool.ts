@@ -27,6 +27,8 @@ export function createPool(
     connectionString: databaseUrl,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     max: maxConnectionCount,
+    // Statements that a transaction starts together share one round trip, and still execute in order.
+    pipeline: true,
     types: typeOverrides,
   });
   const logConnectionError = (error: Error): void => {

@@ -40,13 +40,16 @@ export async function addManualResults(
   const {changes, addedEntry, ...savedResults} = await runTransaction(
     database,
     async transaction => {
-      const race = await lockRaceForResults(transaction, ownRace);
+      // The statements are pipelined, so the rows are read after the lock is granted.
+      const [race, storedRows] = await Promise.all([
+        lockRaceForResults(transaction, ownRace),
+        listResultRows(transaction, ownRace.raceId, ringKeys),
+      ]);
       assertDistinctRings(inputs);
       inputs.forEach((input, index) =>
         assertPossibleFlight(race, input, `rows.${index}.`),
       );
 
-      const storedRows = await listResultRows(transaction, race.id, ringKeys);
       const storedRowsByRingKey = new Map(
         storedRows.map(row => [getRingKey(row.ringNumber), row]),
       );

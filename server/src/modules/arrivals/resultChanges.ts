@@ -72,25 +72,19 @@ export async function saveResultChanges(
     isAdditionOnly && addedRows.every(row => row.rank === null)
       ? Math.max(...addedRows.map(row => row.speedMpm))
       : Infinity;
-  const rerankedRingKeys = await rankProvisionalResults(
-    transaction,
-    raceId,
-    maxChangedSpeedMpm,
-  );
-  const resultsVersion = isAdditionOnly
-    ? await countAddedArrivals(transaction, raceId, addedRows)
-    : await recountArrivals(transaction, raceId);
-
   const writtenRows = [...addedRows, ...changedRows];
   const writtenRingKeys =
     writtenRows.length <= MAX_LISTED_RING_COUNT
       ? listRingKeys(writtenRows)
       : undefined;
-  const recipientIds = await notifyArrivals(
-    transaction,
-    raceId,
-    writtenRingKeys,
-  );
+  // Each round trip waits for a busy event loop while the race is locked, so these three are pipelined.
+  const [rerankedRingKeys, resultsVersion, recipientIds] = await Promise.all([
+    rankProvisionalResults(transaction, raceId, maxChangedSpeedMpm),
+    isAdditionOnly
+      ? countAddedArrivals(transaction, raceId, addedRows)
+      : recountArrivals(transaction, raceId),
+    notifyArrivals(transaction, raceId, writtenRingKeys),
+  ]);
   return {raceId, resultsVersion, recipientIds, rerankedRingKeys};
 }
 

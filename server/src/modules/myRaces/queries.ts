@@ -138,8 +138,12 @@ export async function getMyRaceDetail(
   // Excluding the rings just read lists each pigeon once, even when it arrives between the two statements.
   const {rows: pendingEntries} = await database.query<PendingEntry>(
     `SELECT pigeons.ring_number AS "ringNumber", pigeons.name AS "pigeonName"
-     FROM pigeons JOIN race_entries USING (ring_key)
-     WHERE pigeons.user_id = $1 AND race_entries.race_id = $2 AND ring_key <> ALL ($3)
+     FROM pigeons
+     -- LIMIT forces one lookup a pigeon; a plain join can be planned as a scan of the whole basketing list.
+     CROSS JOIN LATERAL (
+       SELECT 1 FROM race_entries WHERE race_id = $2 AND ring_key = pigeons.ring_key LIMIT 1
+     ) AS entry
+     WHERE pigeons.user_id = $1 AND ring_key <> ALL ($3)
      ORDER BY pigeons.name, ring_key`,
     [userId, raceId, results.map(result => getRingKey(result.ringNumber))],
   );

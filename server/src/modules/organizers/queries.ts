@@ -79,9 +79,11 @@ export async function listProvinceCounts(
   database: Database,
 ): Promise<ProvinceCount[]> {
   const {rows} = await database.query<ProvinceCount>(
-    `SELECT mode() WITHIN GROUP (ORDER BY province COLLATE "C") AS province, count(*) AS "organizerCount"
-     FROM organizers
-     WHERE status = 'approved'
+    `SELECT (array_agg(province COLLATE "C" ORDER BY organizer_count DESC, province COLLATE "C"))[1] AS province,
+       sum(organizer_count)::integer AS "organizerCount"
+     FROM (
+       SELECT province, count(*) AS organizer_count FROM organizers WHERE status = 'approved' GROUP BY province
+     ) AS spellings
      GROUP BY lower(province)
      ORDER BY "organizerCount" DESC, province`,
   );

@@ -102,9 +102,14 @@ export async function lockOwnRace(
   raceId: string,
   organizerId: string,
 ): Promise<Race> {
-  await transaction.query(
-    'SELECT 1 FROM races WHERE id = $1 AND organizer_id = $2 FOR NO KEY UPDATE',
-    [raceId, organizerId],
-  );
-  return getOwnRace(transaction, raceId, organizerId);
+  const {rows} = await transaction.query<Race>({
+    name: 'lockOwnRace',
+    text: `SELECT ${RACE_COLUMNS}
+     FROM races JOIN organizers ON organizers.id = races.organizer_id
+     WHERE races.id = $1 AND races.organizer_id = $2
+     FOR NO KEY UPDATE OF races`,
+    values: [raceId, organizerId],
+  });
+  // Without a row, getOwnRace throws the 403 or 404 problem that applies.
+  return rows[0] ?? getOwnRace(transaction, raceId, organizerId);
 }

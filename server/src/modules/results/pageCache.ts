@@ -1,6 +1,5 @@
 import {hash} from 'node:crypto';
-import {promisify} from 'node:util';
-import {gzip} from 'node:zlib';
+import {constants, gzipSync} from 'node:zlib';
 import {LRUCache} from 'lru-cache';
 import type {Database} from '../../database/pool.js';
 import {createFieldError} from '../../http/problem.js';
@@ -10,8 +9,6 @@ const VERSION_TTL_MS = 100;
 const MAX_RACE_COUNT = 10_000;
 const MAX_PAGE_COUNT = 20_000;
 const MAX_CACHE_SIZE_BYTES = 64 * 2 ** 20;
-
-const compressWithGzip = promisify(gzip);
 
 export interface SerializedPage {
   json: Buffer;
@@ -35,11 +32,12 @@ export interface ResultPageCache {
   getPage(request: PageRequest): Promise<SerializedPage>;
 }
 
-async function serializePage(page: object): Promise<SerializedPage> {
+function serializePage(page: object): SerializedPage {
   const json = Buffer.from(JSON.stringify(page));
   return {
     json,
-    gzippedJson: await compressWithGzip(json),
+    // At this level, compressing a page blocks the event loop for less time than passing it to the thread pool.
+    gzippedJson: gzipSync(json, {level: constants.Z_BEST_SPEED}),
     // Weak, because both encodings share it.
     etag: `W/"${hash('sha1', json, 'base64url')}"`,
   };

@@ -125,7 +125,7 @@ test('ring search', async ({page}) => {
   await getVisibleText(page, translateKey('career.history')).waitFor();
   await saveScreenshot(page, 'pigeon-detail-photo');
   await getButton(page, translateKey('common.back')).click();
-  await searchRing('NL14-1234567');
+  await searchRing('BE19-7654321');
   await getVisibleText(page, translateKey('career.emptyMessage')).waitFor();
   await saveScreenshot(page, 'pigeon-detail-empty');
   await getButton(page, translateKey('common.back')).click();

@@ -34,6 +34,7 @@ test('races', async ({page}) => {
 
 test('race detail', async ({page}) => {
   await openAsFancier(page, `races/${SEEDED_RACE_IDS.liveFinal}`);
+  await page.getByText(translateKey('units.mps')).first().waitFor();
   await saveScreenshot(page, 'race-detail-live');
   await openApp(page, `races/${SEEDED_RACE_IDS.clubClassic}`);
   await getVisibleText(

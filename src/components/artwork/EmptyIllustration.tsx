@@ -1,6 +1,8 @@
+import {clsx} from 'clsx';
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
 import Svg, {Circle, G, Path, Rect} from 'react-native-svg';
+import {useIsNarrowScreen} from '../../hooks/device/useIsNarrowScreen';
 import {useTheme} from '../../hooks/theme/useTheme';
 import {StandingPigeonShape} from './StandingPigeon';
 
@@ -9,8 +11,14 @@ const CLOUD_PATH =
 
 export function EmptyIllustration(): ReactNode {
   const {colors} = useTheme();
+  const isNarrowScreen = useIsNarrowScreen();
   return (
-    <View aria-hidden className="mt-8 h-[250px] w-full max-w-80">
+    <View
+      aria-hidden
+      className={clsx(
+        'w-full max-w-80',
+        isNarrowScreen ? 'h-44' : 'mt-8 h-[250px]',
+      )}>
       <Svg width="100%" height="100%" viewBox="0 0 320 250">
         <Circle
           cx={160}

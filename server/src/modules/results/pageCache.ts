@@ -71,8 +71,8 @@ export function createResultPageCache(database: Database): ResultPageCache {
       version = await versions.forceFetch(raceId, {forceRefresh: true});
     }
     if (version < minVersion) {
-      // The refresh joins a running query, which can predate the commit of minVersion.
-      version = await getResultsVersion(database, raceId);
+      // The first refresh can join a running query that predates the commit of minVersion; the second cannot.
+      version = await versions.forceFetch(raceId, {forceRefresh: true});
     }
     if (version < minVersion) {
       throw createFieldError({

@@ -1,0 +1,20 @@
+import type {RequestHandler} from 'express';
+import helmet from 'helmet';
+
+/** The server sends no HTML, so the headers that apply only to documents would waste bytes in every response. */
+export const setSecurityHeaders: RequestHandler = helmet({
+  contentSecurityPolicy: {
+    useDefaults: false,
+    directives: {defaultSrc: "'none'", frameAncestors: "'none'"},
+  },
+  crossOriginOpenerPolicy: false,
+  crossOriginResourcePolicy: false,
+  originAgentCluster: false,
+  referrerPolicy: false,
+  xDnsPrefetchControl: false,
+  xDownloadOptions: false,
+  xFrameOptions: false,
+  xPermittedCrossDomainPolicies: false,
+  xPoweredBy: false,
+  xXssProtection: false,
+});

@@ -10,6 +10,9 @@ import {createForecastCache} from './modules/weather/forecastCache.js';
 import {ADAPTER_CONNECTION_COUNT, createRealtime} from './realtime/server.js';
 import {startJobs, type Job} from './scheduler.js';
 
+// Longer than a reverse proxy's usual 60 s, so the proxy never reuses a connection that is closing.
+const KEEP_ALIVE_TIMEOUT_MS = 65_000;
+
 type CreatedByServer =
   | 'database'
   | 'realtime'
@@ -61,7 +64,10 @@ export async function startServer(
     consumeRateLimit: createRateLimiter(database, rateLimitMultiplier),
   };
 
-  const httpServer = createServer(createRequestListener(context));
+  const httpServer = createServer(
+    {keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS},
+    createRequestListener(context),
+  );
   realtime.attach(httpServer);
   await once(httpServer.listen(port, host), 'listening');
   const stopJobs = startJobs(jobs, context);

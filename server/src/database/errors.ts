@@ -1,8 +1,11 @@
 import pg from 'pg';
 
 const SOCKET_ERROR_CODES = new Set([
+  'EAI_AGAIN',
   'ECONNREFUSED',
   'ECONNRESET',
+  'EHOSTUNREACH',
+  'ENETUNREACH',
   'EPIPE',
   'ETIMEDOUT',
   'ENOTFOUND',
@@ -23,6 +26,10 @@ export function isConnectionError(error: unknown): boolean {
     UNAVAILABLE_STATE_PATTERN.test(code) ||
     UNAVAILABLE_MESSAGE_PATTERN.test(error.message)
   );
+}
+
+export function isDeadlock(error: unknown): boolean {
+  return error instanceof pg.DatabaseError && error.code === '40P01';
 }
 
 export function isConstraintViolation(

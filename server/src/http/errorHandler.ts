@@ -1,7 +1,7 @@
 import {STATUS_CODES} from 'node:http';
 import type {ErrorRequestHandler} from 'express';
 import type {Logger} from 'pino';
-import {isConnectionError} from '../database/errors.js';
+import {isConnectionError, isDeadlock} from '../database/errors.js';
 import {ProblemError} from './problem.js';
 
 const CODES_BY_CLIENT_STATUS: Record<number, string> = {
@@ -31,7 +31,8 @@ function convertToProblem(error: unknown, logger: Logger): ProblemError {
     );
   }
   logger.error({error}, 'request failed');
-  return isConnectionError(error)
+  // 503 tells the client that the same request can succeed later.
+  return isConnectionError(error) || isDeadlock(error)
     ? new ProblemError(503, 'serviceUnavailable', 'database is unavailable')
     : new ProblemError(500, 'internalError', 'unexpected server error');
 }

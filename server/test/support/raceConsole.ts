@@ -67,3 +67,12 @@ export async function createRaceConsole(
     },
   };
 }
+
+/** The race has provisional rows for ring 1 at 14:20 and ring 2 at 14:30; `resultPath` addresses the first. */
+export async function createRaceWithResults(server: TestServer) {
+  const raceConsole = await createRaceConsole(server);
+  const {body} = await raceConsole
+    .addResults(createRow(1, '14:20:00'), createRow(2, '14:30:00'))
+    .expect(200);
+  return {...raceConsole, resultPath: `/results/${body.items[0].id}`};
+}

@@ -3,7 +3,7 @@ import {millisecondsInDay} from 'date-fns/constants';
 export const MAX_RANK = 1_000_000;
 export const MAX_FLIGHT_DAY_COUNT = 14;
 export const MAX_PLAUSIBLE_SPEED_MPM = 3000;
-const MAX_DISTANCE_RATIO = 3;
+export const MAX_DISTANCE_RATIO = 3;
 
 export function findArrivalError(
   arrivalMs: number,

@@ -1,6 +1,7 @@
 import type {AppContext} from '../../context.js';
-import {runTransaction} from '../../database/transaction.js';
 import {createFieldError} from '../../http/problem.js';
+import {assertRaceStatus} from '../races/lifecycle.js';
+import {runRaceTransaction, type OwnRace} from '../races/raceTransaction.js';
 import {compareByRing, listRingKeys} from '../rings/compareByRing.js';
 import {getRingKey} from '../rings/ringNumber.js';
 import {
@@ -9,17 +10,16 @@ import {
   updateRingNumber,
 } from './queries.js';
 import {
-  lockRaceForResults,
   publishChanges,
+  RESULT_RACE_STATUSES,
   saveResultChanges,
-  type OwnRace,
 } from './resultChanges.js';
 import {
   assertDistinctRings,
   assertPossibleFlight,
   createResultRow,
 } from './resultInput.js';
-import {isSameResult, listResultRows} from './resultRows.js';
+import {getResultRow, isSameResult, listResultRows} from './resultRows.js';
 import type {
   ManagedResult,
   ManualResults,
@@ -37,19 +37,17 @@ export async function addManualResults(
   {rows: inputs, onConflict = 'update'}: ManualResults,
 ): Promise<SavedResults> {
   const ringKeys = listRingKeys(inputs);
-  const {changes, addedEntry, ...savedResults} = await runTransaction(
+  const {changes, addedEntry, ...savedResults} = await runRaceTransaction(
     database,
-    async transaction => {
-      // The statements are pipelined, so the rows are read after the lock is granted.
-      const [race, storedRows] = await Promise.all([
-        lockRaceForResults(transaction, ownRace),
-        listResultRows(transaction, ownRace.raceId, ringKeys),
-      ]);
+    ownRace,
+    async (transaction, race) => {
+      assertRaceStatus(race, RESULT_RACE_STATUSES);
       assertDistinctRings(inputs);
       inputs.forEach((input, index) =>
         assertPossibleFlight(race, input, `rows.${index}.`),
       );
 
+      const storedRows = await listResultRows(transaction, race.id, ringKeys);
       const storedRowsByRingKey = new Map(
         storedRows.map(row => [getRingKey(row.ringNumber), row]),
       );
@@ -61,7 +59,7 @@ export async function addManualResults(
           computeFlight,
         ),
       );
-      const {addedRows, changedRows} = compareByRing(
+      const {addedRows, changedRows, replacedRows} = compareByRing(
         rows,
         storedRows,
         isSameResult,
@@ -76,6 +74,8 @@ export async function addManualResults(
       const saved = await saveResultChanges(transaction, race.id, {
         addedRows,
         changedRows,
+        replacedRows,
+        removedRows: [],
       });
       const items = await listResultEntries(transaction, race.id, ringKeys);
       const isSingleAddition =
@@ -101,24 +101,30 @@ export async function editResult(
   input: ResultInput,
 ): Promise<ManagedResult> {
   const {raceId} = await getManagedResult(database, id);
-  const {changes, entry} = await runTransaction(database, async transaction => {
-    const race = await lockRaceForResults(transaction, {raceId, organizerId});
-    assertPossibleFlight(race, input);
-    await updateRingNumber(transaction, id, input.ringNumber);
-    const [storedRow] = await listResultRows(
-      transaction,
-      raceId,
-      listRingKeys([input]),
-    );
-    const changedRows = [
-      createResultRow(input, storedRow, createFlightCalculator(race)),
-    ];
-    return {
-      changes: await saveResultChanges(transaction, raceId, {changedRows}),
-      // Throws, and so rolls back, when the row was deleted before the lock was granted.
-      entry: await getManagedResult(transaction, id),
-    };
-  });
+  const {changes, entry} = await runRaceTransaction(
+    database,
+    {raceId, organizerId},
+    async (transaction, race) => {
+      assertRaceStatus(race, RESULT_RACE_STATUSES);
+      assertPossibleFlight(race, input);
+      const storedRow = await getResultRow(transaction, id);
+      await updateRingNumber(transaction, id, input.ringNumber);
+      const row = createResultRow(
+        input,
+        storedRow,
+        createFlightCalculator(race),
+      );
+      return {
+        changes: await saveResultChanges(transaction, raceId, {
+          addedRows: [],
+          changedRows: [row],
+          replacedRows: [storedRow],
+          removedRows: [],
+        }),
+        entry: await getManagedResult(transaction, id),
+      };
+    },
+  );
   publishChanges(realtime, changes);
   return entry;
 }
@@ -129,11 +135,18 @@ export async function deleteResult(
   organizerId: string,
 ): Promise<void> {
   const {raceId} = await getManagedResult(database, id);
-  const changes = await runTransaction(database, async transaction => {
-    await lockRaceForResults(transaction, {raceId, organizerId});
-    return saveResultChanges(transaction, raceId, {
-      removedRows: [await getManagedResult(transaction, id)],
-    });
-  });
+  const changes = await runRaceTransaction(
+    database,
+    {raceId, organizerId},
+    async (transaction, race) => {
+      assertRaceStatus(race, RESULT_RACE_STATUSES);
+      return saveResultChanges(transaction, raceId, {
+        addedRows: [],
+        changedRows: [],
+        replacedRows: [],
+        removedRows: [await getResultRow(transaction, id)],
+      });
+    },
+  );
   publishChanges(realtime, changes);
 }

@@ -1,6 +1,6 @@
 import type {Database} from '../../database/pool.js';
 import {rankProvisionalResults} from './provisionalRanks.js';
-import {recountArrivals} from './raceTotals.js';
+import {updateRaceTotals} from './raceTotals.js';
 import {createFlightCalculator, type RaceTiming} from './speed.js';
 
 /**
@@ -33,5 +33,5 @@ export async function recomputeRaceResults(
     ],
   );
   await rankProvisionalResults(transaction, race.id);
-  return recountArrivals(transaction, race.id);
+  return updateRaceTotals(transaction, race.id, {oldRows: [], newRows: []});
 }

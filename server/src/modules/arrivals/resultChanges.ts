@@ -5,13 +5,11 @@ import {
   notifyArrivals,
   publishNotifications,
 } from '../notifications/createNotifications.js';
-import {assertRaceStatus} from '../races/lifecycle.js';
-import {lockOwnRace} from '../races/queries.js';
-import type {Race, RaceStatus} from '../races/schemas.js';
+import type {RaceStatus} from '../races/schemas.js';
 import type {ResultEntry} from '../results/schemas.js';
 import {listRingKeys} from '../rings/compareByRing.js';
 import {rankProvisionalResults} from './provisionalRanks.js';
-import {countAddedArrivals, recountArrivals} from './raceTotals.js';
+import {updateRaceTotals} from './raceTotals.js';
 import {
   deleteResultRows,
   insertResultRows,
@@ -24,15 +22,12 @@ export const RESULT_RACE_STATUSES: RaceStatus[] = ['live', 'finished'];
 // Past this many rings, matching the whole race is cheaper than sending the list.
 const MAX_LISTED_RING_COUNT = 500;
 
-export interface OwnRace {
-  raceId: string;
-  organizerId: string;
-}
-
 interface ResultChanges {
-  addedRows?: ResultRow[];
-  changedRows?: ResultRow[];
-  removedRows?: {ringNumber: string}[];
+  addedRows: ResultRow[];
+  changedRows: ResultRow[];
+  /** The stored version of each of `changedRows`. */
+  replacedRows: ResultRow[];
+  removedRows: ResultRow[];
 }
 
 /** What open apps must be told after the commit. */
@@ -42,13 +37,13 @@ export interface SavedChanges {
   recipientIds: string[];
 }
 
-export async function lockRaceForResults(
-  transaction: Database,
-  {raceId, organizerId}: OwnRace,
-): Promise<Race> {
-  const race = await lockOwnRace(transaction, raceId, organizerId);
-  assertRaceStatus(race, RESULT_RACE_STATUSES);
-  return race;
+/** A given rank can move every provisional rank, and a provisional row only those of slower rows. */
+function computeMaxChangedSpeedMpm(rows: ResultRow[]): number {
+  return rows.reduce(
+    (maximum, row) =>
+      Math.max(maximum, row.rank === null ? row.speedMpm : Infinity),
+    0,
+  );
 }
 
 /**
@@ -58,31 +53,27 @@ export async function lockRaceForResults(
 export async function saveResultChanges(
   transaction: Database,
   raceId: string,
-  {addedRows = [], changedRows = [], removedRows = []}: ResultChanges,
+  {addedRows, changedRows, replacedRows, removedRows}: ResultChanges,
 ): Promise<(SavedChanges & {rerankedRingKeys: string[]}) | undefined> {
-  const isAdditionOnly = changedRows.length === 0 && removedRows.length === 0;
-  if (isAdditionOnly && addedRows.length === 0) {
+  const oldRows = [...replacedRows, ...removedRows];
+  const newRows = [...addedRows, ...changedRows];
+  if (oldRows.length === 0 && newRows.length === 0) {
     return undefined;
   }
   await deleteResultRows(transaction, raceId, listRingKeys(removedRows));
   await updateResultRows(transaction, raceId, changedRows);
   await insertResultRows(transaction, raceId, addedRows);
 
-  const maxChangedSpeedMpm =
-    isAdditionOnly && addedRows.every(row => row.rank === null)
-      ? Math.max(...addedRows.map(row => row.speedMpm))
-      : Infinity;
-  const writtenRows = [...addedRows, ...changedRows];
+  const maxChangedSpeedMpm = computeMaxChangedSpeedMpm([
+    ...oldRows,
+    ...newRows,
+  ]);
   const writtenRingKeys =
-    writtenRows.length <= MAX_LISTED_RING_COUNT
-      ? listRingKeys(writtenRows)
-      : undefined;
+    newRows.length <= MAX_LISTED_RING_COUNT ? listRingKeys(newRows) : undefined;
   // Each round trip waits for a busy event loop while the race is locked, so these three are pipelined.
   const [rerankedRingKeys, resultsVersion, recipientIds] = await Promise.all([
     rankProvisionalResults(transaction, raceId, maxChangedSpeedMpm),
-    isAdditionOnly
-      ? countAddedArrivals(transaction, raceId, addedRows)
-      : recountArrivals(transaction, raceId),
+    updateRaceTotals(transaction, raceId, {oldRows, newRows}),
     notifyArrivals(transaction, raceId, writtenRingKeys),
   ]);
   return {raceId, resultsVersion, recipientIds, rerankedRingKeys};

@@ -3,6 +3,7 @@ import {listRingKeys} from '../rings/compareByRing.js';
 import {
   findArrivalError,
   isPlausibleDistance,
+  MAX_DISTANCE_RATIO,
   MAX_FLIGHT_DAY_COUNT,
 } from './limits.js';
 import type {ResultRow} from './resultRows.js';
@@ -30,7 +31,7 @@ export function assertPossibleFlight(
     throw createFieldError({
       field: `${fieldPrefix}distanceM`,
       code: 'implausibleDistance',
-      detail: `distanceM must be within a factor of 3 of ${race.distanceM}, received ${distanceM}`,
+      detail: `distanceM must be within a factor of ${MAX_DISTANCE_RATIO} of ${race.distanceM}, received ${distanceM}`,
     });
   }
 }

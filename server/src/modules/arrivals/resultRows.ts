@@ -1,4 +1,5 @@
 import type {Database} from '../../database/pool.js';
+import {createNotFoundError} from '../../http/problem.js';
 
 /** The writable fields of a result. */
 export interface ResultRow {
@@ -15,6 +16,11 @@ export interface ResultRow {
 // pg builds each array parameter as one string, so batches bound an import's memory.
 const BATCH_ROW_COUNT = 30_000;
 
+const ROW_COLUMNS = `
+  ring_number AS "ringNumber", owner_name AS "ownerName", CASE WHEN NOT is_provisional THEN rank END AS rank,
+  round(date_part('epoch', arrival_at) * 1000) AS "arrivalMs",
+  distance_m AS "distanceM", speed_mpm AS "speedMpm", is_speed_published AS "isSpeedPublished"`;
+
 const ROW_SOURCE = `
   unnest($2::text[], $3::text[], $4::integer[], $5::float8[], $6::float8[], $7::float8[], $8::boolean[])
     AS source (ring_number, owner_name, rank, arrival_ms, distance_m, speed_mpm, is_speed_published)`;
@@ -30,6 +36,20 @@ export function isSameResult(first: ResultRow, second: ResultRow): boolean {
   );
 }
 
+export async function getResultRow(
+  database: Database,
+  id: string,
+): Promise<ResultRow> {
+  const {rows} = await database.query<ResultRow>(
+    `SELECT ${ROW_COLUMNS} FROM result_entries WHERE id = $1`,
+    [id],
+  );
+  if (!rows[0]) {
+    throw createNotFoundError('result', id);
+  }
+  return rows[0];
+}
+
 /** Lists the race's rows by rank; `ringKeys` limits the list to those rings. */
 export async function listResultRows(
   database: Database,
@@ -37,11 +57,7 @@ export async function listResultRows(
   ringKeys?: string[],
 ): Promise<ResultRow[]> {
   const {rows} = await database.query<ResultRow>(
-    `SELECT ring_number AS "ringNumber", owner_name AS "ownerName",
-       CASE WHEN NOT is_provisional THEN rank END AS rank,
-       round(date_part('epoch', arrival_at) * 1000) AS "arrivalMs",
-       distance_m AS "distanceM", speed_mpm AS "speedMpm", is_speed_published AS "isSpeedPublished"
-     FROM result_entries
+    `SELECT ${ROW_COLUMNS} FROM result_entries
      WHERE race_id = $1 AND ($2::text[] IS NULL OR ring_key = ANY ($2))
      ORDER BY result_entries.rank, ring_key`,
     [raceId, ringKeys],

@@ -1,14 +1,10 @@
 import type {AppContext} from '../../context.js';
 import type {Database} from '../../database/pool.js';
-import {runTransaction} from '../../database/transaction.js';
 import {ProblemError} from '../../http/problem.js';
-import {
-  publishChanges,
-  type OwnRace,
-  type SavedChanges,
-} from '../arrivals/resultChanges.js';
+import {publishChanges, type SavedChanges} from '../arrivals/resultChanges.js';
 import {assertRaceStatus} from '../races/lifecycle.js';
-import {lockOwnRace} from '../races/queries.js';
+import {getOwnRace} from '../races/queries.js';
+import {runRaceTransaction, type OwnRace} from '../races/raceTransaction.js';
 import type {Race, RaceStatus} from '../races/schemas.js';
 import type {ColumnSet} from './reader/header.js';
 import {readTable, type Table} from './reader/table.js';
@@ -32,36 +28,48 @@ export interface Importer {
   ): Promise<ImportOutcome>;
 }
 
+function assertExpectedVersion(
+  race: Race,
+  expectedVersion = race.resultsVersion,
+): void {
+  if (expectedVersion !== race.resultsVersion) {
+    throw new ProblemError(
+      409,
+      'previewOutdated',
+      `expectedVersion must be ${race.resultsVersion}, received ${expectedVersion}`,
+    );
+  }
+}
+
 /** Saves all of `file` or none of it. The file is read before the race is locked. */
 export async function importFile(
   {database, realtime}: AppContext,
   importer: Importer,
-  {raceId, organizerId}: OwnRace,
+  ownRace: OwnRace,
   file: Buffer,
   query: ImportQuery,
 ): Promise<ImportReport> {
   const table = await readTable(file, query.encoding, importer.columns);
-  const {report, changes, previousVersion} = await runTransaction(
-    database,
-    async transaction => {
-      const race = await lockOwnRace(transaction, raceId, organizerId);
-      assertRaceStatus(race, importer.raceStatuses);
-      if (
-        query.expectedVersion !== undefined &&
-        query.expectedVersion !== race.resultsVersion
-      ) {
-        throw new ProblemError(
-          409,
-          'previewOutdated',
-          `expectedVersion must be ${race.resultsVersion}, received ${query.expectedVersion}`,
-        );
-      }
-      return {
-        ...(await importer.importTable(transaction, race, table, query)),
-        previousVersion: race.resultsVersion,
-      };
-    },
-  );
+
+  async function importIntoRace(
+    connection: Database,
+    race: Race,
+  ): Promise<ImportOutcome & {previousVersion: number}> {
+    assertRaceStatus(race, importer.raceStatuses);
+    assertExpectedVersion(race, query.expectedVersion);
+    return {
+      ...(await importer.importTable(connection, race, table, query)),
+      previousVersion: race.resultsVersion,
+    };
+  }
+
+  // A dry run takes no lock: a concurrent write outdates the version that it reports.
+  const {report, changes, previousVersion} = query.dryRun
+    ? await importIntoRace(
+        database,
+        await getOwnRace(database, ownRace.raceId, ownRace.organizerId),
+      )
+    : await runRaceTransaction(database, ownRace, importIntoRace);
   publishChanges(realtime, changes);
   return {
     ...report,

@@ -74,7 +74,7 @@ export const resultImporter: Importer = {
       await listResultRows(transaction, race.id),
       isSameResult,
     );
-    const {addedRows, changedRows, absentRows} = comparison;
+    const {addedRows, changedRows, replacedRows, absentRows} = comparison;
     const rankOrder = checkRankOrder(
       lines,
       mode === 'merge' ? listRankedSpeeds(absentRows, race) : [],
@@ -107,6 +107,7 @@ export const resultImporter: Importer = {
         : await saveResultChanges(transaction, race.id, {
             addedRows,
             changedRows,
+            replacedRows,
             removedRows,
           }),
     };

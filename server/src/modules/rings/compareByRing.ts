@@ -3,6 +3,8 @@ import {getRingKey} from './ringNumber.js';
 export interface RowComparison<Row> {
   addedRows: Row[];
   changedRows: Row[];
+  /** The stored version of each of `changedRows`. */
+  replacedRows: Row[];
   /** The stored rows whose ring is not among the new rows. */
   absentRows: Row[];
 }
@@ -18,6 +20,7 @@ export function compareByRing<Row extends {ringNumber: string}>(
   );
   const addedRows: Row[] = [];
   const changedRows: Row[] = [];
+  const replacedRows: Row[] = [];
   for (const row of rows) {
     const ringKey = getRingKey(row.ringNumber);
     const storedRow = unmatchedRows.get(ringKey);
@@ -26,9 +29,15 @@ export function compareByRing<Row extends {ringNumber: string}>(
       addedRows.push(row);
     } else if (!isEqual(row, storedRow)) {
       changedRows.push(row);
+      replacedRows.push(storedRow);
     }
   }
-  return {addedRows, changedRows, absentRows: [...unmatchedRows.values()]};
+  return {
+    addedRows,
+    changedRows,
+    replacedRows,
+    absentRows: [...unmatchedRows.values()],
+  };
 }
 
 export function listRingKeys(rows: {ringNumber: string}[]): string[] {

@@ -7,7 +7,10 @@ import {api, apiServer, requestLog, setClock} from '../support/environment';
 import {storeOrganizerSession} from '../support/organizerSession';
 import {fillField, pressControl, renderApp} from '../support/renderApp';
 
-beforeEach(storeOrganizerSession);
+beforeEach(async () => {
+  setClock('2026-11-14T15:00:00+08:00');
+  await storeOrganizerSession();
+});
 
 function storeRace(fields: Partial<Race> = {}) {
   const race = createRace(fields);
@@ -29,8 +32,8 @@ function refuseArrival(status: number, code: string, field: string) {
   );
 }
 
-async function typeArrival() {
-  await renderApp(storeRace());
+async function typeArrival(raceFields: Partial<Race> = {}) {
+  await renderApp(storeRace(raceFields));
   await fillField('Ring number', '2024-10-0123456');
   await fillField('Owner', 'Li Wei');
   await fillField('Arrival time', '142005');
@@ -45,6 +48,41 @@ it('sends a typed time on the release day, in the time of the race', async () =>
   expect(api.races.records.results).toMatchObject([
     {arrivalAt: '2026-11-14T14:20:05+08:00'},
   ]);
+});
+
+it('sends a time that is typed on day 2 with that day', async () => {
+  setClock('2026-11-15T15:00:00+08:00');
+  await typeArrival({arrivalCount: 412});
+
+  await pressControl('Add arrival');
+
+  await screen.findByText(/^Last added/);
+  expect(api.races.records.results).toMatchObject([
+    {arrivalAt: '2026-11-15T14:20:05+08:00'},
+  ]);
+});
+
+it('requires the day of a first result that is typed on day 2', async () => {
+  setClock('2026-11-15T15:00:00+08:00');
+  await typeArrival({arrivalCount: 0});
+
+  await pressControl('Add arrival');
+
+  expect(await screen.findByText('Please fill this in.')).toBeOnTheScreen();
+});
+
+it('keeps a chosen earlier day for the next arrival', async () => {
+  setClock('2026-11-15T15:00:00+08:00');
+  await typeArrival({arrivalCount: 0});
+  await pressControl(/^Arrival day/);
+  await pressControl(/^Release day/, 'radio');
+
+  await pressControl('Add arrival');
+
+  await screen.findByText(/^Last added/);
+  expect(
+    screen.getByRole('button', {name: /^Day, distance, rank/}),
+  ).toHaveTextContent(/Yesterday/);
 });
 
 it('empties the form for the next arrival', async () => {

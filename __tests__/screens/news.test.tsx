@@ -56,10 +56,10 @@ it('refuses a tenth image', async () => {
   await openEditor();
   platform.pickers.setNextSelection(Array(10).fill(createPickedFile()));
 
-  await pressControl('Add images');
+  await pressControl('Add photos');
 
-  await screen.findByText('An article can have up to 9 images.');
-  expect(screen.getByText('Images (9 of 9)')).toBeOnTheScreen();
+  await screen.findByText('An article can have up to 9 photos.');
+  expect(screen.getByText('Photos (9 of 9)')).toBeOnTheScreen();
 });
 
 it('does not upload the cover again when a failed save is repeated', async () => {
@@ -91,7 +91,7 @@ it('asks before discarding the removal of an image', async () => {
   const item = createNewsItem({imageUrls: ['/uploads/trophy.jpg']});
   api.organizers.records.news = [item];
   await openEditor(`?newsId=${item.id}`);
-  await pressControl('Remove image 1');
+  await pressControl('Remove photo 1');
 
   await pressControl('Back');
 

@@ -21,8 +21,8 @@ test('an organizer writes news with images, reads it from Home, edits it and del
   await getField(page, 'Title').fill('Spring program');
   await getField(page, 'Text').fill('# Dates\n- 300 km in April');
   await chooseSamplePhotos(getButton(page, 'Add photo'), 1);
-  await chooseSamplePhotos(getButton(page, 'Add images'), 2);
-  await getButton(page, 'Remove image 2').waitFor();
+  await chooseSamplePhotos(getButton(page, 'Add photos'), 2);
+  await getButton(page, 'Remove photo 2').waitFor();
   await getButton(page, 'Publish').click();
   await getButton(page, /^Spring program/).waitFor();
 

@@ -1,7 +1,13 @@
 import {t} from 'i18next';
 import {getRaceOffset} from '../utils/raceOffset';
 import type {Race} from './api/generated';
-import {computeDayOffset, formatInstant} from './timeFormat';
+import {joinInstant} from './arrivalTime';
+import {
+  computeDayOffset,
+  formatDay,
+  formatForeignOffset,
+  formatInstant,
+} from './timeFormat';
 
 /** Returns "14:20:00" in the race's time, after the weekday when the arrival is not on the release day. */
 export function formatArrivalTime(
@@ -14,6 +20,15 @@ export function formatArrivalTime(
     computeDayOffset(race.releaseAt, race.utcOffset)
     ? time
     : `${formatInstant(arrivalAt, 'weekday', utcOffset)} ${time}`;
+}
+
+/** Returns "Today" or "Sun 8 Nov" for a yyyy-MM-dd `day`, followed by the race's offset when it differs from the phone's. */
+export function formatArrivalDay(day: string, race: Race): string {
+  const noon = joinInstant(day, '12:00:00', race);
+  const utcOffset = getRaceOffset(race, noon);
+  return [formatDay(noon, utcOffset), formatForeignOffset(noon, utcOffset)]
+    .filter(Boolean)
+    .join(' ');
 }
 
 /** Returns "8 h 20 min 3.125 s". */

@@ -1,4 +1,5 @@
 import {UTCDate} from '@date-fns/utc';
+import {addDays} from 'date-fns/addDays';
 import {format} from 'date-fns/format';
 import {parseISO} from 'date-fns/parseISO';
 
@@ -34,4 +35,9 @@ export function convertToInstant(
   utcOffset = '',
 ): string {
   return parseISO(localDateTime + utcOffset).toISOString();
+}
+
+/** Returns the day, as yyyy-MM-dd, that lies `dayOffset` days after the day or wall-clock time `reference`. */
+export function shiftDay(reference: string, dayOffset: number): string {
+  return format(addDays(parseISO(reference), dayOffset), 'yyyy-MM-dd');
 }

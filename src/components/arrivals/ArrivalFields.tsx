@@ -3,20 +3,18 @@ import {useFormState, useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import type {ArrivalForm} from '../../hooks/arrivals/arrivalForm';
+import {useIsNarrowScreen} from '../../hooks/device/useIsNarrowScreen';
 import type {Race, RaceEntry} from '../../services/api/generated';
 import {FormTextField} from '../forms/FormTextField';
-import {ArrivalDayField} from './ArrivalDayField';
 import {ArrivalTimeField} from './ArrivalTimeField';
 import {EntrySuggestions} from './EntrySuggestions';
 
 const MIN_SEARCH_LENGTH = 3;
+const EXAMPLE_RING_NUMBER = '2024-10-0123456';
 
-interface FieldsProps {
+interface ArrivalFieldsProps {
   form: ArrivalForm;
   race: Race;
-}
-
-interface ArrivalFieldsProps extends FieldsProps {
   /** Called when the ring field takes the focus, and again when its suggestions appear, because typing cancels a running scroll. */
   onScrollRequest?: () => void;
   onSubmit: () => void;
@@ -30,6 +28,7 @@ export function ArrivalFields({
   onSubmit,
 }: ArrivalFieldsProps): ReactNode {
   const {t} = useTranslation();
+  const isNarrowScreen = useIsNarrowScreen();
   const {control} = form;
   const [ringText, time] = useWatch({control, name: ['ringNumber', 'time']});
   const {dirtyFields} = useFormState({control});
@@ -62,7 +61,9 @@ export function ArrivalFields({
         name="ringNumber"
         label={t('pigeons.ringNumber')}
         placeholder={
-          race.hasEntryList ? t('arrivals.ringPlaceholder') : undefined
+          race.hasEntryList
+            ? t('arrivals.ringPlaceholder')
+            : EXAMPLE_RING_NUMBER
         }
         autoCapitalize="characters"
         autoCorrect={false}
@@ -89,7 +90,7 @@ export function ArrivalFields({
           autoCorrect={false}
           enterKeyHint="next"
           submitBehavior="submit"
-          className="grow basis-[160px]"
+          className={isNarrowScreen ? 'w-full' : 'grow basis-[160px]'}
           onSubmitEditing={() => form.setFocus('time')}
         />
         <ArrivalTimeField
@@ -99,33 +100,6 @@ export function ArrivalFields({
             hasMilliseconds ? 'grow basis-[152px]' : 'grow basis-[128px]'
           }
           onSubmit={onSubmit}
-        />
-      </View>
-    </>
-  );
-}
-
-export function OptionalArrivalFields({form, race}: FieldsProps): ReactNode {
-  const {t} = useTranslation();
-  return (
-    <>
-      <ArrivalDayField form={form} race={race} />
-      <View className="flex-row flex-wrap gap-2">
-        <FormTextField
-          control={form.control}
-          name="distanceM"
-          label={t('arrivals.distance')}
-          placeholder={t('arrivals.distancePlaceholder')}
-          keyboardType="decimal-pad"
-          className="grow basis-[160px]"
-        />
-        <FormTextField
-          control={form.control}
-          name="rank"
-          label={t('arrivals.rank')}
-          placeholder={t('arrivals.rankPlaceholder')}
-          keyboardType="number-pad"
-          className="grow basis-[128px]"
         />
       </View>
     </>

@@ -1,4 +1,6 @@
 import type {ReactNode} from 'react';
+import type {FieldErrors} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
 import {useIsOnline} from '../../hooks/device/useIsOnline';
 import {Button} from '../buttons/Button';
 import {Banner} from '../feedback/Banner';
@@ -7,7 +9,7 @@ import {ConnectionRequiredBanner} from './ConnectionRequiredBanner';
 
 interface OnlineFormFooterProps {
   submitLabel: string;
-  errorMessage: string | undefined;
+  errors: FieldErrors;
   isSubmitting: boolean;
   onSubmit: () => void;
   /** Shown above the button. */
@@ -17,12 +19,19 @@ interface OnlineFormFooterProps {
 /** The submit button of a form that cannot be queued. Offline it is disabled and says why. */
 export function OnlineFormFooter({
   submitLabel,
-  errorMessage,
+  errors,
   isSubmitting,
   onSubmit,
   children,
 }: OnlineFormFooterProps): ReactNode {
+  const {t} = useTranslation();
   const isOnline = useIsOnline();
+  const {root: rootError, ...fieldErrors} = errors;
+  // An invalid field can be scrolled out of view, and a picker cannot take the focus.
+  const errorMessage =
+    Object.keys(fieldErrors).length > 0
+      ? t('form.checkFields')
+      : rootError?.message;
   return (
     <ScreenFooter>
       {isOnline && <Banner tone="danger" message={errorMessage} />}

@@ -1,5 +1,4 @@
 import {zodResolver} from '@hookform/resolvers/zod';
-import {format} from 'date-fns/format';
 import {t} from 'i18next';
 import {useForm, type UseFormReturn} from 'react-hook-form';
 import {z} from 'zod';
@@ -11,31 +10,29 @@ import type {
 } from '../../services/api/generated';
 import {zResultInput} from '../../services/api/generated/zod.gen';
 import {getProblem} from '../../services/api/problem';
+import {joinInstant, splitInstant} from '../../services/arrivalTime';
 import {isClockTime} from '../../utils/clockTimeInput';
-import {convertToWallClock} from '../../utils/localDateTime';
-import {getRaceOffset} from '../../utils/raceOffset';
+import {
+  createDecimalSchema,
+  createIntegerSchema,
+} from '../../utils/numberSchemas';
 import {setFormError, setFormProblem} from '../forms/formErrors';
 
-const optionalNumberSchema = z
-  .string()
-  .trim()
-  .transform((text): number | null | undefined =>
-    text === '' ? undefined : Number(text.replace(',', '.')),
-  );
+const {shape} = zResultInput;
 
 const flightSchema = z.object({
-  /** yyyy-MM-dd in the race's time. */
+  /** yyyy-MM-dd in the race's time. Empty while a new arrival's day is inferred from its time. */
   day: z.string(),
   time: z
     .string()
     .refine(isClockTime, {error: () => t('arrivals.invalidTime')}),
-  distanceM: optionalNumberSchema.pipe(zResultInput.shape.distanceM),
+  distanceM: createDecimalSchema(shape.distanceM.unwrap().unwrap()),
 });
 
 const formSchema = z.object({
-  ringNumber: z.string().trim().pipe(zResultInput.shape.ringNumber),
-  ownerName: z.string().trim().pipe(zResultInput.shape.ownerName),
-  rank: optionalNumberSchema.pipe(zResultInput.shape.rank),
+  ringNumber: z.string().trim().pipe(shape.ringNumber),
+  ownerName: z.string().trim().pipe(shape.ownerName),
+  rank: createIntegerSchema(shape.rank.unwrap().unwrap()),
   ...flightSchema.shape,
 });
 
@@ -43,27 +40,14 @@ type ArrivalValues = z.input<typeof formSchema>;
 type ArrivalOutput = z.output<typeof formSchema>;
 export type ArrivalForm = UseFormReturn<ArrivalValues, unknown, ArrivalOutput>;
 
-export function splitInstant(
-  instant: string | number,
-  race: Race,
-): Pick<ArrivalValues, 'day' | 'time'> {
-  const wallClock = convertToWallClock(instant, getRaceOffset(race, instant));
-  return {
-    day: format(wallClock, 'yyyy-MM-dd'),
-    time: format(wallClock, 'HH:mm:ss.SSS').replace('.000', ''),
-  };
-}
-
-export function createEmptyValues(day: string): ArrivalValues {
-  return {
-    ringNumber: '',
-    ownerName: '',
-    day,
-    time: '',
-    rank: '',
-    distanceM: '',
-  };
-}
+export const EMPTY_ARRIVAL_VALUES: ArrivalValues = {
+  ringNumber: '',
+  ownerName: '',
+  day: '',
+  time: '',
+  rank: '',
+  distanceM: '',
+};
 
 function convertToValues(result: ResultEntry, race: Race): ArrivalValues {
   return {
@@ -75,11 +59,10 @@ function convertToValues(result: ResultEntry, race: Race): ArrivalValues {
   };
 }
 
-/** The form starts empty, on the release day. */
-export function useNewArrivalForm(race: Race): ArrivalForm {
+export function useNewArrivalForm(): ArrivalForm {
   return useForm({
     resolver: zodResolver(formSchema),
-    defaultValues: createEmptyValues(splitInstant(race.releaseAt, race).day),
+    defaultValues: EMPTY_ARRIVAL_VALUES,
   });
 }
 
@@ -95,12 +78,6 @@ export function useStoredArrivalForm(
   });
 }
 
-/** A time that an offset change repeats is read as its first occurrence. */
-function joinInstant(day: string, time: string, race: Race): string {
-  const localTime = `${day}T${time}`;
-  return localTime + getRaceOffset(race, localTime + race.utcOffset);
-}
-
 export function convertToResultInput(
   {day, time, ...fields}: ArrivalOutput,
   race: Race,
@@ -114,12 +91,13 @@ export function parseFlight(
   race: Race,
 ): PreviewArrivalData['query'] | undefined {
   const {data} = flightSchema.safeParse(values);
-  return (
-    data && {
-      arrivalAt: joinInstant(data.day, data.time, race),
-      distanceM: data.distanceM ?? undefined,
-    }
-  );
+  if (!data?.day) {
+    return undefined;
+  }
+  return {
+    arrivalAt: joinInstant(data.day, data.time, race),
+    distanceM: data.distanceM ?? undefined,
+  };
 }
 
 /** Shows a failed request beside the field that the server names. */

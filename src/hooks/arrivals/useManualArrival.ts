@@ -1,5 +1,6 @@
 import {t} from 'i18next';
 import {useState} from 'react';
+import {useWatch} from 'react-hook-form';
 import type {
   Race,
   ResultEntry,
@@ -7,10 +8,12 @@ import type {
   SavedResults,
 } from '../../services/api/generated';
 import {getProblem} from '../../services/api/problem';
+import {inferArrivalDay, splitInstant} from '../../services/arrivalTime';
 import {requestConfirmation} from '../../store/confirmationStore';
+import {useCurrentTimeMs} from '../device/useCurrentTimeMs';
 import {
   convertToResultInput,
-  createEmptyValues,
+  EMPTY_ARRIVAL_VALUES,
   setArrivalError,
   useNewArrivalForm,
   type ArrivalForm,
@@ -19,14 +22,22 @@ import {useAddResults} from './useResultMutations';
 
 interface ManualArrival {
   form: ArrivalForm;
+  /** The chosen or the inferred day. Undefined until the organizer chooses one that cannot be inferred. */
+  day: string | undefined;
   lastResult: ResultEntry | undefined;
   isSaving: boolean;
-  /** Saves the form, then empties it for the next pigeon of the same day. */
+  /** Saves the form, then empties it for the next pigeon. */
   addArrival: () => Promise<void>;
 }
 
 export function useManualArrival(race: Race): ManualArrival {
-  const form = useNewArrivalForm(race);
+  const form = useNewArrivalForm();
+  const nowMs = useCurrentTimeMs();
+  const [chosenDay, time] = useWatch({
+    control: form.control,
+    name: ['day', 'time'],
+  });
+  const day = chosenDay || inferArrivalDay(time, race, nowMs);
   const addMutation = useAddResults();
   const [lastResult, setLastResult] = useState<ResultEntry>();
 
@@ -54,18 +65,31 @@ export function useManualArrival(race: Race): ManualArrival {
       : undefined;
   }
 
+  /** Keeps the chosen day, except today in a live race: that one is inferred, so it is still right after midnight. */
+  function resetForm(): void {
+    const isInferable =
+      race.status === 'live' && chosenDay === splitInstant(nowMs, race).day;
+    form.reset({...EMPTY_ARRIVAL_VALUES, day: isInferable ? '' : chosenDay});
+  }
+
   const addArrival = form.handleSubmit(async values => {
+    if (!day) {
+      form.setError('day', {message: t('errors.required')});
+      return;
+    }
     try {
-      const savedResults = await saveRow(convertToResultInput(values, race));
+      const savedResults = await saveRow(
+        convertToResultInput({...values, day}, race),
+      );
       if (savedResults) {
         setLastResult(savedResults.items[0]);
         form.setFocus('ringNumber');
-        form.reset(createEmptyValues(values.day));
+        resetForm();
       }
     } catch (error) {
       setArrivalError(form, error);
     }
   });
 
-  return {form, lastResult, isSaving: addMutation.isPending, addArrival};
+  return {form, day, lastResult, isSaving: addMutation.isPending, addArrival};
 }

@@ -17,6 +17,7 @@ import {
   updateRaceMutation,
 } from '../../services/api/generated/@tanstack/react-query.gen';
 import {invalidateOperations, queryClient} from '../../services/queryClient';
+import {showErrorToast} from '../../services/toast';
 import {refreshRaceResults} from '../arrivals/refreshRaceResults';
 
 function refreshRaceLists(): void {
@@ -78,5 +79,9 @@ export function useDeleteRace(): UseMutationResult<
   Error,
   Options<DeleteRaceData>
 > {
-  return useMutation({...deleteRaceMutation(), onSuccess: refreshRaceLists});
+  return useMutation({
+    ...deleteRaceMutation(),
+    onSuccess: refreshRaceLists,
+    onError: showErrorToast,
+  });
 }

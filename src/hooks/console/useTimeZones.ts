@@ -9,3 +9,13 @@ export function useTimeZones(): UseQueryResult<TimeZone[]> {
     staleTime: Infinity,
   });
 }
+
+/** Returns "China Standard Time" for Asia/Shanghai, or `timeZone` itself until the names have loaded. */
+export function useTimeZoneLabel(
+  timeZone: string | undefined,
+): string | undefined {
+  const {data: timeZones} = useTimeZones();
+  return (
+    timeZones?.find(({name}) => name === timeZone)?.displayName ?? timeZone
+  );
+}

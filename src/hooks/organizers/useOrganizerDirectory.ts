@@ -19,7 +19,6 @@ import {CURSOR_PAGING, selectItems} from '../../services/api/paging';
 import {useIsOnline} from '../device/useIsOnline';
 
 export interface DirectoryFilter {
-  search: string;
   type: OrganizerType | undefined;
   provinces: string[];
 }
@@ -40,15 +39,14 @@ function selectDirectory(data: {pages: ListOrganizersResponse[]}): Directory {
   };
 }
 
-export function useOrganizerDirectory({
-  search,
-  type,
-  provinces,
-}: DirectoryFilter): UseInfiniteQueryResult<Directory> {
+export function useOrganizerDirectory(
+  search: string,
+  {type, provinces}: DirectoryFilter,
+): UseInfiniteQueryResult<Directory> {
   const isOnline = useIsOnline();
   return useInfiniteQuery({
     ...listOrganizersInfiniteOptions({
-      query: {search: search.trim() || undefined, type, province: provinces},
+      query: {search: search || undefined, type, province: provinces},
     }),
     ...CURSOR_PAGING,
     select: selectDirectory,

@@ -1,9 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import Edit2 from 'iconsax-react-nativejs/dist/esm/Edit2';
-import type {ReactNode} from 'react';
+import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ImportCard} from '../../components/arrivals/ImportCard';
-import {ManualArrivalCard} from '../../components/arrivals/ManualArrivalCard';
 import {IconButton} from '../../components/buttons/IconButton';
 import {QueryFallback} from '../../components/feedback/QueryFallback';
 import {Screen} from '../../components/layout/Screen';
@@ -14,17 +12,30 @@ import {useLiveRace} from '../../hooks/races/useLiveRace';
 import type {Race} from '../../services/api/generated';
 import {NotFoundScreen} from '../notFound/NotFoundScreen';
 import type {ScreenProps} from '../screenProps';
+import {ImportCard} from './components/ImportCard';
+import {PostponeCard} from './components/PostponeCard';
+import {PostponeSheet} from './components/PostponeSheet';
 import {RaceActions} from './components/RaceActions';
 import {RaceLinks} from './components/RaceLinks';
 import {RaceStatusCard, RaceStatusSkeleton} from './components/RaceStatusCard';
 import {ReleaseCard} from './components/ReleaseCard';
+import {ManualArrivalCard} from './manualArrival/ManualArrivalCard';
 
 /** Orders the cards by what the organizer does next in the race's status. */
-function RaceCards({race}: {race: Race}): ReactNode {
+function RaceCards({
+  race,
+  onPostpone,
+}: {
+  race: Race;
+  onPostpone: () => void;
+}): ReactNode {
   if (race.status === 'live' || race.status === 'finished') {
     return (
       <>
         <RaceStatusCard race={race} />
+        {race.status === 'live' && race.arrivalCount === 0 && (
+          <PostponeCard onPostpone={onPostpone} />
+        )}
         <ImportCard race={race} target="results" />
         <ManualArrivalCard race={race} />
         <RaceLinks race={race} />
@@ -53,6 +64,7 @@ export function ConsoleRaceScreen({
   const {raceId} = route.params;
   const organizerId = useApprovedOrganizerId();
   const query = useLiveRace(raceId);
+  const [isPostponing, setIsPostponing] = useState(false);
   const race = query.data;
   if (race && race.organizerId !== organizerId) {
     return <NotFoundScreen />;
@@ -75,12 +87,21 @@ export function ConsoleRaceScreen({
       }>
       <ScrollContent onRefresh={() => query.refetch()}>
         {race ? (
-          <RaceCards race={race} />
+          <RaceCards race={race} onPostpone={() => setIsPostponing(true)} />
         ) : (
           <QueryFallback query={query} skeleton={<RaceStatusSkeleton />} />
         )}
       </ScrollContent>
-      {race && <RaceActions race={race} />}
+      {race && (
+        <>
+          <RaceActions race={race} onPostpone={() => setIsPostponing(true)} />
+          <PostponeSheet
+            race={race}
+            isOpen={isPostponing}
+            onClose={() => setIsPostponing(false)}
+          />
+        </>
+      )}
     </Screen>
   );
 }

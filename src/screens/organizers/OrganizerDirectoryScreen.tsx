@@ -2,9 +2,9 @@ import {useNavigation} from '@react-navigation/native';
 import type {FlashListRef} from '@shopify/flash-list';
 import {useEffect, useRef, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useDebounce} from 'use-debounce';
 import {EmptyState} from '../../components/feedback/EmptyState';
 import {RowSkeleton} from '../../components/feedback/Skeleton';
+import {SearchField} from '../../components/forms/SearchField';
 import {SearchGlyph} from '../../components/icons/glyphs';
 import {QueryList} from '../../components/layout/QueryList';
 import {Screen} from '../../components/layout/Screen';
@@ -13,23 +13,22 @@ import {
   useOrganizerDirectory,
   type DirectoryFilter,
 } from '../../hooks/organizers/useOrganizerDirectory';
+import {useSearchText} from '../../hooks/results/useSearchText';
 import type {Organizer} from '../../services/api/generated';
+import {zListOrganizersQuery} from '../../services/api/generated/zod.gen';
 import {DirectoryFilters} from './components/DirectoryFilters';
 import {OrganizerListRow} from './components/OrganizerListRow';
 
-const SEARCH_DEBOUNCE_MS = 250;
-const EMPTY_FILTER: DirectoryFilter = {
-  search: '',
-  type: undefined,
-  provinces: [],
-};
+const MAX_SEARCH_LENGTH =
+  zListOrganizersQuery.shape.search.unwrap().maxLength ?? undefined;
+const EMPTY_FILTER: DirectoryFilter = {type: undefined, provinces: []};
 
 export function OrganizerDirectoryScreen(): ReactNode {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const [filter, setFilter] = useState(EMPTY_FILTER);
-  const [search] = useDebounce(filter.search, SEARCH_DEBOUNCE_MS);
-  const query = useOrganizerDirectory({...filter, search});
+  const {searchText, setSearchText, search} = useSearchText();
+  const query = useOrganizerDirectory(search, filter);
   const organizers = query.data?.organizers;
   const isFiltered =
     search !== '' || filter.type !== undefined || filter.provinces.length > 0;
@@ -37,7 +36,12 @@ export function OrganizerDirectoryScreen(): ReactNode {
 
   useEffect(() => {
     listRef.current?.scrollToOffset({offset: 0, animated: false});
-  }, [filter]);
+  }, [search, filter]);
+
+  function clearFilters(): void {
+    setSearchText('');
+    setFilter(EMPTY_FILTER);
+  }
 
   const emptyState =
     isFiltered || query.isPlaceholderData ? (
@@ -47,7 +51,7 @@ export function OrganizerDirectoryScreen(): ReactNode {
         message={t('organizers.noMatchMessage')}
         action={{
           label: t('organizers.clearFilters'),
-          onPress: () => setFilter(EMPTY_FILTER),
+          onPress: clearFilters,
         }}
       />
     ) : (
@@ -63,6 +67,13 @@ export function OrganizerDirectoryScreen(): ReactNode {
 
   return (
     <Screen header={<StackHeader title={t('organizers.title')} />}>
+      <SearchField
+        placeholder={t('organizers.search')}
+        value={searchText}
+        maxLength={MAX_SEARCH_LENGTH}
+        onChangeText={setSearchText}
+        className="mx-4"
+      />
       <DirectoryFilters
         filter={filter}
         totalCount={query.data?.totalCount}

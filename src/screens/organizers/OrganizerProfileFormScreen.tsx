@@ -20,7 +20,7 @@ export function OrganizerProfileFormScreen(): ReactNode {
   const {mutateAsync: saveProfile} = useSaveOrganizer('profile');
 
   function handleSaved(): void {
-    showToast({message: t('organizerForm.saved'), tone: 'success'});
+    showToast({message: t('organizerForm.saved')});
     navigation.goBack();
   }
 

@@ -25,11 +25,9 @@ function ProfileCard({organizer}: {organizer: Organizer}): ReactNode {
     <TouchableCard
       className="flex-row items-center gap-3 p-4"
       onPress={() => navigation.navigate('OrganizerDetail', {organizerId: id})}>
-      <OrganizerLogo name={name} logo={logoUrl} size={64} />
+      <OrganizerLogo name={name} logo={logoUrl} size={56} />
       <View className="flex-1">
-        <AppText variant="titleSmall" numberOfLines={2}>
-          {name}
-        </AppText>
+        <AppText variant="titleSmall">{name}</AppText>
         <AppText variant="label" color="textSecondary">
           {formatCityAndProvince(city, province)}
         </AppText>

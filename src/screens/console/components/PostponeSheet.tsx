@@ -12,6 +12,7 @@ import {DateTimeField} from '../../../components/forms/DateTimeField';
 import {ModalSheet} from '../../../components/sheets/ModalSheet';
 import {fetchRaceDefaults} from '../../../hooks/console/useRaceDefaults';
 import {usePostponeRace} from '../../../hooks/console/useRaceMutations';
+import {useTimeZoneLabel} from '../../../hooks/console/useTimeZones';
 import {useCurrentTimeMs} from '../../../hooks/device/useCurrentTimeMs';
 import {setFormError} from '../../../hooks/forms/formErrors';
 import type {Race} from '../../../services/api/generated';
@@ -52,6 +53,7 @@ function PostponeForm({race, onClose}: PostponeFormProps): ReactNode {
   const {t} = useTranslation();
   const nowMs = useCurrentTimeMs();
   const {mutateAsync} = usePostponeRace();
+  const timeZoneLabel = useTimeZoneLabel(race.timeZone);
   const presets = listPresets(race, nowMs);
   const form = useForm({
     defaultValues: {
@@ -76,7 +78,7 @@ function PostponeForm({race, onClose}: PostponeFormProps): ReactNode {
         path: {id: race.id},
         body: {releaseAt: convertToInstant(releaseAt, utcOffset)},
       });
-      showToast({message: t('console.postpone.done'), tone: 'success'});
+      showToast({message: t('console.postpone.done')});
       onClose();
     } catch (error) {
       setFormError(form, error);
@@ -95,7 +97,7 @@ function PostponeForm({race, onClose}: PostponeFormProps): ReactNode {
       <Card className="gap-3 p-4">
         <DateTimeField
           label={t('console.postpone.releaseAt')}
-          hint={t('raceForm.localTimeHint', {timeZone: race.timeZone})}
+          hint={timeZoneLabel}
           value={field.value}
           onChange={field.onChange}
           errorMessage={fieldState.error?.message}

@@ -1,5 +1,5 @@
 import Clock from 'iconsax-react-nativejs/dist/esm/Clock';
-import {useState, type ReactNode} from 'react';
+import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Button} from '../../../components/buttons/Button';
@@ -8,31 +8,26 @@ import {ConnectionRequiredBanner} from '../../../components/organizers/Connectio
 import {useIsOnline} from '../../../hooks/device/useIsOnline';
 import {useKeyboardHeight} from '../../../hooks/device/useKeyboardHeight';
 import type {Race} from '../../../services/api/generated';
-import {PostponeSheet} from './PostponeSheet';
 import {DeleteDraftButton, TransitionButton} from './raceActionButtons';
 
-function ActionFooter({
-  race,
-  onPostpone,
-}: {
+interface RaceActionsProps {
   race: Race;
   onPostpone: () => void;
-}): ReactNode {
+}
+
+export function RaceActions({race, onPostpone}: RaceActionsProps): ReactNode {
   const {t} = useTranslation();
   const isOnline = useIsOnline();
+  // Above the keyboard the buttons would be pressed by accident while arrivals are typed.
+  const isKeyboardVisible = useKeyboardHeight() > 0;
   const {status} = race;
-  const postponeProps = {
-    label: t('console.postpone.label'),
-    icon: Clock,
-    isDisabled: !isOnline,
-    onPress: onPostpone,
-  };
+  if (isKeyboardVisible || status === 'finished' || status === 'cancelled') {
+    return null;
+  }
   return (
     <ScreenFooter>
-      <ConnectionRequiredBanner />
-      {status === 'live' && race.arrivalCount === 0 && (
-        <Button {...postponeProps} variant="raised" size="small" />
-      )}
+      {/* A live race has this banner in its arrival form. */}
+      {status !== 'live' && <ConnectionRequiredBanner />}
       <View className="flex-row gap-2">
         {status === 'draft' ? (
           <DeleteDraftButton race={race} />
@@ -43,33 +38,19 @@ function ActionFooter({
           <TransitionButton race={race} transition="publish" />
         )}
         {status === 'upcoming' && (
-          <Button {...postponeProps} size="medium" className="shrink grow" />
+          <Button
+            label={t('console.postpone.label')}
+            icon={Clock}
+            isDisabled={!isOnline}
+            size="medium"
+            className="shrink grow"
+            onPress={onPostpone}
+          />
         )}
         {status === 'live' && (
           <TransitionButton race={race} transition="finish" />
         )}
       </View>
     </ScreenFooter>
-  );
-}
-
-export function RaceActions({race}: {race: Race}): ReactNode {
-  // Above the keyboard the buttons would be pressed by accident while arrivals are typed.
-  const isKeyboardVisible = useKeyboardHeight() > 0;
-  const [isPostponing, setIsPostponing] = useState(false);
-  if (race.status === 'finished' || race.status === 'cancelled') {
-    return null;
-  }
-  return (
-    <>
-      {!isKeyboardVisible && (
-        <ActionFooter race={race} onPostpone={() => setIsPostponing(true)} />
-      )}
-      <PostponeSheet
-        race={race}
-        isOpen={isPostponing}
-        onClose={() => setIsPostponing(false)}
-      />
-    </>
   );
 }

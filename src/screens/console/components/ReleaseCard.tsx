@@ -21,13 +21,13 @@ function DetailRow({
 }): ReactNode {
   return (
     value !== null && (
-      <View
-        accessible
-        className="flex-row flex-wrap items-center justify-between gap-x-3">
+      <View accessible className="flex-row flex-wrap items-center gap-x-3">
         <AppText variant="label" color="textSecondary">
           {label}
         </AppText>
-        <AppText variant="bodyStrong">{value}</AppText>
+        <AppText variant="bodyStrong" className="grow text-right">
+          {value}
+        </AppText>
       </View>
     )
   );

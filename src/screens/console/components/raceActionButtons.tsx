@@ -51,7 +51,7 @@ export function TransitionButton({
     });
     if (isConfirmed) {
       await mutateAsync({path: {id: race.id}, body: {status}});
-      showToast({message: t(`console.${transition}.done`), tone: 'success'});
+      showToast({message: t(`console.${transition}.done`)});
     }
   }
 
@@ -72,7 +72,12 @@ export function TransitionButton({
 export function DeleteDraftButton({race}: {race: Race}): ReactNode {
   const navigation = useNavigation();
   const isOnline = useIsOnline();
-  const {mutateAsync, isPending} = useDeleteRace();
+  const {mutate, isPending} = useDeleteRace();
+
+  function handleDeleted(): void {
+    showToast({message: t('console.delete.done')});
+    navigation.goBack();
+  }
 
   async function deleteDraft(): Promise<void> {
     const isConfirmed = await requestConfirmation({
@@ -82,9 +87,7 @@ export function DeleteDraftButton({race}: {race: Race}): ReactNode {
       isDestructive: true,
     });
     if (isConfirmed) {
-      await mutateAsync({path: {id: race.id}});
-      showToast({message: t('console.delete.done'), tone: 'success'});
-      navigation.goBack();
+      mutate({path: {id: race.id}}, {onSuccess: handleDeleted});
     }
   }
 
@@ -96,7 +99,7 @@ export function DeleteDraftButton({race}: {race: Race}): ReactNode {
       isLoading={isPending}
       size="medium"
       className="shrink grow"
-      onPress={() => void deleteDraft().catch(showErrorToast)}
+      onPress={() => void deleteDraft()}
     />
   );
 }

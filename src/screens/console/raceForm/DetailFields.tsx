@@ -29,13 +29,6 @@ export function DetailFields({
         value={kind.value}
         onChange={kind.onChange}
       />
-      <FormTextField
-        control={control}
-        name="releaseSiteName"
-        label={t('raceForm.releaseSiteName')}
-        placeholder={t('form.optional')}
-        autoCapitalize="words"
-      />
       <View className="flex-row gap-2">
         {!hasEntryList && (
           <FormTextField

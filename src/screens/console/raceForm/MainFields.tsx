@@ -6,16 +6,17 @@ import {DateTimeField} from '../../../components/forms/DateTimeField';
 import {FormTextField} from '../../../components/forms/FormTextField';
 import {PointField} from '../../../components/forms/PointField';
 import {useApprovedOrganizerId} from '../../../hooks/account/useUserId';
+import {useTimeZoneLabel} from '../../../hooks/console/useTimeZones';
 import {useCurrentTimeMs} from '../../../hooks/device/useCurrentTimeMs';
 import type {RaceDefaults} from '../../../services/api/generated';
-import {convertToLocalDateTime} from '../../../utils/localDateTime';
+import {convertToLocalDateTime, shiftDay} from '../../../utils/localDateTime';
 import {LinePreview} from './LinePreview';
 import type {RaceFormControl} from './raceFormSchema';
-import {suggestDateTime} from './suggestDateTime';
 import {VenueButton} from './VenueButton';
 
 export const MAIN_FIELD_NAMES = [
   'name',
+  'releaseSiteName',
   'releasePoint',
   'releaseAt',
   'loftPoint',
@@ -29,6 +30,7 @@ interface MainFieldsProps {
 export function MainFields({control, defaults}: MainFieldsProps): ReactNode {
   const {t} = useTranslation();
   const organizerId = useApprovedOrganizerId();
+  const timeZoneLabel = useTimeZoneLabel(defaults?.timeZone);
   const now = convertToLocalDateTime(useCurrentTimeMs());
   const releasePoint = useController({control, name: 'releasePoint'});
   const releaseAt = useController({control, name: 'releaseAt'});
@@ -44,6 +46,13 @@ export function MainFields({control, defaults}: MainFieldsProps): ReactNode {
         placeholder={t('raceForm.namePlaceholder')}
         autoCapitalize="words"
       />
+      <FormTextField
+        control={control}
+        name="releaseSiteName"
+        label={t('raceForm.releaseSiteName')}
+        placeholder={t('form.optional')}
+        autoCapitalize="words"
+      />
       <PointField
         purpose="release"
         value={start}
@@ -52,13 +61,9 @@ export function MainFields({control, defaults}: MainFieldsProps): ReactNode {
       />
       <DateTimeField
         label={t('raceForm.releaseAt')}
-        hint={
-          defaults
-            ? t('raceForm.localTimeHint', {timeZone: defaults.timeZone})
-            : t('raceForm.loftTimeHint')
-        }
+        hint={timeZoneLabel ?? t('raceForm.loftTimeHint')}
         value={releaseAt.field.value}
-        suggestedValue={suggestDateTime(now, 1, '07:00')}
+        suggestedValue={`${shiftDay(now, 1)}T07:00`}
         onChange={releaseAt.field.onChange}
         errorMessage={releaseAt.fieldState.error?.message}
       />

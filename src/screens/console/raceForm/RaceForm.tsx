@@ -22,8 +22,9 @@ export function RaceForm({race, firstGroup}: RaceFormProps): ReactNode {
   const {t} = useTranslation();
   const {form, defaults, submitForm} = useRaceForm(race);
   const {control, formState} = form;
-  const {root: rootError, ...fieldErrors} = formState.errors;
-  const invalidFieldNames = Object.keys(fieldErrors);
+  const hasErrorUnderMore = Object.keys(formState.errors).some(
+    name => name !== 'root' && !MAIN_FIELD_NAMES.includes(name),
+  );
   const speedFields = <SpeedFields control={control} defaults={defaults} />;
   return (
     <>
@@ -33,10 +34,7 @@ export function RaceForm({race, firstGroup}: RaceFormProps): ReactNode {
         )}
         {firstGroup === 'speed' && speedFields}
         <MainFields control={control} defaults={defaults} />
-        <MoreSection
-          hasError={invalidFieldNames.some(
-            name => !MAIN_FIELD_NAMES.includes(name),
-          )}>
+        <MoreSection hasError={hasErrorUnderMore}>
           <DetailFields
             control={control}
             hasEntryList={race?.hasEntryList ?? false}
@@ -47,11 +45,7 @@ export function RaceForm({race, firstGroup}: RaceFormProps): ReactNode {
       </ScrollContent>
       <OnlineFormFooter
         submitLabel={t(race ? 'raceForm.saveChanges' : 'raceForm.saveDraft')}
-        errorMessage={
-          invalidFieldNames.length > 0
-            ? t('form.checkFields')
-            : rootError?.message
-        }
+        errors={formState.errors}
         isSubmitting={formState.isSubmitting}
         onSubmit={() => void submitForm()}
       />

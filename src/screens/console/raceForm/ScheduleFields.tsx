@@ -3,9 +3,9 @@ import {Controller, useController, useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {DateTimeField} from '../../../components/forms/DateTimeField';
 import type {RaceDefaults} from '../../../services/api/generated';
+import {shiftDay} from '../../../utils/localDateTime';
 import {FieldGroup} from './FieldGroup';
 import type {RaceFormControl} from './raceFormSchema';
-import {suggestDateTime} from './suggestDateTime';
 import {TimeZoneField} from './TimeZoneField';
 
 /** `dayOffset` and `time` position the picker relative to the release day. */
@@ -39,7 +39,7 @@ export function ScheduleFields({
               value={field.value}
               suggestedValue={
                 releaseAt
-                  ? suggestDateTime(releaseAt, dayOffset, time)
+                  ? `${shiftDay(releaseAt, dayOffset)}T${time}`
                   : undefined
               }
               onChange={field.onChange}

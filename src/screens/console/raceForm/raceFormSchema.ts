@@ -4,6 +4,10 @@ import {z} from 'zod';
 import {zRaceInput, zRaceKind} from '../../../services/api/generated/zod.gen';
 import {computeDistanceM, type GeoPoint} from '../../../utils/greatCircle';
 import {formatKilometers} from '../../../utils/numberFormat';
+import {
+  createDecimalSchema,
+  createIntegerSchema,
+} from '../../../utils/numberSchemas';
 
 const MIN_DISTANCE_M = 1000;
 /** A larger ratio between the official and the haversine distance indicates a wrong unit or a typing error. */
@@ -19,23 +23,6 @@ function createSelectionSchema<Value>(): z.ZodType<Value, Value | null> {
     .pipe(z.custom<Value>(value => value !== null));
 }
 
-/** Parses typed digits, full-width ones and a decimal comma included. An empty field gives null. */
-function createNumberSchema(
-  pattern: RegExp,
-  rangeSchema: z.ZodType<number, number>,
-): z.ZodType<number | null, string> {
-  return z
-    .string()
-    .normalize('NFKC')
-    .trim()
-    .regex(pattern)
-    .transform(text => (text === '' ? null : Number(text.replace(',', '.'))))
-    .pipe(rangeSchema.nullable());
-}
-
-const INTEGER_PATTERN = /^\d*$/;
-const DECIMAL_PATTERN = /^(\d+([.,]\d{0,3})?)?$/;
-
 export const raceFormSchema = z
   .object({
     name: z.string().trim().pipe(shape.name),
@@ -44,23 +31,14 @@ export const raceFormSchema = z
     loftPoint: createSelectionSchema<GeoPoint>(),
     kind: zRaceKind,
     releaseSiteName: shape.releaseSiteName.unwrap().unwrap().trim(),
-    entryCount: createNumberSchema(
-      INTEGER_PATTERN,
-      shape.entryCount.unwrap().unwrap(),
-    ),
-    prizeCount: createNumberSchema(
-      INTEGER_PATTERN,
-      shape.prizeCount.unwrap().unwrap(),
-    ),
+    entryCount: createIntegerSchema(shape.entryCount.unwrap().unwrap()),
+    prizeCount: createIntegerSchema(shape.prizeCount.unwrap().unwrap()),
     basketingAt: z.string().nullable(),
     closingAt: z.string().nullable(),
     /** Null selects the server's proposal, here and for the two neutralization times. */
     timeZone: z.string().nullable(),
-    officialDistanceKm: createNumberSchema(DECIMAL_PATTERN, z.number()),
-    releaseSeconds: createNumberSchema(
-      DECIMAL_PATTERN,
-      z.number().max(MAX_SECONDS),
-    ),
+    officialDistanceKm: createDecimalSchema(z.number()),
+    releaseSeconds: createDecimalSchema(z.number().max(MAX_SECONDS)),
     speedDecimalCount: z.int(),
     hasNeutralization: z.boolean(),
     neutralizationStartTime: z.string().nullable(),

@@ -60,7 +60,7 @@ export function useRaceForm(race: Race | undefined): RaceFormState {
   async function saveRace(body: RaceInput): Promise<void> {
     if (race) {
       await updateMutation.mutateAsync({path: {id: race.id}, body});
-      showToast({message: t('raceForm.saved'), tone: 'success'});
+      showToast({message: t('raceForm.saved')});
       closeForm();
     } else {
       const draft = await createMutation.mutateAsync({body});

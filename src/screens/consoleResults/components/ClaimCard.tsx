@@ -1,10 +1,7 @@
 import UserTick from 'iconsax-react-nativejs/dist/esm/UserTick';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {AppText} from '../../../components/base/AppText';
-import {Card} from '../../../components/base/Card';
-import {Button} from '../../../components/buttons/Button';
-import {IconCircle} from '../../../components/icons/IconCircle';
+import {ActionCard} from '../../../components/organizers/ActionCard';
 import {useReleaseFancierClaim} from '../../../hooks/arrivals/useResultMutations';
 import {showErrorToast, showToast} from '../../../services/toast';
 import {requestConfirmation} from '../../../store/confirmationStore';
@@ -33,19 +30,17 @@ export function ClaimCard({
   }
 
   return (
-    <Card className="flex-row items-center gap-2.5 px-3.5 py-2.5">
-      <IconCircle icon={UserTick} tone="positive" size={44} />
-      <AppText variant="bodyMedium" className="flex-1">
-        {t('consoleResults.claimedByFancier')}
-      </AppText>
-      <Button
-        label={t('consoleResults.release')}
-        variant="outline"
-        size="small"
-        isDisabled={isDisabled}
-        isLoading={releaseMutation.isPending}
-        onPress={() => void releaseClaim().catch(showErrorToast)}
-      />
-    </Card>
+    <ActionCard
+      icon={UserTick}
+      tone="positive"
+      title={t('consoleResults.claimed')}
+      description={t('consoleResults.claimHint')}
+      action={{
+        label: t('consoleResults.release'),
+        isDisabled,
+        isLoading: releaseMutation.isPending,
+        onPress: () => void releaseClaim().catch(showErrorToast),
+      }}
+    />
   );
 }

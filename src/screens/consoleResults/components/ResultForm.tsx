@@ -1,10 +1,9 @@
 import Trash from 'iconsax-react-nativejs/dist/esm/Trash';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {
-  ArrivalFields,
-  OptionalArrivalFields,
-} from '../../../components/arrivals/ArrivalFields';
+import {ArrivalDayField} from '../../../components/arrivals/ArrivalDayField';
+import {ArrivalFields} from '../../../components/arrivals/ArrivalFields';
+import {DistanceAndRankFields} from '../../../components/arrivals/DistanceAndRankFields';
 import {ResultSummary} from '../../../components/arrivals/ResultSummary';
 import {AppText} from '../../../components/base/AppText';
 import {Card} from '../../../components/base/Card';
@@ -98,7 +97,8 @@ export function ResultForm({
             race={race}
             onSubmit={() => void saveResult()}
           />
-          <OptionalArrivalFields form={form} race={race} />
+          <ArrivalDayField form={form} race={race} />
+          <DistanceAndRankFields form={form} />
           {result.isSpeedPublished && (
             <AppText variant="labelSmall" color="textSecondary">
               {t('consoleResults.publishedSpeedHint')}
@@ -117,7 +117,7 @@ export function ResultForm({
       </ScrollContent>
       <OnlineFormFooter
         submitLabel={t('consoleResults.save')}
-        errorMessage={form.formState.errors.root?.message}
+        errors={form.formState.errors}
         isSubmitting={updateMutation.isPending}
         onSubmit={() => void saveResult()}
       />

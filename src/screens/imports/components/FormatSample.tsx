@@ -1,5 +1,4 @@
 import {clsx} from 'clsx';
-import {millisecondsInDay} from 'date-fns/constants';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, View} from 'react-native';
@@ -7,9 +6,10 @@ import {AppText} from '../../../components/base/AppText';
 import {Card} from '../../../components/base/Card';
 import {CheckGlyph} from '../../../components/icons/glyphs';
 import {IconCircle} from '../../../components/icons/IconCircle';
-import {splitInstant} from '../../../hooks/arrivals/arrivalForm';
 import {useIsNarrowScreen} from '../../../hooks/device/useIsNarrowScreen';
 import type {ImportColumn} from '../../../services/api/generated';
+import {splitInstant} from '../../../services/arrivalTime';
+import {shiftDay} from '../../../utils/localDateTime';
 import type {StepProps} from './stepProps';
 
 function SampleColumn({
@@ -50,10 +50,7 @@ export function FormatSample({
   const {t} = useTranslation();
   const isNarrowScreen = useIsNarrowScreen();
   const isResults = target === 'results';
-  const nextDay = splitInstant(
-    Date.parse(race.releaseAt) + millisecondsInDay,
-    race,
-  ).day;
+  const nextDay = shiftDay(splitInstant(race.releaseAt, race).day, 1);
   const notes = isResults
     ? [
         t('imports.notes.layout'),

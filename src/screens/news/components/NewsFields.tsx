@@ -1,5 +1,5 @@
 import type {ReactNode} from 'react';
-import {Controller, type Control} from 'react-hook-form';
+import {Controller, type UseFormReturn} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {Card} from '../../../components/base/Card';
 import {FormTextField} from '../../../components/forms/FormTextField';
@@ -11,11 +11,12 @@ import {NewsImagesField} from './NewsImagesField';
 const BODY_INPUT_STYLE = {minHeight: 240};
 
 export function NewsFields({
-  control,
+  form,
 }: {
-  control: Control<NewsDraft>;
+  form: UseFormReturn<NewsDraft>;
 }): ReactNode {
   const {t} = useTranslation();
+  const {control} = form;
   return (
     <>
       <Card className="gap-3 p-4">
@@ -46,13 +47,7 @@ export function NewsFields({
             />
           )}
         />
-        <Controller
-          control={control}
-          name="images"
-          render={({field}) => (
-            <NewsImagesField value={field.value} onChange={field.onChange} />
-          )}
-        />
+        <NewsImagesField form={form} />
       </Card>
     </>
   );

@@ -45,7 +45,6 @@ export function NewsForm({item}: {item?: NewsItem}): ReactNode {
         await saveDraft(draft);
         showToast({
           message: t(item ? 'newsEditor.saved' : 'newsEditor.published'),
-          tone: 'success',
         });
         closeForm();
       } catch (error) {
@@ -73,7 +72,7 @@ export function NewsForm({item}: {item?: NewsItem}): ReactNode {
           onChange={setMode}
         />
         {mode === 'write' ? (
-          <NewsFields control={form.control} />
+          <NewsFields form={form} />
         ) : (
           <NewsPreview control={form.control} />
         )}
@@ -83,7 +82,7 @@ export function NewsForm({item}: {item?: NewsItem}): ReactNode {
       </ScrollContent>
       <OnlineFormFooter
         submitLabel={t(item ? 'newsEditor.save' : 'newsEditor.publish')}
-        errorMessage={errors.root?.message}
+        errors={errors}
         isSubmitting={isSubmitting}
         onSubmit={() => void submitForm()}>
         {uploadFraction !== undefined && (

@@ -1,79 +1,53 @@
-import GalleryAdd from 'iconsax-react-nativejs/dist/esm/GalleryAdd';
 import {useState, type ReactNode} from 'react';
+import {useController, type UseFormReturn} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
-import {Touchable} from '../../../components/base/Touchable';
 import {FieldFrame} from '../../../components/forms/FieldFrame';
-import {CloseGlyph} from '../../../components/icons/glyphs';
-import {Icon} from '../../../components/icons/Icon';
-import {PhotoImage} from '../../../components/media/PhotoImage';
+import {PhotoTiles} from '../../../components/forms/PhotoTiles';
+import type {NewsDraft} from '../../../hooks/news/useSaveNewsItem';
 import {pickPhotos} from '../../../services/photoPicker';
-import type {Photo} from '../../../services/photos';
 import {MAX_NEWS_IMAGE_COUNT} from '../newsForm';
 
-interface NewsImagesFieldProps {
-  value: Photo[];
-  onChange: (images: Photo[]) => void;
-}
-
 export function NewsImagesField({
-  value,
-  onChange,
-}: NewsImagesFieldProps): ReactNode {
+  form,
+}: {
+  form: UseFormReturn<NewsDraft>;
+}): ReactNode {
   const {t} = useTranslation();
+  const {field} = useController({control: form.control, name: 'images'});
   const [errorMessage, setErrorMessage] = useState<string>();
-  const remainingCount = MAX_NEWS_IMAGE_COUNT - value.length;
+  const images = field.value;
+  const remainingCount = MAX_NEWS_IMAGE_COUNT - images.length;
 
   async function addImages(): Promise<void> {
     const selection = await pickPhotos(remainingCount);
+    // The images can change while the picker is processing its selection.
+    const allImages = [...form.getValues('images'), ...selection.photos];
     setErrorMessage(
-      selection.photos.length > remainingCount
+      allImages.length > MAX_NEWS_IMAGE_COUNT
         ? t('newsEditor.tooManyImages', {limit: MAX_NEWS_IMAGE_COUNT})
         : selection.errorMessage,
     );
-    onChange([...value, ...selection.photos.slice(0, remainingCount)]);
+    field.onChange(allImages.slice(0, MAX_NEWS_IMAGE_COUNT));
   }
 
   function removeImage(removedIndex: number): void {
     setErrorMessage(undefined);
-    onChange(value.filter((_, index) => index !== removedIndex));
+    field.onChange(images.filter((_, index) => index !== removedIndex));
   }
 
   return (
     <FieldFrame
       label={t('newsEditor.images', {
-        total: value.length,
+        total: images.length,
         limit: MAX_NEWS_IMAGE_COUNT,
       })}
       errorMessage={errorMessage}>
-      <View className="-m-1 flex-row flex-wrap">
-        {value.map((photo, index) => (
-          <View key={index} className="w-1/3 p-1">
-            <PhotoImage
-              photo={photo}
-              className="aspect-square w-full rounded-medium"
-            />
-            <Touchable
-              aria-label={t('newsEditor.removeImage', {number: index + 1})}
-              className="absolute right-0 top-0 h-11 w-11 items-center justify-center"
-              onPress={() => removeImage(index)}>
-              <View className="rounded-full bg-overlayTranslucent p-1">
-                <Icon icon={CloseGlyph} size={18} color="onOverlay" />
-              </View>
-            </Touchable>
-          </View>
-        ))}
-        {remainingCount > 0 && (
-          <View className="w-1/3 p-1">
-            <Touchable
-              aria-label={t('newsEditor.addImages')}
-              className="aspect-square w-full items-center justify-center rounded-medium border border-dashed border-borderControl"
-              onPress={() => void addImages()}>
-              <Icon icon={GalleryAdd} size={28} color="textAccent" />
-            </Touchable>
-          </View>
-        )}
-      </View>
+      <PhotoTiles
+        photos={images}
+        canAdd={remainingCount > 0}
+        onAdd={() => void addImages()}
+        onRemove={removeImage}
+      />
     </FieldFrame>
   );
 }

@@ -3,18 +3,12 @@ import {useTranslation} from 'react-i18next';
 import {ScrollView, View} from 'react-native';
 import {AppText} from '../../../components/base/AppText';
 import {FilterChip} from '../../../components/buttons/FilterChip';
-import {SearchField} from '../../../components/forms/SearchField';
 import type {DirectoryFilter} from '../../../hooks/organizers/useOrganizerDirectory';
-import {
-  zListOrganizersQuery,
-  zOrganizerType,
-} from '../../../services/api/generated/zod.gen';
+import {zOrganizerType} from '../../../services/api/generated/zod.gen';
 import {formatCount} from '../../../utils/numberFormat';
 import {ProvinceFilter} from './ProvinceFilter';
 
 const TYPE_OPTIONS = [undefined, ...zOrganizerType.options];
-const MAX_SEARCH_LENGTH =
-  zListOrganizersQuery.shape.search.unwrap().maxLength ?? undefined;
 
 interface DirectoryFiltersProps {
   filter: DirectoryFilter;
@@ -31,13 +25,6 @@ export function DirectoryFilters({
   const {t} = useTranslation();
   return (
     <View className="pb-2.5">
-      <SearchField
-        placeholder={t('organizers.search')}
-        value={filter.search}
-        maxLength={MAX_SEARCH_LENGTH}
-        onChangeText={search => onChange({...filter, search})}
-        className="mx-4"
-      />
       <ScrollView
         horizontal
         showsHorizontalScrollIndicator={false}

@@ -1,7 +1,6 @@
 import {zodResolver} from '@hookform/resolvers/zod';
 import type {ReactNode} from 'react';
 import {useForm} from 'react-hook-form';
-import {useTranslation} from 'react-i18next';
 import {ScrollContent} from '../../../components/layout/ScrollContent';
 import {OnlineFormFooter} from '../../../components/organizers/OnlineFormFooter';
 import {setFormError} from '../../../hooks/forms/formErrors';
@@ -30,7 +29,6 @@ export function OrganizerForm({
   onSubmit,
   onSaved,
 }: OrganizerFormProps): ReactNode {
-  const {t} = useTranslation();
   const form = useForm({
     resolver: zodResolver(organizerFormSchema),
     // The form can open on a cached profile; a refetch then updates the fields that the user has not edited.
@@ -39,9 +37,6 @@ export function OrganizerForm({
   });
   const {errors, dirtyFields, isSubmitting} = form.formState;
   const closeForm = useDiscardGuard(Object.keys(dirtyFields).length > 0);
-  // The invalid field can be scrolled out of view, and a picker cannot take the focus.
-  const fieldErrorSummary =
-    Object.keys(errors).length > 0 ? t('form.checkFields') : undefined;
 
   const submitForm = form.handleSubmit(async draft => {
     try {
@@ -61,7 +56,7 @@ export function OrganizerForm({
       </ScrollContent>
       <OnlineFormFooter
         submitLabel={submitLabel}
-        errorMessage={errors.root?.message ?? fieldErrorSummary}
+        errors={errors}
         isSubmitting={isSubmitting}
         onSubmit={() => void submitForm()}
       />

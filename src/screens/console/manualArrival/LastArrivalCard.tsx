@@ -2,14 +2,14 @@ import {useNavigation} from '@react-navigation/native';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {useManagedResult} from '../../hooks/arrivals/useManagedResults';
-import type {Race, ResultEntry} from '../../services/api/generated';
-import {getProblem} from '../../services/api/problem';
-import {formatArrivalTime} from '../../services/arrivalFormat';
-import {AppText} from '../base/AppText';
-import {TouchableCard} from '../base/Card';
-import {ChevronRightGlyph} from '../icons/glyphs';
-import {Icon} from '../icons/Icon';
+import {AppText} from '../../../components/base/AppText';
+import {TouchableCard} from '../../../components/base/Card';
+import {ChevronRightGlyph} from '../../../components/icons/glyphs';
+import {Icon} from '../../../components/icons/Icon';
+import {useManagedResult} from '../../../hooks/arrivals/useManagedResults';
+import type {Race, ResultEntry} from '../../../services/api/generated';
+import {getProblem} from '../../../services/api/problem';
+import {formatArrivalTime} from '../../../services/arrivalFormat';
 
 /** Confirms the last saved arrival and opens it for correction. It follows later edits and the row's deletion. */
 export function LastArrivalCard({

@@ -2,29 +2,34 @@ import type {ReactNode} from 'react';
 import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {parseFlight, type ArrivalForm} from '../../hooks/arrivals/arrivalForm';
-import {useArrivalPreview} from '../../hooks/arrivals/useArrivalPreview';
-import type {Race} from '../../services/api/generated';
-import {formatSpeed} from '../../utils/numberFormat';
-import {AppText} from '../base/AppText';
-import {Banner} from '../feedback/Banner';
+import {AppText} from '../../../components/base/AppText';
+import {Banner} from '../../../components/feedback/Banner';
+import {
+  parseFlight,
+  type ArrivalForm,
+} from '../../../hooks/arrivals/arrivalForm';
+import {useArrivalPreview} from '../../../hooks/arrivals/useArrivalPreview';
+import type {Race} from '../../../services/api/generated';
+import {formatSpeed} from '../../../utils/numberFormat';
 
-interface ArrivalSummaryProps {
+interface SpeedPreviewProps {
   form: ArrivalForm;
   race: Race;
+  day: string | undefined;
   button: ReactNode;
 }
 
 /** The rank and speed that the typed arrival would get, beside the button that saves it. */
-export function ArrivalSummary({
+export function SpeedPreview({
   form,
   race,
+  day = '',
   button,
-}: ArrivalSummaryProps): ReactNode {
+}: SpeedPreviewProps): ReactNode {
   const {t} = useTranslation();
-  const [day, time, distanceM, rank] = useWatch({
+  const [time, distanceM, rank] = useWatch({
     control: form.control,
-    name: ['day', 'time', 'distanceM', 'rank'],
+    name: ['time', 'distanceM', 'rank'],
   });
   const preview = useArrivalPreview(
     race.id,

@@ -1,45 +1,37 @@
 import {useState, type ReactNode} from 'react';
-import {useFormState, useWatch} from 'react-hook-form';
+import {useFormState} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {useManualArrival} from '../../hooks/arrivals/useManualArrival';
-import {useIsOnline} from '../../hooks/device/useIsOnline';
-import {useDiscardGuard} from '../../hooks/forms/useDiscardGuard';
-import type {Race} from '../../services/api/generated';
-import {formatDay, formatForeignOffset} from '../../services/timeFormat';
-import {convertToInstant} from '../../utils/localDateTime';
-import {getRaceOffset} from '../../utils/raceOffset';
-import {AppText} from '../base/AppText';
-import {Card} from '../base/Card';
-import {Touchable} from '../base/Touchable';
-import {Button} from '../buttons/Button';
-import {Banner} from '../feedback/Banner';
-import {ChevronDownGlyph, ChevronUpGlyph, PlusGlyph} from '../icons/glyphs';
-import {Icon} from '../icons/Icon';
-import {useScrollToOffset} from '../layout/ScrollContent';
-import {ConnectionRequiredBanner} from '../organizers/ConnectionRequiredBanner';
-import {ArrivalFields, OptionalArrivalFields} from './ArrivalFields';
-import {ArrivalSummary} from './ArrivalSummary';
+import {ArrivalDayField} from '../../../components/arrivals/ArrivalDayField';
+import {ArrivalFields} from '../../../components/arrivals/ArrivalFields';
+import {DistanceAndRankFields} from '../../../components/arrivals/DistanceAndRankFields';
+import {AppText} from '../../../components/base/AppText';
+import {Card} from '../../../components/base/Card';
+import {Touchable} from '../../../components/base/Touchable';
+import {Button} from '../../../components/buttons/Button';
+import {Banner} from '../../../components/feedback/Banner';
+import {
+  ChevronDownGlyph,
+  ChevronUpGlyph,
+  PlusGlyph,
+} from '../../../components/icons/glyphs';
+import {Icon} from '../../../components/icons/Icon';
+import {useScrollToOffset} from '../../../components/layout/ScrollContent';
+import {ConnectionRequiredBanner} from '../../../components/organizers/ConnectionRequiredBanner';
+import {useManualArrival} from '../../../hooks/arrivals/useManualArrival';
+import {useIsOnline} from '../../../hooks/device/useIsOnline';
+import {useDiscardGuard} from '../../../hooks/forms/useDiscardGuard';
+import type {Race} from '../../../services/api/generated';
+import {formatArrivalDay} from '../../../services/arrivalFormat';
 import {LastArrivalCard} from './LastArrivalCard';
-
-function describeDay(day: string, race: Race): string {
-  const instant = convertToInstant(`${day}T12:00`, race.utcOffset);
-  const utcOffset = getRaceOffset(race, instant);
-  return [
-    formatDay(instant, utcOffset),
-    formatForeignOffset(instant, utcOffset),
-  ]
-    .filter(Boolean)
-    .join(' ');
-}
+import {SpeedPreview} from './SpeedPreview';
 
 export function ManualArrivalCard({race}: {race: Race}): ReactNode {
   const {t} = useTranslation();
   const isOnline = useIsOnline();
   const scrollToOffset = useScrollToOffset();
   const [cardOffset, setCardOffset] = useState(0);
-  const {form, lastResult, isSaving, addArrival} = useManualArrival(race);
+  const {form, day, lastResult, isSaving, addArrival} = useManualArrival(race);
   const {errors, dirtyFields} = useFormState({control: form.control});
-  const day = useWatch({control: form.control, name: 'day'});
   const [isExpandedByUser, setIsExpandedByUser] = useState(false);
   // A typed rank or distance is sent with the arrival, so it is never hidden.
   const isExpanded = [
@@ -80,21 +72,22 @@ export function ManualArrivalCard({race}: {race: Race}): ReactNode {
             size={16}
             color="textAccent"
           />
-          {!isExpanded && (
-            <AppText
-              variant="labelSmall"
-              color="textSecondary"
-              className="grow text-right">
-              {describeDay(day, race)}
+          {!isExpanded && day !== undefined && (
+            <AppText variant="labelStrong" className="grow text-right">
+              {formatArrivalDay(day, race)}
             </AppText>
           )}
         </Touchable>
-        {isExpanded && <OptionalArrivalFields form={form} race={race} />}
+        {(isExpanded || day === undefined) && (
+          <ArrivalDayField form={form} race={race} inferredDay={day} />
+        )}
+        {isExpanded && <DistanceAndRankFields form={form} />}
         <Banner tone="danger" message={errors.root?.message} />
         <ConnectionRequiredBanner />
-        <ArrivalSummary
+        <SpeedPreview
           form={form}
           race={race}
+          day={day}
           button={
             <Button
               label={t('arrivals.add')}

@@ -71,13 +71,15 @@ export async function addManualResults(
         throw createFieldError({field, code: 'ringHasResult', detail}, 409);
       }
 
-      const saved = await saveResultChanges(transaction, race.id, {
-        addedRows,
-        changedRows,
-        replacedRows,
-        removedRows: [],
-      });
-      const items = await listResultEntries(transaction, race.id, ringKeys);
+      const [saved, items] = await Promise.all([
+        saveResultChanges(transaction, race.id, {
+          addedRows,
+          changedRows,
+          replacedRows,
+          removedRows: [],
+        }),
+        listResultEntries(transaction, race.id, ringKeys),
+      ]);
       const isSingleAddition =
         rows.length === 1 &&
         addedRows.length === 1 &&

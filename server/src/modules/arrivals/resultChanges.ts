@@ -49,6 +49,9 @@ function computeMaxChangedSpeedMpm(rows: ResultRow[]): number {
 /**
  * Writes the rows with the provisional ranks, race totals and notifications that depend on them.
  * The caller holds the race's lock. Returns undefined, and keeps the version, when there is nothing to write.
+ *
+ * Each round trip keeps the race locked while a busy event loop turns, so every statement is sent before the first
+ * `await`. They execute in order, and so does a statement that the caller sends without awaiting this function.
  */
 export async function saveResultChanges(
   transaction: Database,
@@ -60,22 +63,21 @@ export async function saveResultChanges(
   if (oldRows.length === 0 && newRows.length === 0) {
     return undefined;
   }
-  await deleteResultRows(transaction, raceId, listRingKeys(removedRows));
-  await updateResultRows(transaction, raceId, changedRows);
-  await insertResultRows(transaction, raceId, addedRows);
-
   const maxChangedSpeedMpm = computeMaxChangedSpeedMpm([
     ...oldRows,
     ...newRows,
   ]);
   const writtenRingKeys =
     newRows.length <= MAX_LISTED_RING_COUNT ? listRingKeys(newRows) : undefined;
-  // Each round trip waits for a busy event loop while the race is locked, so these three are pipelined.
-  const [rerankedRingKeys, resultsVersion, recipientIds] = await Promise.all([
-    rankProvisionalResults(transaction, raceId, maxChangedSpeedMpm),
-    updateRaceTotals(transaction, raceId, {oldRows, newRows}),
-    notifyArrivals(transaction, raceId, writtenRingKeys),
-  ]);
+  const [, , , rerankedRingKeys, resultsVersion, recipientIds] =
+    await Promise.all([
+      deleteResultRows(transaction, raceId, listRingKeys(removedRows)),
+      updateResultRows(transaction, raceId, changedRows),
+      insertResultRows(transaction, raceId, addedRows),
+      rankProvisionalResults(transaction, raceId, maxChangedSpeedMpm),
+      updateRaceTotals(transaction, raceId, {oldRows, newRows}),
+      notifyArrivals(transaction, raceId, writtenRingKeys),
+    ]);
   return {raceId, resultsVersion, recipientIds, rerankedRingKeys};
 }
 

@@ -71,23 +71,27 @@ async function writeBatches(
   raceId: string,
   rows: ResultRow[],
 ): Promise<void> {
+  const statements: Promise<unknown>[] = [];
   for (
     let startIndex = 0;
     startIndex < rows.length;
     startIndex += BATCH_ROW_COUNT
   ) {
     const batch = rows.slice(startIndex, startIndex + BATCH_ROW_COUNT);
-    await transaction.query(sql, [
-      raceId,
-      batch.map(row => row.ringNumber),
-      batch.map(row => row.ownerName),
-      batch.map(row => row.rank),
-      batch.map(row => row.arrivalMs),
-      batch.map(row => row.distanceM),
-      batch.map(row => row.speedMpm),
-      batch.map(row => row.isSpeedPublished),
-    ]);
+    statements.push(
+      transaction.query(sql, [
+        raceId,
+        batch.map(row => row.ringNumber),
+        batch.map(row => row.ownerName),
+        batch.map(row => row.rank),
+        batch.map(row => row.arrivalMs),
+        batch.map(row => row.distanceM),
+        batch.map(row => row.speedMpm),
+        batch.map(row => row.isSpeedPublished),
+      ]),
+    );
   }
+  await Promise.all(statements);
 }
 
 /** A provisional row has rank 1 until `rankProvisionalResults` runs in the same transaction. */

@@ -11,9 +11,9 @@ export interface OwnRace {
   organizerId: string;
 }
 
-// One connection holds the race's lock and one waits for it. Further writes wait without a connection,
+// One connection holds the race's lock and the others wait for it. Further writes wait without a connection,
 // so those that arrive during a long import cannot exhaust the pool.
-const MAX_CONNECTION_COUNT_PER_RACE = 2;
+const MAX_CONNECTION_COUNT_PER_RACE = 4;
 
 const limitersByRaceId = new LRUCache<string, LimitFunction>({
   max: 1000,

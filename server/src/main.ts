@@ -1,4 +1,3 @@
-import {destination} from 'pino';
 import {createApp} from './app.js';
 import {createMetNorwayClient} from './clients/forecastClient.js';
 import {createImageStorage} from './clients/imageStorage.js';
@@ -10,11 +9,7 @@ import {createLogger} from './logger.js';
 import {startServer} from './server.js';
 
 const environment = readEnvironment(environmentSchema);
-const logger = createLogger(
-  environment.LOG_LEVEL,
-  // Buffering saves a system call for each request. pino also flushes at exit.
-  destination({sync: false, minLength: 4096, periodicFlush: 250}),
-);
+const logger = createLogger(environment.LOG_LEVEL);
 
 const server = await startServer({
   host: environment.HOST,

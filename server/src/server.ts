@@ -4,6 +4,7 @@ import type {AddressInfo} from 'node:net';
 import type {ForecastClient} from './clients/forecastClient.js';
 import type {AppContext} from './context.js';
 import {createPool} from './database/pool.js';
+import {predeclareProperties} from './http/predeclareProperties.js';
 import {createRateLimiter} from './http/rateLimits.js';
 import {createResultPageCache} from './modules/results/pageCache.js';
 import {createForecastCache} from './modules/weather/forecastCache.js';
@@ -66,7 +67,7 @@ export async function startServer(
 
   const httpServer = createServer(
     {keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS},
-    createRequestListener(context),
+    predeclareProperties(createRequestListener(context)),
   );
   realtime.attach(httpServer);
   await once(httpServer.listen(port, host), 'listening');

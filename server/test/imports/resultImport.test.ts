@@ -1,5 +1,6 @@
 import {expect, it} from 'vitest';
 import {createPigeon} from '../factories/pigeons.js';
+import {createUser} from '../factories/users.js';
 import {
   createRaceConsole,
   createResultsCsv,

@@ -67,6 +67,14 @@ it("shows the server's refusal in the form", async () => {
   ).toBeOnTheScreen();
 });
 
+it('offers a keyboard that can type the letters of a foreign ring', async () => {
+  await renderApp('pigeons/edit');
+
+  const {keyboardType} = (await screen.findByLabelText('Ring number')).props;
+
+  expect(['default', 'numbers-and-punctuation']).toContain(keyboardType);
+});
+
 it('marks a pigeon that is saved offline as waiting', async () => {
   await renderApp('pigeons');
   await setDeviceState({isOnline: false});

@@ -16,6 +16,7 @@ import {PhotoField} from '../../../components/forms/PhotoField';
 import {ScreenFooter} from '../../../components/layout/ScreenFooter';
 import {ScrollContent} from '../../../components/layout/ScrollContent';
 import {PigeonPhoto} from '../../../components/pigeons/PigeonPhoto';
+import {RING_INPUT_PROPS} from '../../../components/pigeons/ringInputProps';
 import {useDispatchAction} from '../../../hooks/actionQueue/useDispatchAction';
 import {useDiscardGuard} from '../../../hooks/forms/useDiscardGuard';
 import {useSubmitAction} from '../../../hooks/forms/useSubmitAction';
@@ -115,9 +116,7 @@ export function PigeonForm({
             name="ringNumber"
             label={t('pigeons.ringNumber')}
             hint={t('pigeons.ringHint')}
-            autoCapitalize="characters"
-            autoCorrect={false}
-            keyboardType="numbers-and-punctuation"
+            {...RING_INPUT_PROPS}
           />
           <FormTextField
             control={control}

@@ -9,6 +9,7 @@ import {Card} from '../../../components/base/Card';
 import {Button} from '../../../components/buttons/Button';
 import {Banner} from '../../../components/feedback/Banner';
 import {FormTextField} from '../../../components/forms/FormTextField';
+import {RING_INPUT_PROPS} from '../../../components/pigeons/ringInputProps';
 import {setFormError} from '../../../hooks/forms/formErrors';
 import {useRingLookup} from '../../../hooks/pigeons/useCareer';
 import {zPigeonInput} from '../../../services/api/generated/zod.gen';
@@ -51,9 +52,7 @@ export function RingSearchForm({
         label={t('pigeons.ringNumber')}
         hint={t('pigeons.ringHint')}
         autoFocus
-        autoCapitalize="characters"
-        autoCorrect={false}
-        keyboardType="numbers-and-punctuation"
+        {...RING_INPUT_PROPS}
         enterKeyHint="search"
         onSubmitEditing={() => void searchRing()}
       />

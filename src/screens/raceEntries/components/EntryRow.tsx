@@ -8,6 +8,7 @@ import {Divider} from '../../../components/base/Divider';
 import {Touchable} from '../../../components/base/Touchable';
 import {ChevronRightGlyph} from '../../../components/icons/glyphs';
 import {Icon} from '../../../components/icons/Icon';
+import {RingText} from '../../../components/pigeons/RingText';
 import type {RaceEntry, RaceStatus} from '../../../services/api/generated';
 import {formatPendingStatus} from '../../../services/arrivalFormat';
 import {formatCount} from '../../../utils/numberFormat';
@@ -39,7 +40,7 @@ export function EntryRow({
         onPress={onPress}
         className="min-h-[60px] flex-row items-center gap-2 py-2">
         <View className="flex-1">
-          <AppText variant="bodyStrong">{entry.ringNumber}</AppText>
+          <RingText>{entry.ringNumber}</RingText>
           <AppText
             variant={isMine ? 'labelStrong' : 'label'}
             color={isMine ? 'textPositive' : 'textSecondary'}

@@ -1,6 +1,7 @@
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
 import {AppText} from '../../../components/base/AppText';
+import {RingText} from '../../../components/pigeons/RingText';
 import {RankBadge} from '../../../components/results/RankBadge';
 import type {PendingEntry, Race} from '../../../services/api/generated';
 import {formatPendingStatus} from '../../../services/arrivalFormat';
@@ -19,7 +20,7 @@ export function PendingRow({
       <RankBadge rank={null} />
       <View className="flex-1">
         <View className="flex-row flex-wrap items-center justify-between gap-x-1">
-          <AppText variant="bodyStrong">{entry.ringNumber}</AppText>
+          <RingText>{entry.ringNumber}</RingText>
           <AppText variant="label" color="textAccent">
             {formatPendingStatus(raceStatus)}
           </AppText>

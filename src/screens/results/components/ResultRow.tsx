@@ -6,6 +6,7 @@ import {shallow} from 'zustand/shallow';
 import {AppText} from '../../../components/base/AppText';
 import {Touchable} from '../../../components/base/Touchable';
 import {Button} from '../../../components/buttons/Button';
+import {RingText} from '../../../components/pigeons/RingText';
 import {RankBadge} from '../../../components/results/RankBadge';
 import type {
   MyResult,
@@ -112,7 +113,7 @@ function ResultRowContent({
         <RankBadge rank={entry.rank} isProvisional={entry.isProvisional} />
         <View className="flex-1">
           <View className="flex-row flex-wrap items-center justify-between gap-x-1">
-            <AppText variant="bodyStrong">{entry.ringNumber}</AppText>
+            <RingText>{entry.ringNumber}</RingText>
             <AppText variant="headline" className="grow text-right">
               {speed}
             </AppText>

@@ -1,6 +1,6 @@
 import {render, screen} from '@testing-library/react-native';
 import {createRace} from '../../dev/api/raceApi';
-import {ArrivalReminderButton} from '../../src/components/notifications/ArrivalReminderButton';
+import {ArrivalReminderButton} from '../../src/screens/raceDetail/components/ArrivalReminderButton';
 import {initializeApp} from '../../src/store/initializeApp';
 import {platform, setClock} from '../support/environment';
 import {pressControl} from '../support/renderApp';

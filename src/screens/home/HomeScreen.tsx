@@ -2,11 +2,11 @@ import type {ReactNode} from 'react';
 import {View} from 'react-native';
 import {Screen} from '../../components/layout/Screen';
 import {ScrollContent} from '../../components/layout/ScrollContent';
-import {LiveRaceCard} from '../../components/myRaces/LiveRaceCard';
 import {LatestNews} from '../../components/news/LatestNews';
 import {invalidateOperations} from '../../services/queryClient';
 import {HomeHeader} from './components/HomeHeader';
 import {HomeShortcuts} from './components/HomeShortcuts';
+import {LiveRaceCard} from './components/LiveRaceCard';
 import {UpcomingRaces} from './components/UpcomingRaces';
 
 function refreshHome(): Promise<void> {

@@ -8,7 +8,6 @@ import {QueryList} from '../../components/layout/QueryList';
 import {Screen} from '../../components/layout/Screen';
 import {GroupLabel} from '../../components/layout/SectionHeader';
 import {StackHeader} from '../../components/layout/StackHeader';
-import {AddOwnerPigeonsButton} from '../../components/pigeons/AddOwnerPigeonsButton';
 import {ResultTableSkeleton} from '../../components/results/ResultTableSkeleton';
 import {useMyPigeons} from '../../hooks/pigeons/useMyPigeons';
 import {useLiveRace} from '../../hooks/races/useLiveRace';
@@ -18,6 +17,7 @@ import type {RaceEntry} from '../../services/api/generated';
 import {formatCount} from '../../utils/numberFormat';
 import {getRingKey} from '../../utils/ringKey';
 import type {ScreenProps} from '../screenProps';
+import {AddOwnerPigeonsButton} from './components/AddOwnerPigeonsButton';
 import {EntryRow} from './components/EntryRow';
 import {EntrySheet} from './components/EntrySheet';
 

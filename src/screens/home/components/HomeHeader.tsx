@@ -6,8 +6,8 @@ import {AppIcon} from '../../../components/artwork/AppIcon';
 import {AppText} from '../../../components/base/AppText';
 import {Touchable} from '../../../components/base/Touchable';
 import {Avatar} from '../../../components/media/Avatar';
-import {InboxButton} from '../../../components/notifications/InboxButton';
 import {useProfile} from '../../../hooks/account/useProfile';
+import {InboxButton} from './InboxButton';
 
 export function HomeHeader(): ReactNode {
   const {t} = useTranslation();

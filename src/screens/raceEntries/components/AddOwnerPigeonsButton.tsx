@@ -1,12 +1,12 @@
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useRequireSignIn} from '../../hooks/account/useRequireSignIn';
-import {describeProblem} from '../../services/errorMessages';
-import {showErrorToast, showToast} from '../../services/toast';
-import {submitAction} from '../../store/actionQueue/submitAction';
-import {requestConfirmation} from '../../store/confirmationStore';
-import {Button} from '../buttons/Button';
-import {PlusGlyph} from '../icons/glyphs';
+import {Button} from '../../../components/buttons/Button';
+import {PlusGlyph} from '../../../components/icons/glyphs';
+import {useRequireSignIn} from '../../../hooks/account/useRequireSignIn';
+import {describeProblem} from '../../../services/errorMessages';
+import {showErrorToast, showToast} from '../../../services/toast';
+import {submitAction} from '../../../store/actionQueue/submitAction';
+import {requestConfirmation} from '../../../store/confirmationStore';
 
 interface AddOwnerPigeonsButtonProps {
   raceId: string;

@@ -3,9 +3,9 @@ import Notification from 'iconsax-react-nativejs/dist/esm/Notification';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {useMyRacesQuery} from '../../hooks/myRaces/useMyRacesQuery';
-import {AppText} from '../base/AppText';
-import {IconButton} from '../buttons/IconButton';
+import {AppText} from '../../../components/base/AppText';
+import {IconButton} from '../../../components/buttons/IconButton';
+import {useMyRacesQuery} from '../../../hooks/myRaces/useMyRacesQuery';
 
 const MAX_SHOWN_COUNT = 99;
 

@@ -1,13 +1,16 @@
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
-import {useIsSignedIn} from '../../hooks/account/useUserId';
-import {useLatestLiveRace} from '../../hooks/myRaces/useLatestLiveRace';
-import {useMyRaces} from '../../hooks/myRaces/useMyRaces';
-import type {MyRace} from '../../services/api/generated';
-import {createEmptyMyRace} from '../../services/myRaceChanges';
-import {Card} from '../base/Card';
-import {QueryFallback, type QueryStatus} from '../feedback/QueryFallback';
-import {Skeleton, SkeletonBlock} from '../feedback/Skeleton';
+import {Card} from '../../../components/base/Card';
+import {
+  QueryFallback,
+  type QueryStatus,
+} from '../../../components/feedback/QueryFallback';
+import {Skeleton, SkeletonBlock} from '../../../components/feedback/Skeleton';
+import {useIsSignedIn} from '../../../hooks/account/useUserId';
+import {useLatestLiveRace} from '../../../hooks/myRaces/useLatestLiveRace';
+import {useMyRaces} from '../../../hooks/myRaces/useMyRaces';
+import type {MyRace} from '../../../services/api/generated';
+import {createEmptyMyRace} from '../../../services/myRaceChanges';
 import {FeaturedRaceCard} from './FeaturedRaceCard';
 import {InvitationCard} from './InvitationCard';
 

@@ -1,12 +1,12 @@
 import {useMemo, type ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {useTheme} from '../../hooks/theme/useTheme';
-import {getPlatform} from '../../platform/appPlatform';
-import type {Race} from '../../services/api/generated';
-import {getRaceLine} from '../../utils/greatCircle';
-import {createLinePolylines} from '../map/linePolylines';
-import {LoftPin, ReleaseRing} from '../map/mapPins';
-import {SatelliteMap} from '../map/SatelliteMap';
+import {createLinePolylines} from '../../../components/map/linePolylines';
+import {LoftPin, ReleaseRing} from '../../../components/map/mapPins';
+import {SatelliteMap} from '../../../components/map/SatelliteMap';
+import {useTheme} from '../../../hooks/theme/useTheme';
+import {getPlatform} from '../../../platform/appPlatform';
+import type {Race} from '../../../services/api/generated';
+import {getRaceLine} from '../../../utils/greatCircle';
 
 /** Keeps the line in the upper right corner, clear of the card's text and button. */
 const LINE_PADDING = {top: 30, right: 30, bottom: 68, left: 140};

@@ -3,14 +3,14 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import Svg from 'react-native-svg';
-import {useRequireSignIn} from '../../hooks/account/useRequireSignIn';
-import {useIsSignedIn} from '../../hooks/account/useUserId';
-import {useLayoutSize} from '../../hooks/device/useLayoutSize';
-import {BrandGradient} from '../artwork/BrandGradient';
-import {StandingPigeon} from '../artwork/StandingPigeon';
-import {AppText} from '../base/AppText';
-import {ThemeScope} from '../base/ThemeScope';
-import {Button} from '../buttons/Button';
+import {BrandGradient} from '../../../components/artwork/BrandGradient';
+import {StandingPigeon} from '../../../components/artwork/StandingPigeon';
+import {AppText} from '../../../components/base/AppText';
+import {ThemeScope} from '../../../components/base/ThemeScope';
+import {Button} from '../../../components/buttons/Button';
+import {useRequireSignIn} from '../../../hooks/account/useRequireSignIn';
+import {useIsSignedIn} from '../../../hooks/account/useUserId';
+import {useLayoutSize} from '../../../hooks/device/useLayoutSize';
 
 /** Replaces the live card while there is no race to show. */
 export function InvitationCard(): ReactNode {

@@ -1,9 +1,9 @@
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
-import type {MyRace} from '../../services/api/generated';
-import {AppText} from '../base/AppText';
-import {PigeonGlyph} from '../icons/glyphs';
-import {Icon} from '../icons/Icon';
+import {AppText} from '../../../components/base/AppText';
+import {PigeonGlyph} from '../../../components/icons/glyphs';
+import {Icon} from '../../../components/icons/Icon';
+import type {MyRace} from '../../../services/api/generated';
 
 /** One chip for each pigeon, dashed until it has a rank. Chips that do not fit wrap out of view. */
 export function RankChips({myRace}: {myRace: MyRace}): ReactNode {

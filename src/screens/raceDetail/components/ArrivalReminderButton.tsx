@@ -1,20 +1,20 @@
 import NotificationBing from 'iconsax-react-nativejs/dist/esm/NotificationBing';
 import {useEffect, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useCurrentTimeMs} from '../../hooks/device/useCurrentTimeMs';
-import {getPlatform} from '../../platform/appPlatform';
-import type {Race} from '../../services/api/generated';
-import {isRaceActive} from '../../services/myRaceChanges';
-import {formatInstant} from '../../services/timeFormat';
-import {showErrorToast, showToast} from '../../services/toast';
+import {Button} from '../../../components/buttons/Button';
+import {CheckGlyph} from '../../../components/icons/glyphs';
+import {useCurrentTimeMs} from '../../../hooks/device/useCurrentTimeMs';
+import {getPlatform} from '../../../platform/appPlatform';
+import type {Race} from '../../../services/api/generated';
+import {isRaceActive} from '../../../services/myRaceChanges';
+import {formatInstant} from '../../../services/timeFormat';
+import {showErrorToast, showToast} from '../../../services/toast';
 import {
   cancelOutdatedReminders,
   cancelReminder,
   scheduleReminder,
   useArrivalReminderStore,
-} from '../../store/arrivalReminderStore';
-import {Button} from '../buttons/Button';
-import {CheckGlyph} from '../icons/glyphs';
+} from '../../../store/arrivalReminderStore';
 
 interface ArrivalReminderButtonProps {
   race: Race;

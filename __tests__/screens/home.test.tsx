@@ -1,9 +1,10 @@
 import {screen} from '@testing-library/react-native';
 import {createProblemResponse, handleOperation} from '../../dev/api/handler';
+import {createMyRace} from '../../dev/api/myRaceApi';
 import {createNewsItem} from '../../dev/api/organizerApi';
-import {createMyRace} from '../../dev/api/pigeonApi';
-import {createRace} from '../../dev/api/raceApi';
+import {createRace, createResult} from '../../dev/api/raceApi';
 import {api, apiServer, requestLog, storeSession} from '../support/environment';
+import {emitServerEvent} from '../support/fakeSocket';
 import {
   pressControl,
   renderApp,
@@ -12,7 +13,7 @@ import {
 } from '../support/renderApp';
 
 function storeHomeContent(followedRaceCount = 1) {
-  api.pigeons.records.myRaces = Array.from({length: followedRaceCount}, () =>
+  api.myRaces.records.myRaces = Array.from({length: followedRaceCount}, () =>
     createMyRace({race: createRace({name: 'Autumn Final'})}),
   );
   api.races.records.races = [
@@ -119,4 +120,54 @@ it('loads the upcoming races again after a failure', async () => {
   await pressControl('Try again');
 
   expect(await screen.findByText('Club Classic')).toBeOnTheScreen();
+});
+
+describe('the live card', () => {
+  beforeEach(() => storeSession());
+
+  it('names three of 300 pending pigeons', async () => {
+    api.myRaces.records.myRaces = [
+      createMyRace({
+        entryCount: 300,
+        pendingPigeonLabels: ['Ash', 'Birch', 'Cedar', 'Elm'],
+      }),
+    ];
+
+    await renderApp('');
+
+    expect(
+      await screen.findByText('Still flying: Ash, Birch, Cedar and 297 more'),
+    ).toBeOnTheScreen();
+  });
+
+  it("counts another owner's arrival from the event alone", async () => {
+    const race = createRace({entryCount: 3286, arrivalCount: 412});
+    api.myRaces.records.myRaces = [createMyRace({race, entryCount: 5})];
+    await renderApp('');
+    await screen.findByText('412 of 3,286 home');
+
+    await emitServerEvent('result:added', {
+      raceId: race.id,
+      resultsVersion: 1,
+      entry: createResult({raceId: race.id}),
+    });
+
+    expect(await screen.findByText('413 of 3,286 home')).toBeOnTheScreen();
+  });
+
+  it('refetches the arrival count after a version gap', async () => {
+    const race = createRace({entryCount: 3286, arrivalCount: 412});
+    api.myRaces.records.latestLiveRace = race;
+    await renderApp('');
+    await screen.findByText('412 of 3,286');
+    race.arrivalCount = 414;
+
+    await emitServerEvent('result:added', {
+      raceId: race.id,
+      resultsVersion: 2,
+      entry: createResult({raceId: race.id}),
+    });
+
+    expect(await screen.findByText('414 of 3,286')).toBeOnTheScreen();
+  });
 });

@@ -1,8 +1,7 @@
 import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
-import {createMyRace, createNotification} from '../../dev/api/pigeonApi';
-import {createRace, createResult} from '../../dev/api/raceApi';
-import {scheduleReminder} from '../../src/store/arrivalReminderStore';
-import {api, platform, requestLog, storeSession} from '../support/environment';
+import {createMyRace} from '../../dev/api/myRaceApi';
+import {createRace} from '../../dev/api/raceApi';
+import {api, requestLog, storeSession} from '../support/environment';
 import {emitServerEvent} from '../support/fakeSocket';
 import {
   pressControl,
@@ -23,7 +22,7 @@ function followLiveRace() {
     topRanks: [4, 6, 238],
     pendingPigeonLabels: ['Comet', 'Jade'],
   });
-  api.pigeons.records.myRaces = [myRace];
+  api.myRaces.records.myRaces = [myRace];
   api.races.records.races = [myRace.race];
   return myRace.race;
 }
@@ -38,203 +37,77 @@ async function openMyRacesOffline() {
   return card;
 }
 
-function listLocalNotifications() {
-  return platform.notifications.store.getState().notifications;
+async function unfollowRace(card) {
+  await act(async () =>
+    fireEvent(card, 'accessibilityAction', {
+      nativeEvent: {actionName: 'unfollow'},
+    }),
+  );
 }
 
-describe('My Races', () => {
-  it('makes three requests for 40 followed races', async () => {
-    api.pigeons.records.myRaces = Array.from({length: 40}, () =>
-      createMyRace(),
-    );
-    await renderApp('my-races');
-    await screen.findAllByText('Jingyun Autumn Final');
+it('makes three requests for 40 followed races', async () => {
+  api.myRaces.records.myRaces = Array.from({length: 40}, () => createMyRace());
+  await renderApp('my-races');
+  await screen.findAllByText('Jingyun Autumn Final');
 
-    await emitServerEvent('connect');
-    await act(() => jest.advanceTimersByTimeAsync(3000));
+  await emitServerEvent('connect');
+  await act(() => jest.advanceTimersByTimeAsync(3000));
 
-    await waitFor(() =>
-      expect([...requestLog].sort()).toEqual([
-        'GET /me',
-        'GET /me/races?cursor=',
-        'PUT /me/device-token',
-      ]),
-    );
-  });
-
-  it('shows the cached counts after an offline restart', async () => {
-    await openMyRacesOffline();
-
-    await restartApp('my-races');
-
-    expect(
-      await screen.findByLabelText('Birds home: 3 of 5'),
-    ).toBeOnTheScreen();
-  });
-
-  it('shows the best rank of a claim that waits in the queue', async () => {
-    await openMyRacesOffline();
-
-    await pressControl('Claim all 3 results in Jingyun Autumn Final');
-
-    expect(
-      await screen.findByLabelText('Best rank: 4 of 3,286'),
-    ).toBeOnTheScreen();
-  });
-
-  it('unfollows by the accessibility action', async () => {
-    const card = await openMyRacesOffline();
-
-    await act(async () =>
-      fireEvent(card, 'accessibilityAction', {
-        nativeEvent: {actionName: 'unfollow'},
-      }),
-    );
-
-    expect(
-      await screen.findByText('Follow a race to track it here.'),
-    ).toBeOnTheScreen();
-  });
-
-  it('restores the row and its counts by Undo', async () => {
-    const card = await openMyRacesOffline();
-    await act(async () =>
-      fireEvent(card, 'accessibilityAction', {
-        nativeEvent: {actionName: 'unfollow'},
-      }),
-    );
-
-    await pressControl('Undo');
-
-    expect(
-      await screen.findByLabelText('Birds home: 3 of 5'),
-    ).toBeOnTheScreen();
-  });
-
-  it('refetches after the socket reconnects', async () => {
-    await renderApp('my-races');
-    await screen.findByText('Follow a race to track it here.');
-    await emitServerEvent('connect');
-    followLiveRace();
-
-    await emitServerEvent('connect');
-
-    expect(
-      await screen.findByText('Still flying: Comet, Jade'),
-    ).toBeOnTheScreen();
-  });
+  await waitFor(() =>
+    expect([...requestLog].sort()).toEqual([
+      'GET /me',
+      'GET /me/races?cursor=',
+      'PUT /me/device-token',
+    ]),
+  );
 });
 
-describe("Home's live card", () => {
-  it('names three of 300 pending pigeons', async () => {
-    api.pigeons.records.myRaces = [
-      createMyRace({
-        entryCount: 300,
-        pendingPigeonLabels: ['Ash', 'Birch', 'Cedar', 'Elm'],
-      }),
-    ];
+it('shows the cached counts after an offline restart', async () => {
+  await openMyRacesOffline();
 
-    await renderApp('');
+  await restartApp('my-races');
 
-    expect(
-      await screen.findByText('Still flying: Ash, Birch, Cedar and 297 more'),
-    ).toBeOnTheScreen();
-  });
-
-  it("counts another owner's arrival from the event alone", async () => {
-    const race = followLiveRace();
-    await renderApp('');
-    await screen.findByText('412 of 3,286 home');
-
-    await emitServerEvent('result:added', {
-      raceId: race.id,
-      resultsVersion: 1,
-      entry: createResult({raceId: race.id}),
-    });
-
-    expect(await screen.findByText('413 of 3,286 home')).toBeOnTheScreen();
-  });
+  expect(await screen.findByLabelText('Birds home: 3 of 5')).toBeOnTheScreen();
 });
 
-describe('notifications', () => {
-  async function receiveInBackground() {
-    const race = followLiveRace();
-    await renderApp('me');
-    await setDeviceState({isForeground: false});
-    api.pigeons.records.notifications = [
-      createNotification({raceId: race.id}),
-      createNotification({kind: 'released'}),
-    ];
-    await emitServerEvent('notifications:changed');
-    await waitFor(() => expect(listLocalNotifications()).not.toHaveLength(0));
-  }
+it('shows the best rank of a claim that waits in the queue', async () => {
+  await openMyRacesOffline();
 
-  it('shows only the new message as a local notification in the background', async () => {
-    await receiveInBackground();
+  await pressControl('Claim all 3 results in Jingyun Autumn Final');
 
-    expect(listLocalNotifications()).toMatchObject([
-      {title: 'Silver Arrow is home', body: 'Jingyun Autumn Final\nRank 4'},
-    ]);
-  });
+  expect(
+    await screen.findByLabelText('Best rank: 4 of 3,286'),
+  ).toBeOnTheScreen();
+});
 
-  it('opens Results when the local notification is pressed', async () => {
-    await receiveInBackground();
+it('unfollows by the accessibility action', async () => {
+  const card = await openMyRacesOffline();
 
-    await act(async () =>
-      platform.notifications.pressNotification(listLocalNotifications()[0].id),
-    );
+  await unfollowRace(card);
 
-    expect(
-      await screen.findByRole('heading', {name: 'Results'}),
-    ).toBeOnTheScreen();
-  });
+  expect(
+    await screen.findByText('Follow a race to track it here.'),
+  ).toBeOnTheScreen();
+});
 
-  it('opens the screen of the notification that launched the app', async () => {
-    const race = followLiveRace();
-    jest
-      .spyOn(platform.notifications, 'subscribeToPresses')
-      .mockImplementationOnce(listener => {
-        listener(`races/${race.id}/results`);
-        return () => undefined;
-      });
+it('restores the row and its counts by Undo', async () => {
+  const card = await openMyRacesOffline();
+  await unfollowRace(card);
 
-    await renderApp('');
+  await pressControl('Undo');
 
-    expect(
-      await screen.findByRole('heading', {name: 'Results'}),
-    ).toBeOnTheScreen();
-  });
+  expect(await screen.findByLabelText('Birds home: 3 of 5')).toBeOnTheScreen();
+});
 
-  it('clears the unread count once the inbox was opened', async () => {
-    api.pigeons.records.notifications = [createNotification()];
-    await renderApp('');
-    await pressControl('Notifications, 1 unread');
-    await screen.findByText('Silver Arrow is home');
+it('refetches after the socket reconnects', async () => {
+  await renderApp('my-races');
+  await screen.findByText('Follow a race to track it here.');
+  await emitServerEvent('connect');
+  followLiveRace();
 
-    await pressControl('Back');
+  await emitServerEvent('connect');
 
-    expect(
-      await screen.findByRole('button', {name: 'Notifications'}),
-    ).toBeOnTheScreen();
-  });
-
-  it('cancels the arrival reminder of a postponed race', async () => {
-    const race = followLiveRace();
-    await renderApp('my-races');
-    await screen.findByText('Live');
-    await scheduleReminder(race, '2126-11-14T06:00:00.000Z');
-    api.pigeons.records.myRaces = [
-      createMyRace({
-        race: {
-          ...race,
-          status: 'upcoming',
-          releaseAt: '2126-11-15T00:00:00.000Z',
-        },
-      }),
-    ];
-
-    await emitServerEvent('race:status', {id: race.id, status: 'upcoming'});
-
-    await waitFor(() => expect(listLocalNotifications()).toEqual([]));
-  });
+  expect(
+    await screen.findByText('Still flying: Comet, Jade'),
+  ).toBeOnTheScreen();
 });

@@ -1,5 +1,9 @@
-import {screen} from '@testing-library/react-native';
-import {createRace, FAKE_ORGANIZER_ID} from '../../dev/api/raceApi';
+import {act, screen} from '@testing-library/react-native';
+import {
+  createRace,
+  createResult,
+  FAKE_ORGANIZER_ID,
+} from '../../dev/api/raceApi';
 import {api, platform, setClock, storeSession} from '../support/environment';
 import {emitServerEvent} from '../support/fakeSocket';
 import {pressControl, renderApp} from '../support/renderApp';
@@ -92,4 +96,31 @@ describe('Race Detail', () => {
       );
     },
   );
+});
+
+describe('the basketing list', () => {
+  it('shows the rank of an arrival without a refresh', async () => {
+    const race = createRace();
+    const result = createResult({raceId: race.id});
+    const entry = {
+      ringNumber: result.ringNumber,
+      ownerName: result.ownerName,
+      rank: null,
+      arrivalAt: null,
+    };
+    api.races.records.races = [race];
+    api.imports.records.entries = [entry];
+    await renderApp(`races/${race.id}/entries`);
+    await screen.findByText('Still flying');
+    await act(() => jest.advanceTimersByTimeAsync(2000));
+    api.imports.records.entries = [{...entry, rank: 1}];
+
+    await emitServerEvent('result:added', {
+      raceId: race.id,
+      resultsVersion: 1,
+      entry: result,
+    });
+
+    expect(await screen.findByText('Rank 1')).toBeOnTheScreen();
+  });
 });

@@ -2,6 +2,8 @@ import {createAccountApi} from './accountApi';
 import {createConsoleApi} from './consoleApi';
 import {createFeedApi} from './feedApi';
 import {createImportApi} from './importApi';
+import {createMyRaceApi} from './myRaceApi';
+import {createNotificationApi} from './notificationApi';
 import {createOrganizerApi} from './organizerApi';
 import {createPigeonApi} from './pigeonApi';
 import {createRaceApi} from './raceApi';
@@ -15,6 +17,8 @@ export interface FakeApi {
   console: ReturnType<typeof createConsoleApi>;
   imports: ReturnType<typeof createImportApi>;
   pigeons: ReturnType<typeof createPigeonApi>;
+  myRaces: ReturnType<typeof createMyRaceApi>;
+  notifications: ReturnType<typeof createNotificationApi>;
   organizers: ReturnType<typeof createOrganizerApi>;
   weather: ReturnType<typeof createWeatherApi>;
   feed: ReturnType<typeof createFeedApi>;
@@ -23,12 +27,15 @@ export interface FakeApi {
 
 export function createFakeApi(): FakeApi {
   const races = createRaceApi();
+  const notifications = createNotificationApi();
   return {
     account: createAccountApi(),
     races,
     console: createConsoleApi(races.records),
     imports: createImportApi(races.records),
     pigeons: createPigeonApi(),
+    myRaces: createMyRaceApi(notifications.records),
+    notifications,
     organizers: createOrganizerApi(),
     weather: createWeatherApi(),
     feed: createFeedApi(),

@@ -4,7 +4,7 @@ import {getButton, getVisibleText, openApp, test} from '../support/app';
 const STEP_COUNT = 10;
 const STEP_DURATION_S = 0.016;
 /** The carousel exposes only its current card, whose name ends with the distance. */
-const CARD_NAME_PATTERN = /\d\d:\d\d .* · \d+ km$/;
+const CARD_NAME_PATTERN = /\d\d:\d\d .* · \d+\skm$/;
 
 /** Explicit timestamps give the gesture the same velocity on a slow machine. */
 async function dragTouch(locator: Locator, deltaX: number, deltaY: number) {

@@ -1,9 +1,15 @@
-import type {MyRaceDetail, MyRacePage, MyResult, Race} from './api/generated';
+import type {
+  MyRaceDetail,
+  MyRacePage,
+  MyResult,
+  ResultAddedEvent,
+} from './api/generated';
 import {
   getMyRaceOptions,
   listMyRacesInfiniteOptions,
 } from './api/generated/@tanstack/react-query.gen';
 import {queryClient} from './queryClient';
+import {applyArrivalToRace, hasVersionGap} from './raceState';
 
 /** Does nothing when the list is not cached. */
 export function updateMyRacePages(
@@ -25,28 +31,25 @@ export function updateMyResults(
   );
 }
 
-/** Counts one new arrival in the cached copies of the race. Returns false when they have missed an earlier change. */
-export function incrementArrivalCount(
-  raceId: string,
-  resultsVersion: number,
-): boolean {
-  const cachedVersions: number[] = [];
-  function updateRace(race: Race): Race {
-    if (race.id !== raceId) {
-      return race;
-    }
-    cachedVersions.push(race.resultsVersion);
-    return race.resultsVersion === resultsVersion - 1
-      ? {...race, resultsVersion, arrivalCount: race.arrivalCount + 1}
-      : race;
+/** Counts an arrival in the list's copies of its race. Returns false when the list must be refetched instead. */
+export function cacheMyRaceArrival(event: ResultAddedEvent): boolean {
+  const pages =
+    queryClient.getQueryData(listMyRacesInfiniteOptions().queryKey)?.pages ??
+    [];
+  const races = pages.flatMap(({items, latestLiveRace}) => [
+    ...items.map(({race}) => race),
+    latestLiveRace,
+  ]);
+  if (races.some(race => race && hasVersionGap(race, event))) {
+    return false;
   }
-  updateMyRacePages(page => ({
+  updateMyRacePages(({items, latestLiveRace, ...page}) => ({
     ...page,
-    items: page.items.map(myRace => ({
+    items: items.map(myRace => ({
       ...myRace,
-      race: updateRace(myRace.race),
+      race: applyArrivalToRace(myRace.race, event),
     })),
-    latestLiveRace: page.latestLiveRace && updateRace(page.latestLiveRace),
+    latestLiveRace: latestLiveRace && applyArrivalToRace(latestLiveRace, event),
   }));
-  return cachedVersions.every(version => version >= resultsVersion - 1);
+  return true;
 }

@@ -67,10 +67,6 @@ export function createEmptyMyRace(race: Race): MyRace {
   };
 }
 
-export function isRaceActive({status}: Pick<Race, 'status'>): boolean {
-  return status === 'live' || status === 'upcoming';
-}
-
 const SORT_GROUPS: Record<Race['status'], number> = {
   live: 0,
   upcoming: 1,

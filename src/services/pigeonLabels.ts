@@ -1,4 +1,5 @@
 import {t} from 'i18next';
+import {preventHyphenBreaks} from '../utils/lineBreaks';
 import {formatCount} from '../utils/numberFormat';
 
 const MAX_LABEL_COUNT = 3;
@@ -9,7 +10,9 @@ export function formatPigeonLabels(
   pigeonCount: number,
 ): string {
   const shownLabels = labels.slice(0, MAX_LABEL_COUNT);
-  const names = shownLabels.join(t('myRaces.nameSeparator'));
+  const names = shownLabels
+    .map(preventHyphenBreaks)
+    .join(t('myRaces.nameSeparator'));
   const remainingCount = pigeonCount - shownLabels.length;
   return remainingCount > 0
     ? t('myRaces.namesAndMore', {names, total: formatCount(remainingCount)})

@@ -51,7 +51,9 @@ function formatTitle({kind, pigeonLabels, pigeonCount}: MessageSource): string {
   // Chinese has no singular plural form, so the title that names one pigeon is a key of its own.
   return (kind === 'basketed' || kind === 'arrived') && pigeonCount > 1
     ? t(`inbox.titles.${kind}Many`, {total: formatCount(pigeonCount)})
-    : t(`inbox.titles.${kind}`, {name: pigeonLabels[0] ?? ''});
+    : t(`inbox.titles.${kind}`, {
+        name: formatPigeonLabels(pigeonLabels, pigeonCount),
+      });
 }
 
 /** Returns the translated text and the link that the inbox and the system notification share. */

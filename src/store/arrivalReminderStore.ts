@@ -1,8 +1,8 @@
 import {t} from 'i18next';
 import {getPlatform} from '../platform/appPlatform';
 import type {Race} from '../services/api/generated';
-import {isRaceActive} from '../services/myRaceChanges';
 import {getRaceChannel} from '../services/pushMessages';
+import {isAwaitingFirstArrival} from '../services/raceState';
 import {createPersistedStore} from './persistedStore';
 
 interface ArrivalReminder {
@@ -66,12 +66,12 @@ export async function cancelReminder(raceId: string): Promise<void> {
   });
 }
 
-/** Cancels the reminder of each of `races` that has ended or been postponed. */
+/** Cancels the reminder of each of `races` that has an arrival, has ended or was postponed. */
 export function cancelOutdatedReminders(races: Race[]): void {
   for (const {raceId, releaseAt} of useArrivalReminderStore.getState()
     .reminders) {
     const race = races.find(({id}) => id === raceId);
-    if (race && (!isRaceActive(race) || race.releaseAt > releaseAt)) {
+    if (race && (!isAwaitingFirstArrival(race) || race.releaseAt > releaseAt)) {
       cancelReminder(raceId).catch((error: unknown) =>
         getPlatform().crashReporter.reportError(error),
       );

@@ -6,6 +6,16 @@ export function normalizeSearchText(text: string): string {
     .replace(/[\s.-]/g, '');
 }
 
+export function containsSearchText(
+  fields: (string | null)[],
+  searchText: string,
+): boolean {
+  const searchKey = normalizeSearchText(searchText);
+  return fields.some(
+    field => field !== null && normalizeSearchText(field).includes(searchKey),
+  );
+}
+
 export function filterPigeons<
   Pigeon extends {
     ringNumber: string;
@@ -13,10 +23,7 @@ export function filterPigeons<
     color: string | null;
   },
 >(pigeons: Pigeon[], searchText: string): Pigeon[] {
-  const term = normalizeSearchText(searchText);
   return pigeons.filter(({ringNumber, name, color}) =>
-    [ringNumber, name, color].some(
-      text => text !== null && normalizeSearchText(text).includes(term),
-    ),
+    containsSearchText([ringNumber, name, color], searchText),
   );
 }

@@ -5,13 +5,13 @@ import type {MyRace} from '../../services/api/generated';
 import {Button} from '../buttons/Button';
 import type {ButtonVariant} from '../buttons/buttonVariants';
 
-interface ClaimAllButtonProps {
-  myRace: MyRace;
+interface ClaimAllButtonProps extends Pick<MyRace, 'race' | 'claimableCount'> {
   variant?: ButtonVariant;
 }
 
 export function ClaimAllButton({
-  myRace: {race, claimableCount},
+  race,
+  claimableCount,
   variant,
 }: ClaimAllButtonProps): ReactNode {
   const {t} = useTranslation();

@@ -12,11 +12,20 @@ const TONES_BY_STATUS: Record<RaceStatus, Tone> = {
   cancelled: 'danger',
 };
 
-export function RaceStatusBadge({status}: {status: RaceStatus}): ReactNode {
+interface RaceStatusBadgeProps {
+  status: RaceStatus;
+  /** Defaults to the name of `status`. */
+  label?: string;
+}
+
+export function RaceStatusBadge({
+  status,
+  label,
+}: RaceStatusBadgeProps): ReactNode {
   const {t} = useTranslation();
   return (
     <Badge
-      label={t(`raceStatus.${status}`)}
+      label={label ?? t(`raceStatus.${status}`)}
       tone={TONES_BY_STATUS[status]}
       hasDot={status === 'live'}
     />

@@ -13,7 +13,7 @@ import {
 
 const EMPTY_DETAIL: MyRaceDetail = {results: [], pendingEntries: []};
 
-interface MyRaceState extends MyRaceDetail, ClaimActions {
+export interface MyRaceState extends MyRaceDetail, ClaimActions {
   claimableCount: number;
   query: UseQueryResult<MyRaceDetail>;
 }

@@ -1,13 +1,13 @@
 import {useEffect, useMemo} from 'react';
 import type {MyRace, Race} from '../../services/api/generated';
 import {listMyRacesInfiniteQueryKey} from '../../services/api/generated/@tanstack/react-query.gen';
-import {incrementArrivalCount} from '../../services/myRaceCache';
+import {cacheMyRaceArrival} from '../../services/myRaceCache';
 import {
   applyClaimToRace,
   compareMyRaces,
   createEmptyMyRace,
-  isRaceActive,
 } from '../../services/myRaceChanges';
+import {isRaceActive} from '../../services/raceState';
 import type {RealtimeEvent} from '../../services/socket';
 import type {QueuedAction} from '../../store/actions/queuedAction';
 import {cancelOutdatedReminders} from '../../store/arrivalReminderStore';
@@ -64,7 +64,7 @@ function selectFeaturedRace(
 /** A room is joined right after a fetch or a reconnection, and `useNotificationRefetch` handles the latter. */
 function applyRaceEvent(event: RealtimeEvent): boolean {
   return event.type === 'resultAdded'
-    ? incrementArrivalCount(event.raceId, event.resultsVersion)
+    ? cacheMyRaceArrival(event)
     : event.type === 'raceJoined';
 }
 

@@ -6,8 +6,8 @@ import {
 } from '@tanstack/react-query';
 import {getCareer, type Career} from '../../services/api/generated';
 import {getCareerOptions} from '../../services/api/generated/@tanstack/react-query.gen';
-import {isRaceActive} from '../../services/myRaceChanges';
 import {createOperationKey, queryClient} from '../../services/queryClient';
+import {isRaceActive} from '../../services/raceState';
 import {useLiveRefetch} from '../races/useLiveRefetch';
 
 const MAX_RECENT_CAREER_COUNT = 8;

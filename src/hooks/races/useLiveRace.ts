@@ -1,35 +1,24 @@
 import type {UseQueryResult} from '@tanstack/react-query';
-import type {Race} from '../../services/api/generated';
+import {useEffect} from 'react';
+import type {Race, ResultAddedEvent} from '../../services/api/generated';
 import {getRaceOptions} from '../../services/api/generated/@tanstack/react-query.gen';
 import {createOperationKey, queryClient} from '../../services/queryClient';
-import type {RealtimeEvent} from '../../services/socket';
+import {applyArrivalToRace, hasVersionGap} from '../../services/raceState';
+import {cancelOutdatedReminders} from '../../store/arrivalReminderStore';
 import {useLiveRefetch} from './useLiveRefetch';
 import {useRace} from './useRace';
 
-/** Counts an arrival without a request. Returns false for other events and after a version gap. */
-function applyArrival(event: RealtimeEvent): boolean {
-  if (event.type !== 'resultAdded') {
-    return false;
-  }
-  const {raceId, resultsVersion, entry} = event;
-  const {queryKey} = getRaceOptions({path: {id: raceId}});
+/** Counts an arrival without a request. Returns false when the race must be refetched instead. */
+function cacheArrival(event: ResultAddedEvent): boolean {
+  const {queryKey} = getRaceOptions({path: {id: event.raceId}});
   const race = queryClient.getQueryData(queryKey);
   // The response of a running request would overwrite the update.
-  if (!race || queryClient.isFetching({queryKey}) > 0) {
+  const isFetching = queryClient.isFetching({queryKey}) > 0;
+  if (!race || isFetching || hasVersionGap(race, event)) {
     return false;
   }
-  if (resultsVersion === race.resultsVersion + 1) {
-    queryClient.setQueryData(queryKey, {
-      ...race,
-      resultsVersion,
-      arrivalCount: race.arrivalCount + 1,
-      firstArrivalAt:
-        race.firstArrivalAt && race.firstArrivalAt < entry.arrivalAt
-          ? race.firstArrivalAt
-          : entry.arrivalAt,
-    });
-  }
-  return resultsVersion <= race.resultsVersion + 1;
+  queryClient.setQueryData(queryKey, applyArrivalToRace(race, event));
+  return true;
 }
 
 /** Returns the race, whose status, counts and `resultsVersion` follow the server's events. */
@@ -37,12 +26,15 @@ export function useLiveRace(raceId: string): UseQueryResult<Race> {
   useLiveRefetch(
     [raceId],
     getRaceOptions({path: {id: raceId}}).queryKey,
-    applyArrival,
+    event => event.type === 'resultAdded' && cacheArrival(event),
   );
   useLiveRefetch(
     [raceId],
     createOperationKey('listRaces'),
     event => event.type !== 'raceStatus',
   );
-  return useRace(raceId);
+  const query = useRace(raceId);
+  const race = query.data;
+  useEffect(() => cancelOutdatedReminders(race ? [race] : []), [race]);
+  return query;
 }

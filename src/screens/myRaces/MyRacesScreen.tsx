@@ -14,7 +14,7 @@ import {TabHeader} from '../../components/layout/TabHeader';
 import {useIsSignedIn} from '../../hooks/account/useUserId';
 import {useMyRaces} from '../../hooks/myRaces/useMyRaces';
 import {usePushRegistration} from '../../hooks/notifications/usePushRegistration';
-import {isRaceActive} from '../../services/myRaceChanges';
+import {isRaceActive} from '../../services/raceState';
 import {MyRaceCardSkeleton} from './components/MyRaceCard';
 import {SwipeableRaceCard} from './components/SwipeableRaceCard';
 

@@ -84,7 +84,7 @@ export function RaceEntriesScreen({
         renderItem={({item, index}) => (
           <EntryRow
             entry={item}
-            raceStatus={race?.status}
+            race={race}
             isMine={myRingKeys.has(getRingKey(item.ringNumber))}
             isFirst={index === 0}
             isLast={index === entries.length - 1}

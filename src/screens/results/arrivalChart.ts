@@ -12,6 +12,7 @@ import type {
   ResultEntry,
 } from '../../services/api/generated';
 import {computeDayOffset, formatInstant} from '../../services/timeFormat';
+import {getRaceOffset} from '../../utils/raceOffset';
 
 /** After a longer pause, extending a live curve to the present would flatten its arrivals. */
 const MAX_IDLE_DURATION_MS = 3_600_000;
@@ -25,19 +26,21 @@ interface ArrivalChartInput {
 
 function createTimeTicks(
   points: ChartPoint[],
-  utcOffset: string,
+  race: Race,
   endsNow: boolean,
 ): ChartTick[] {
   const startMs = points[0]?.x ?? 0;
   const endMs = points.at(-1)?.x ?? 0;
   const isOneDay =
-    computeDayOffset(startMs, utcOffset) === computeDayOffset(endMs, utcOffset);
+    computeDayOffset(startMs, getRaceOffset(race, startMs)) ===
+    computeDayOffset(endMs, getRaceOffset(race, endMs));
   return (isOneDay ? [0, 1 / 3, 2 / 3, 1] : [0, 1 / 2, 1])
     .map(fraction => {
       const value = startMs + fraction * (endMs - startMs);
       if (endsNow && fraction === 1) {
         return {value, label: t('results.now'), isEmphasized: true};
       }
+      const utcOffset = getRaceOffset(race, value);
       const time = formatInstant(value, 'time', utcOffset);
       return {
         value,
@@ -82,6 +85,6 @@ export function createArrivalChart({
     markers: endsNow
       ? [{...currentPoint, variant: 'current'}, ...markers]
       : markers,
-    xTicks: createTimeTicks(points, race.utcOffset, endsNow),
+    xTicks: createTimeTicks(points, race, endsNow),
   };
 }

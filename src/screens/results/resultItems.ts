@@ -3,7 +3,7 @@ import type {
   PendingEntry,
   ResultEntry,
 } from '../../services/api/generated';
-import {normalizeSearchText} from '../../utils/pigeonSearch';
+import {containsSearchText} from '../../utils/pigeonSearch';
 
 export type ResultFilter = 'all' | 'mine';
 
@@ -21,13 +21,15 @@ export function filterMyItems(
   items: (MyResult | PendingEntry)[],
   search: string,
 ): ResultItem[] {
-  const searchKey = normalizeSearchText(search);
   return items.filter(item =>
-    [
-      item.ringNumber,
-      item.pigeonName ?? '',
-      'ownerName' in item ? item.ownerName : '',
-    ].some(text => normalizeSearchText(text).includes(searchKey)),
+    containsSearchText(
+      [
+        item.ringNumber,
+        item.pigeonName,
+        'ownerName' in item ? item.ownerName : null,
+      ],
+      search,
+    ),
   );
 }
 

@@ -12,22 +12,19 @@ import {PendingPigeonsText} from '../../../components/myRaces/PendingPigeonsText
 import {RaceStatusBadge} from '../../../components/races/RaceStatusBadge';
 import {useCurrentTimeMs} from '../../../hooks/device/useCurrentTimeMs';
 import type {MyRace} from '../../../services/api/generated';
+import {formatDistance} from '../../../services/distanceFormat';
 import {formatDayAndTime, formatDuration} from '../../../services/timeFormat';
-import {formatCount, formatKilometers} from '../../../utils/numberFormat';
+import {formatCount, formatKnownTotal} from '../../../utils/numberFormat';
 import {FeaturedRaceMap} from './FeaturedRaceMap';
 import {RankChips} from './RankChips';
 
-/** An organizer can leave `entryCount` at 0 or type one that is too low; the total is then omitted. */
 function formatArrivalShare(
   {arrivalCount, entryCount}: Pick<MyRace, 'arrivalCount' | 'entryCount'>,
   t: TFunction,
 ): string {
-  return entryCount > 0 && entryCount >= arrivalCount
-    ? t('liveCard.share', {
-        part: formatCount(arrivalCount),
-        total: formatCount(entryCount),
-      })
-    : formatCount(arrivalCount);
+  const part = formatCount(arrivalCount);
+  const total = formatKnownTotal(arrivalCount, entryCount);
+  return total ? t('liveCard.share', {part, total}) : part;
 }
 
 function describeLeadingFigure(
@@ -60,7 +57,7 @@ export function FeaturedRaceCard({myRace}: {myRace: MyRace}): ReactNode {
   const {race, entryCount, claimableCount} = myRace;
   const isLive = race.status === 'live';
   const hasLivePigeons = isLive && entryCount > 0;
-  const distance = `${formatKilometers(race.distanceM)} ${t('units.km')}`;
+  const distance = formatDistance(race.distanceM);
   return (
     <ThemeScope colorScheme="dark">
       <View className="overflow-hidden rounded-large border border-border bg-overlay">
@@ -132,7 +129,11 @@ export function FeaturedRaceCard({myRace}: {myRace: MyRace}): ReactNode {
               <PendingPigeonsText myRace={myRace} />
             </View>
             {claimableCount > 0 && (
-              <ClaimAllButton myRace={myRace} variant="outline" />
+              <ClaimAllButton
+                race={race}
+                claimableCount={claimableCount}
+                variant="outline"
+              />
             )}
           </View>
         )}

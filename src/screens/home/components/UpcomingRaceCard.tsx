@@ -1,18 +1,16 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactNode} from 'react';
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {AppText} from '../../../components/base/AppText';
 import {Card, TouchableCard} from '../../../components/base/Card';
 import {Skeleton, SkeletonBlock} from '../../../components/feedback/Skeleton';
 import {LineThumbnail} from '../../../components/races/LineThumbnail';
 import type {Race} from '../../../services/api/generated';
+import {formatDistance} from '../../../services/distanceFormat';
 import {formatDayAndTime} from '../../../services/timeFormat';
 import {getRaceLine} from '../../../utils/greatCircle';
-import {formatKilometers} from '../../../utils/numberFormat';
 
 export function UpcomingRaceCard({race}: {race: Race}): ReactNode {
-  const {t} = useTranslation();
   const navigation = useNavigation();
   return (
     <TouchableCard
@@ -39,7 +37,7 @@ export function UpcomingRaceCard({race}: {race: Race}): ReactNode {
             {race.releaseSiteName ?? race.organizerName}
           </AppText>
           <AppText variant="label" color="textSecondary" className="shrink-0">
-            · {formatKilometers(race.distanceM)} {t('units.km')}
+            · {formatDistance(race.distanceM)}
           </AppText>
         </View>
       </View>

@@ -8,12 +8,12 @@ import {Divider} from '../../../components/base/Divider';
 import {Touchable} from '../../../components/base/Touchable';
 import {QueuedLabel} from '../../../components/feedback/QueuedLabel';
 import {Skeleton, SkeletonBlock} from '../../../components/feedback/Skeleton';
-import {ClaimAllButton} from '../../../components/myRaces/ClaimAllButton';
+import {ClaimAllBanner} from '../../../components/myRaces/ClaimAllBanner';
 import {PendingPigeonsText} from '../../../components/myRaces/PendingPigeonsText';
 import {RaceStatusBadge} from '../../../components/races/RaceStatusBadge';
 import type {FollowedRace} from '../../../hooks/myRaces/useMyRaces';
+import {formatDistance} from '../../../services/distanceFormat';
 import {formatDayAndTime} from '../../../services/timeFormat';
-import {formatKilometers} from '../../../utils/numberFormat';
 import {ArrivalSlots} from './ArrivalSlots';
 import {MyRaceStats} from './MyRaceStats';
 
@@ -57,7 +57,7 @@ export function MyRaceCard({
           </View>
           <AppText variant="label" color="textSecondary">
             {formatDayAndTime(race.releaseAt, race.utcOffset)} ·{' '}
-            {formatKilometers(race.distanceM)} {t('units.km')}
+            {formatDistance(race.distanceM)}
           </AppText>
         </View>
         {hasLivePigeons ? <ArrivalSlots myRace={myRace} /> : <Divider />}
@@ -71,12 +71,11 @@ export function MyRaceCard({
         )}
       </Touchable>
       {claimableCount > 0 && (
-        <View className="mx-1.5 mb-1.5 flex-row items-center gap-2 rounded-[18px] bg-secondarySubtle py-1.5 pl-3 pr-1.5">
-          <AppText variant="label" color="textAccent" className="flex-1">
-            {t('claims.claimable', {count: claimableCount})}
-          </AppText>
-          <ClaimAllButton myRace={myRace} />
-        </View>
+        <ClaimAllBanner
+          race={race}
+          claimableCount={claimableCount}
+          className="mx-1.5 mb-1.5 rounded-[18px] p-1.5 pl-3"
+        />
       )}
     </Card>
   );

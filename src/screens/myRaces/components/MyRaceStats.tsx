@@ -5,7 +5,7 @@ import {useCurrentTimeMs} from '../../../hooks/device/useCurrentTimeMs';
 import {useIsNarrowScreen} from '../../../hooks/device/useIsNarrowScreen';
 import type {MyRace} from '../../../services/api/generated';
 import {formatDuration} from '../../../services/timeFormat';
-import {formatCount} from '../../../utils/numberFormat';
+import {formatCount, formatKnownTotal} from '../../../utils/numberFormat';
 
 export function MyRaceStats({
   myRace: {race, entryCount, arrivalCount, bestRank},
@@ -16,15 +16,12 @@ export function MyRaceStats({
   const nowMs = useCurrentTimeMs();
   const isNarrowScreen = useIsNarrowScreen();
 
-  /** Omits a `total` that the organizer has left at 0 or typed too low. */
   function createShareStat(label: string, part: number, total: number): Stat {
-    const hasTotal = total > 0 && total >= part;
+    const totalText = formatKnownTotal(part, total);
     return {
       label,
       value: formatCount(part),
-      unit: hasTotal
-        ? t('myRaces.ofTotal', {total: formatCount(total)})
-        : undefined,
+      unit: totalText && t('myRaces.ofTotal', {total: totalText}),
     };
   }
 

@@ -3,17 +3,15 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {AppText} from '../../../components/base/AppText';
-import {Badge} from '../../../components/base/Badge';
 import {CardSegment} from '../../../components/base/Card';
 import {Divider} from '../../../components/base/Divider';
 import {Touchable} from '../../../components/base/Touchable';
+import {RaceStatusBadge} from '../../../components/races/RaceStatusBadge';
 import type {CareerRace} from '../../../services/api/generated';
+import {formatPendingStatus} from '../../../services/arrivalFormat';
+import {formatDistance} from '../../../services/distanceFormat';
 import {formatDay} from '../../../services/timeFormat';
-import {
-  formatCount,
-  formatKilometers,
-  formatSpeed,
-} from '../../../utils/numberFormat';
+import {formatCount, formatSpeed} from '../../../utils/numberFormat';
 
 const MAX_HIGHLIGHTED_RANK = 10;
 
@@ -37,14 +35,9 @@ function CareerRank({
       </View>
     );
   }
-  switch (status) {
-    case 'upcoming':
-      return <Badge label={t('career.noRank.upcoming')} tone="accent" />;
-    case 'live':
-      return <Badge label={t('career.noRank.live')} tone="primary" hasDot />;
-    default:
-      return <Badge label={t('career.noRank.finished')} tone="neutral" />;
-  }
+  return (
+    <RaceStatusBadge status={status} label={formatPendingStatus(status)} />
+  );
 }
 
 interface CareerRowProps {
@@ -58,9 +51,9 @@ export function CareerRow({race, isFirst, isLast}: CareerRowProps): ReactNode {
   const navigation = useNavigation();
   const details = [
     formatDay(race.releaseAt, race.utcOffset),
-    `${formatKilometers(race.distanceM)} ${t('units.km')}`,
+    formatDistance(race.distanceM),
     race.speedMpm !== null &&
-      `${formatSpeed(race.speedMpm, race.speedDecimalCount)} ${t('units.mpm')}`,
+      `${formatSpeed(race.speedMpm, race.speedDecimalCount)}\u00a0${t('units.mpm')}`,
   ];
   return (
     <CardSegment isFirst={isFirst} isLast={isLast} className="px-4">

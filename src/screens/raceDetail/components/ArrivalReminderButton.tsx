@@ -1,20 +1,19 @@
 import NotificationBing from 'iconsax-react-nativejs/dist/esm/NotificationBing';
-import {useEffect, type ReactNode} from 'react';
+import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button} from '../../../components/buttons/Button';
 import {CheckGlyph} from '../../../components/icons/glyphs';
 import {useCurrentTimeMs} from '../../../hooks/device/useCurrentTimeMs';
 import {getPlatform} from '../../../platform/appPlatform';
 import type {Race} from '../../../services/api/generated';
-import {isRaceActive} from '../../../services/myRaceChanges';
 import {formatInstant} from '../../../services/timeFormat';
 import {showErrorToast, showToast} from '../../../services/toast';
 import {
-  cancelOutdatedReminders,
   cancelReminder,
   scheduleReminder,
   useArrivalReminderStore,
 } from '../../../store/arrivalReminderStore';
+import {getRaceOffset} from '../../../utils/raceOffset';
 
 interface ArrivalReminderButtonProps {
   race: Race;
@@ -32,9 +31,8 @@ export function ArrivalReminderButton({
   const reminder = useArrivalReminderStore(state =>
     state.reminders.find(({raceId}) => raceId === race.id),
   );
-  useEffect(() => cancelOutdatedReminders([race]), [race]);
   const reminderAt = reminder?.arrivalAt ?? arrivalAt;
-  if (!isRaceActive(race) || Date.parse(reminderAt) <= nowMs) {
+  if (Date.parse(reminderAt) <= nowMs) {
     return null;
   }
 
@@ -59,7 +57,11 @@ export function ArrivalReminderButton({
   return (
     <Button
       label={t(reminder ? 'reminder.scheduled' : 'reminder.schedule', {
-        time: formatInstant(reminderAt, 'time', race.utcOffset),
+        time: formatInstant(
+          reminderAt,
+          'time',
+          getRaceOffset(race, reminderAt),
+        ),
       })}
       icon={reminder ? CheckGlyph : NotificationBing}
       variant={reminder ? 'selected' : 'outline'}

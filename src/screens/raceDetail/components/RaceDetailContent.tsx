@@ -13,7 +13,7 @@ import {useCurrentTimeMs} from '../../../hooks/device/useCurrentTimeMs';
 import {useIsNarrowScreen} from '../../../hooks/device/useIsNarrowScreen';
 import {useRaceWeather} from '../../../hooks/weather/useRaceWeather';
 import type {Race} from '../../../services/api/generated';
-import {isRaceActive} from '../../../services/myRaceChanges';
+import {isAwaitingFirstArrival} from '../../../services/raceState';
 import {formatInstant} from '../../../services/timeFormat';
 import {formatKilometers} from '../../../utils/numberFormat';
 import {listScheduleSteps} from '../scheduleSteps';
@@ -43,7 +43,7 @@ export function RaceDetailContent({
   const refreshControl = useRefreshControl(() =>
     Promise.all([refetchRace(), refetchWeather()]),
   );
-  const isAwaitingArrivals = isRaceActive(race) && race.arrivalCount === 0;
+  const isAwaitingArrivals = isAwaitingFirstArrival(race);
   // On a narrow screen this button scrolls, because a third footer row would cover the schedule.
   const reminderButton = isAwaitingArrivals && arrivalEstimate?.window && (
     <ArrivalReminderButton
@@ -90,7 +90,6 @@ export function RaceDetailContent({
             <Divider className="mb-1.5 mt-2.5" />
             <RaceSchedule
               steps={listScheduleSteps(race, arrivalEstimate?.window, nowMs)}
-              utcOffset={race.utcOffset}
             />
           </Card>
           {isNarrowScreen && reminderButton}

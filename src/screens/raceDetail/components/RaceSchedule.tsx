@@ -4,7 +4,6 @@ import {View} from 'react-native';
 import {AppText} from '../../../components/base/AppText';
 import {CheckGlyph} from '../../../components/icons/glyphs';
 import {Icon} from '../../../components/icons/Icon';
-import {formatDay} from '../../../services/timeFormat';
 import type {ScheduleStep} from '../scheduleSteps';
 
 function StepMarker({
@@ -31,14 +30,8 @@ function StepMarker({
   );
 }
 
-export function RaceSchedule({
-  steps,
-  utcOffset,
-}: {
-  steps: ScheduleStep[];
-  utcOffset: string;
-}): ReactNode {
-  return steps.map(({label, note, instant, timeText, isDone}, index) => (
+export function RaceSchedule({steps}: {steps: ScheduleStep[]}): ReactNode {
+  return steps.map(({label, note, dayText, timeText, isDone}, index) => (
     <View key={label} accessible className="flex-row gap-2.5">
       <StepMarker
         isDone={isDone}
@@ -52,7 +45,7 @@ export function RaceSchedule({
           </AppText>
           <View className="shrink flex-row flex-wrap items-baseline gap-x-2">
             <AppText variant="label" color="textSecondary">
-              {formatDay(instant, utcOffset)}
+              {dayText}
             </AppText>
             <AppText variant="bodyStrong" className="min-w-[42px] text-right">
               {timeText}

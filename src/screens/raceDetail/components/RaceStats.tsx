@@ -38,7 +38,7 @@ export function RaceStats({
     });
   } else if (!isNarrowScreen) {
     stats.push({
-      label: t('raceDetail.releaseIn'),
+      label: t('myRaces.releaseIn'),
       value: formatDuration(Date.parse(race.releaseAt) - nowMs),
     });
   }

@@ -9,13 +9,14 @@ import {Touchable} from '../../../components/base/Touchable';
 import {ChevronRightGlyph} from '../../../components/icons/glyphs';
 import {Icon} from '../../../components/icons/Icon';
 import {RingText} from '../../../components/pigeons/RingText';
-import type {RaceEntry, RaceStatus} from '../../../services/api/generated';
+import type {Race, RaceEntry} from '../../../services/api/generated';
 import {formatPendingStatus} from '../../../services/arrivalFormat';
+import {isRaceReleased} from '../../../services/raceState';
 import {formatCount} from '../../../utils/numberFormat';
 
 interface EntryRowProps {
   entry: RaceEntry;
-  raceStatus: RaceStatus | undefined;
+  race: Race | undefined;
   isMine: boolean;
   isFirst: boolean;
   isLast: boolean;
@@ -24,15 +25,14 @@ interface EntryRowProps {
 
 export function EntryRow({
   entry,
-  raceStatus,
+  race,
   isMine,
   isFirst,
   isLast,
   onPress,
 }: EntryRowProps): ReactNode {
   const {t} = useTranslation();
-  const isPending =
-    entry.rank === null && (raceStatus === 'live' || raceStatus === 'finished');
+  const isPending = entry.rank === null && race && isRaceReleased(race);
   return (
     <CardSegment isFirst={isFirst} isLast={isLast} className="px-4">
       {!isFirst && <Divider />}
@@ -61,7 +61,7 @@ export function EntryRow({
             variant="labelSmall"
             color="textSecondary"
             maxFontSizeMultiplier={1.3}>
-            {formatPendingStatus(raceStatus)}
+            {formatPendingStatus(race.status)}
           </AppText>
         )}
         <Icon icon={ChevronRightGlyph} size={16} color="textSecondary" />

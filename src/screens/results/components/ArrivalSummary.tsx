@@ -10,7 +10,7 @@ import {SkeletonBlock} from '../../../components/feedback/Skeleton';
 import {useCurrentTimeMs} from '../../../hooks/device/useCurrentTimeMs';
 import {useArrivalCurve} from '../../../hooks/results/useArrivalCurve';
 import type {Race, ResultEntry} from '../../../services/api/generated';
-import {formatCount} from '../../../utils/numberFormat';
+import {formatCount, formatKnownTotal} from '../../../utils/numberFormat';
 import {createArrivalChart} from '../arrivalChart';
 
 interface ArrivalSummaryProps {
@@ -82,6 +82,7 @@ export function ArrivalSummary({
   myResults,
 }: ArrivalSummaryProps): ReactNode {
   const {t} = useTranslation();
+  const total = formatKnownTotal(race.arrivalCount, race.entryCount);
   return (
     <Card className="px-4 pb-2 pt-2.5">
       <View className="flex-row flex-wrap items-center justify-between gap-x-2">
@@ -91,9 +92,7 @@ export function ArrivalSummary({
             variant="label"
             color="textSecondary"
             className="tracking-normal">
-            {race.entryCount >= race.arrivalCount
-              ? t('results.ofTotalHome', {total: formatCount(race.entryCount)})
-              : t('results.home')}
+            {total ? t('results.ofTotalHome', {total}) : t('results.home')}
           </AppText>
         </AppText>
         <PrizeBadge race={race} />

@@ -10,18 +10,22 @@ import {AppText} from '../../../components/base/AppText';
 import {Badge} from '../../../components/base/Badge';
 import {Button} from '../../../components/buttons/Button';
 import {Banner} from '../../../components/feedback/Banner';
-import type {useMyRace} from '../../../hooks/myRaces/useMyRace';
+import type {MyRaceState} from '../../../hooks/myRaces/useMyRace';
 import {useMyPigeons} from '../../../hooks/pigeons/useMyPigeons';
 import type {Race, ResultEntry} from '../../../services/api/generated';
 import {shareLink} from '../../../services/sharing';
-import {formatCount, formatSpeed} from '../../../utils/numberFormat';
+import {
+  formatCount,
+  formatKnownTotal,
+  formatSpeed,
+} from '../../../utils/numberFormat';
 import {getRingKey} from '../../../utils/ringKey';
 import {SpeedBreakdown} from './SpeedBreakdown';
 
 interface ResultDetailsProps {
   race: Race;
   entry: ResultEntry;
-  myRace: ReturnType<typeof useMyRace>;
+  myRace: MyRaceState;
   /** Closes the sheet before another screen opens. */
   onClose: () => void;
 }
@@ -32,16 +36,14 @@ function RankBadges({
 }: Pick<ResultDetailsProps, 'race' | 'entry'>): ReactNode {
   const {t} = useTranslation();
   const rank = formatCount(entry.rank);
+  const total = formatKnownTotal(entry.rank, race.entryCount);
   return (
     <View className="flex-row flex-wrap justify-center gap-1.5">
       <Badge
         tone="accent"
         label={
-          race.entryCount >= entry.rank
-            ? t('results.rankOfTotal', {
-                rank,
-                total: formatCount(race.entryCount),
-              })
+          total
+            ? t('results.rankOfTotal', {rank, total})
             : t('results.rank', {rank})
         }
       />

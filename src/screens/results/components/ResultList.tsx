@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Banner} from '../../../components/feedback/Banner';
 import {QueryList} from '../../../components/layout/QueryList';
+import {ClaimAllBanner} from '../../../components/myRaces/ClaimAllBanner';
 import {ResultTableSkeleton} from '../../../components/results/ResultTableSkeleton';
 import {ModalSheet} from '../../../components/sheets/ModalSheet';
 import {useIsSignedIn} from '../../../hooks/account/useUserId';
@@ -19,7 +20,6 @@ import {
 } from '../resultItems';
 import {useResultSheet} from '../useResultSheet';
 import {ArrivalSummary} from './ArrivalSummary';
-import {ClaimAllBanner} from './ClaimAllBanner';
 import {ColumnHeaders} from './ColumnHeaders';
 import {PendingRow} from './PendingRow';
 import {ResultControls} from './ResultControls';
@@ -92,8 +92,9 @@ export function ResultList({
       />
       {myRace.claimableCount > 1 && (
         <ClaimAllBanner
+          race={race}
           claimableCount={myRace.claimableCount}
-          onClaimAll={() => myRace.claimAllResults(race)}
+          className="rounded-large border border-border p-2 pl-4"
         />
       )}
       {items.length > 0 && <ColumnHeaders race={race} />}

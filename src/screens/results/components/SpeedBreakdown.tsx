@@ -6,16 +6,13 @@ import {Card} from '../../../components/base/Card';
 import {Divider} from '../../../components/base/Divider';
 import type {Race, ResultEntry} from '../../../services/api/generated';
 import {formatExactDuration} from '../../../services/arrivalFormat';
+import {formatDistance} from '../../../services/distanceFormat';
 import {
   formatDay,
   formatForeignOffset,
   formatInstant,
 } from '../../../services/timeFormat';
-import {
-  formatCount,
-  formatKilometers,
-  formatSpeed,
-} from '../../../utils/numberFormat';
+import {formatCount, formatSpeed} from '../../../utils/numberFormat';
 import {getRaceOffset} from '../../../utils/raceOffset';
 
 const MS_PER_MINUTE = 60_000;
@@ -90,7 +87,7 @@ export function SpeedBreakdown({
             ? 'raceDetail.distance'
             : 'results.breakdown.loftDistance',
         )}
-        value={`${formatKilometers(distanceM, 3)} ${t('units.km')}`}
+        value={formatDistance(distanceM, 3)}
       />
       <BreakdownRow
         label={t('results.breakdown.released')}

@@ -1,4 +1,5 @@
 import {act, screen} from '@testing-library/react-native';
+import {createPigeon} from '../../dev/api/pigeonApi';
 import {
   createRace,
   createResult,
@@ -99,28 +100,43 @@ describe('Race Detail', () => {
 });
 
 describe('the basketing list', () => {
-  it('shows the rank of an arrival without a refresh', async () => {
+  const ENTRY = {
+    ringNumber: '2024-10-0123456',
+    ownerName: 'Li Wei',
+    rank: null,
+    arrivalAt: null,
+  };
+
+  async function openEntries(search = '') {
     const race = createRace();
-    const result = createResult({raceId: race.id});
-    const entry = {
-      ringNumber: result.ringNumber,
-      ownerName: result.ownerName,
-      rank: null,
-      arrivalAt: null,
-    };
     api.races.records.races = [race];
-    api.imports.records.entries = [entry];
-    await renderApp(`races/${race.id}/entries`);
+    api.imports.records.entries = [ENTRY];
+    await renderApp(`races/${race.id}/entries?search=${search}`);
     await screen.findByText('Still flying');
+    return race;
+  }
+
+  it('shows the rank of an arrival without a refresh', async () => {
+    const race = await openEntries();
     await act(() => jest.advanceTimersByTimeAsync(2000));
-    api.imports.records.entries = [{...entry, rank: 1}];
+    api.imports.records.entries = [{...ENTRY, rank: 1}];
 
     await emitServerEvent('result:added', {
       raceId: race.id,
       resultsVersion: 1,
-      entry: result,
+      entry: createResult({raceId: race.id}),
     });
 
     expect(await screen.findByText('Rank 1')).toBeOnTheScreen();
+  });
+
+  it("does not offer to add an owner's pigeons that the user already has", async () => {
+    await storeSession();
+    api.pigeons.records.pigeons = [createPigeon()];
+
+    await openEntries('Li');
+    await screen.findByText('You · Li Wei');
+
+    expect(screen.queryByText(/^Add all birds/)).not.toBeOnTheScreen();
   });
 });

@@ -210,7 +210,7 @@ describe("the user's pigeons", () => {
     await pressControl('Release claim');
 
     expect(
-      await screen.findByRole('button', {name: 'Claim'}),
+      await screen.findByRole('button', {name: 'Claim 2024-10-0000001'}),
     ).toBeOnTheScreen();
   });
 

@@ -23,6 +23,18 @@ export function createPigeon(fields: Partial<Api.Pigeon> = {}): Api.Pigeon {
   };
 }
 
+export function createCareerRace(
+  race: Api.Race,
+  result: Api.ResultEntry,
+): Api.CareerRace {
+  return {
+    ...result,
+    ...race,
+    competitorCount: race.entryCount,
+    percentile: null,
+  };
+}
+
 export function createPigeonApi(): {
   records: PigeonRecords;
   handlers: HttpHandler[];

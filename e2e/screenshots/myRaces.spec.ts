@@ -24,8 +24,6 @@ test('my races', async ({page}) => {
 test('my races of a visitor', async ({page}) => {
   await openApp(page, 'my-races');
   await saveScreenshot(page, 'my-races-empty');
-  await page.getByRole('tab', {name: translateKey('tabs.Home')}).click();
-  await saveScreenshot(page, 'live-card-visitor');
 });
 
 test('queued follow', async ({page}) => {
@@ -71,23 +69,14 @@ test('300 pigeons', async ({page}) => {
     ['ring,owner,rank,arrival', ...resultRows].join('\n'),
   );
   await openApp(page, '', session);
-  await saveScreenshot(page, 'live-card-large-loft');
+  await saveScreenshot(page, 'home-large-loft');
   await page.getByRole('tab', {name: translateKey('tabs.MyRaces')}).click();
   await saveScreenshot(page, 'my-races-large-loft');
   await setRaceStatus(organizer, race.id, 'finished');
 });
 
-test('no live race', async ({page}) => {
-  await page.route(/\/races\?.*status=live/, route =>
-    route.fulfill({json: {items: [], nextCursor: null}}),
-  );
-  await openApp(page, '');
-  await saveScreenshot(page, 'live-card-invitation');
-});
-
 test('inbox', async ({page}) => {
   await openApp(page, '', await createSession(TEST_EMAILS.fancier));
-  await saveScreenshot(page, 'live-card');
   await page.getByRole('button', {name: translateKey('inbox.title')}).click();
   await getVisibleText(page, translateKey('inbox.deliveryNote')).waitFor();
   await saveScreenshot(page, 'inbox');

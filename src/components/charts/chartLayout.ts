@@ -8,7 +8,7 @@ export interface ChartPoint {
 export interface ChartMarker extends ChartPoint {
   /** Defaults to hollow. */
   variant?: 'hollow' | 'highlight' | 'current';
-  /** Shown above the marker, unless it would overlap a later label. */
+  /** Shown above the marker, unless it would overlap another label. */
   label?: string;
 }
 
@@ -21,7 +21,7 @@ export interface ChartTick {
 export interface ChartData {
   /** In ascending order of x. */
   points: ChartPoint[];
-  /** In ascending order. A label that would overlap a later one is omitted. */
+  /** In ascending order. A label that would overlap another is omitted. */
   xTicks: ChartTick[];
   markers?: ChartMarker[];
   /** Adds the y axis and its grid. */
@@ -40,6 +40,11 @@ export interface ChartLayout {
   scaleX: ScaleLinear<number, number>;
   scaleY: ScaleLinear<number, number>;
   yTicks: ChartTick[];
+}
+
+interface LabelBox {
+  left: number;
+  width: number;
 }
 
 export const LABEL_HEIGHT = 18;
@@ -107,21 +112,34 @@ export function computeChartLayout(
   return {width, plot: {left, right, top, bottom}, scaleX, scaleY, yTicks};
 }
 
-/** Centres each label on its value, inside the chart, and omits one that would overlap a later label. */
+function areOverlapping(first: LabelBox, second: LabelBox): boolean {
+  return (
+    first.left < second.left + second.width &&
+    second.left < first.left + first.width
+  );
+}
+
+/** Centres each label on its value, inside the chart. Of two that would overlap it keeps an end label, or else the later. */
 export function positionLabels<Label extends ChartTick>(
   labels: Label[],
   layout: ChartLayout,
-): (Label & {left: number; width: number})[] {
-  const positionedLabels: (Label & {left: number; width: number})[] = [];
-  for (const label of [...labels].reverse()) {
+): (Label & LabelBox)[] {
+  const boxes = labels.map(label => {
     const width = estimateLabelWidth(label.label);
-    const left = Math.max(
-      0,
-      Math.min(layout.width - width, layout.scaleX(label.value) - width / 2),
-    );
-    if (left + width <= (positionedLabels[0]?.left ?? Infinity)) {
-      positionedLabels.unshift({...label, left, width});
+    const centeredLeft = layout.scaleX(label.value) - width / 2;
+    const left = Math.max(0, Math.min(layout.width - width, centeredLeft));
+    return {...label, left, width};
+  });
+  const boxesByPriority = [
+    ...boxes.slice(-1),
+    ...boxes.slice(0, 1),
+    ...boxes.slice(1, -1).reverse(),
+  ];
+  const keptBoxes: (Label & LabelBox)[] = [];
+  for (const box of boxesByPriority) {
+    if (!keptBoxes.some(keptBox => areOverlapping(keptBox, box))) {
+      keptBoxes.push(box);
     }
   }
-  return positionedLabels;
+  return keptBoxes.sort((first, second) => first.left - second.left);
 }

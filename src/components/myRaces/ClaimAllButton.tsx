@@ -7,12 +7,14 @@ import type {ButtonVariant} from '../buttons/buttonVariants';
 
 interface ClaimAllButtonProps extends Pick<MyRace, 'race' | 'claimableCount'> {
   variant?: ButtonVariant;
+  className?: string;
 }
 
 export function ClaimAllButton({
   race,
   claimableCount,
   variant,
+  className,
 }: ClaimAllButtonProps): ReactNode {
   const {t} = useTranslation();
   const {claimAllResults} = useClaimActions();
@@ -25,6 +27,7 @@ export function ClaimAllButton({
       })}
       variant={variant}
       size="small"
+      className={className}
       onPress={() => claimAllResults(race)}
     />
   );

@@ -50,6 +50,7 @@ export function PigeonDetailScreen({
         renderItem={({item, index}) => (
           <CareerRow
             race={item}
+            ringNumber={ringNumber}
             isFirst={index === 0}
             isLast={index === races.length - 1}
           />

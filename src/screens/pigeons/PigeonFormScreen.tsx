@@ -28,7 +28,9 @@ export function PigeonFormScreen({
   return (
     <Screen
       header={
-        <StackHeader title={t(pigeonId ? 'pigeons.edit' : 'pigeons.add')} />
+        <StackHeader
+          title={t(pigeon || isLoading ? 'pigeons.edit' : 'pigeons.add')}
+        />
       }>
       {isLoading ? (
         <ScrollContent>

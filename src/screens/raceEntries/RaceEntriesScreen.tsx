@@ -47,7 +47,12 @@ export function RaceEntriesScreen({
   const myRingKeys = new Set(
     useMyPigeons().pigeons.map(pigeon => getRingKey(pigeon.ringNumber)),
   );
+  const isMyEntry = ({ringNumber}: RaceEntry): boolean =>
+    myRingKeys.has(getRingKey(ringNumber));
   const ownerName = findSearchedOwner(entries, search);
+  const hasPigeonsToAdd =
+    query.hasNextPage ||
+    entries.some(entry => entry.ownerName === ownerName && !isMyEntry(entry));
 
   return (
     <Screen
@@ -61,7 +66,7 @@ export function RaceEntriesScreen({
           value={searchText}
           onChangeText={setSearchText}
         />
-        {ownerName !== undefined && (
+        {ownerName !== undefined && hasPigeonsToAdd && (
           <AddOwnerPigeonsButton raceId={raceId} ownerName={ownerName} />
         )}
       </View>
@@ -85,7 +90,7 @@ export function RaceEntriesScreen({
           <EntryRow
             entry={item}
             race={race}
-            isMine={myRingKeys.has(getRingKey(item.ringNumber))}
+            isMine={isMyEntry(item)}
             isFirst={index === 0}
             isLast={index === entries.length - 1}
             onPress={() => setSheet({entry: item, isOpen: true})}

@@ -11,6 +11,7 @@ import {ClaimAllButton} from '../../../components/myRaces/ClaimAllButton';
 import {PendingPigeonsText} from '../../../components/myRaces/PendingPigeonsText';
 import {RaceStatusBadge} from '../../../components/races/RaceStatusBadge';
 import {useCurrentTimeMs} from '../../../hooks/device/useCurrentTimeMs';
+import {useIsNarrowScreen} from '../../../hooks/device/useIsNarrowScreen';
 import type {MyRace} from '../../../services/api/generated';
 import {formatDistance} from '../../../services/distanceFormat';
 import {formatDayAndTime, formatDuration} from '../../../services/timeFormat';
@@ -53,6 +54,7 @@ function describeLeadingFigure(
 export function FeaturedRaceCard({myRace}: {myRace: MyRace}): ReactNode {
   const {t} = useTranslation();
   const navigation = useNavigation();
+  const isNarrowScreen = useIsNarrowScreen();
   const figure = describeLeadingFigure(myRace, useCurrentTimeMs(), t);
   const {race, entryCount, claimableCount} = myRace;
   const isLive = race.status === 'live';
@@ -68,7 +70,7 @@ export function FeaturedRaceCard({myRace}: {myRace: MyRace}): ReactNode {
             onPress={() =>
               navigation.navigate('RaceDetail', {raceId: race.id})
             }>
-            <View className="gap-2 pr-16">
+            <View className="gap-2 pr-20">
               <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
                 <RaceStatusBadge status={race.status} />
                 <AppText variant="label" color="onOverlaySecondary">
@@ -77,7 +79,7 @@ export function FeaturedRaceCard({myRace}: {myRace: MyRace}): ReactNode {
                     : formatDayAndTime(race.releaseAt, race.utcOffset)}
                 </AppText>
               </View>
-              <AppText variant="titleMedium" numberOfLines={2}>
+              <AppText variant="titleMedium" numberOfLines={3}>
                 {race.name}
               </AppText>
             </View>
@@ -92,7 +94,7 @@ export function FeaturedRaceCard({myRace}: {myRace: MyRace}): ReactNode {
                 <AppText variant="titleSmall" className="grow">
                   {figure.unit}
                 </AppText>
-                {entryCount > 0 && (
+                {entryCount > 0 && !isNarrowScreen && (
                   <AppText variant="label">{distance}</AppText>
                 )}
               </View>
@@ -124,8 +126,9 @@ export function FeaturedRaceCard({myRace}: {myRace: MyRace}): ReactNode {
           </View>
         </View>
         {hasLivePigeons && (
-          <View className="flex-row flex-wrap items-center justify-end gap-x-2 border-t border-divider px-4 py-2">
-            <View className="shrink grow py-1.5">
+          <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1 border-t border-divider px-4 py-2.5">
+            {/* The text takes the spare width, so the button grows only on a line of its own. */}
+            <View className="shrink grow-[100] py-1">
               <PendingPigeonsText myRace={myRace} />
             </View>
             {claimableCount > 0 && (
@@ -133,6 +136,7 @@ export function FeaturedRaceCard({myRace}: {myRace: MyRace}): ReactNode {
                 race={race}
                 claimableCount={claimableCount}
                 variant="outline"
+                className="grow"
               />
             )}
           </View>

@@ -9,7 +9,7 @@ import type {Race} from '../../../services/api/generated';
 import {getRaceLine} from '../../../utils/greatCircle';
 
 /** Keeps the line in the upper right corner, clear of the card's text and button. */
-const LINE_PADDING = {top: 30, right: 30, bottom: 68, left: 140};
+const LINE_PADDING = {top: 30, right: 30, bottom: 68, left: 152};
 
 const styles = StyleSheet.create({
   leftGradient: {position: 'absolute', top: 0, bottom: 0, left: 0, width: 136},

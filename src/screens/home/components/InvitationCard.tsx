@@ -10,6 +10,7 @@ import {ThemeScope} from '../../../components/base/ThemeScope';
 import {Button} from '../../../components/buttons/Button';
 import {useRequireSignIn} from '../../../hooks/account/useRequireSignIn';
 import {useIsSignedIn} from '../../../hooks/account/useUserId';
+import {useIsNarrowScreen} from '../../../hooks/device/useIsNarrowScreen';
 import {useLayoutSize} from '../../../hooks/device/useLayoutSize';
 
 /** Replaces the live card while there is no race to show. */
@@ -17,6 +18,7 @@ export function InvitationCard(): ReactNode {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const requireSignIn = useRequireSignIn();
+  const isNarrowScreen = useIsNarrowScreen();
   const [size, handleLayout] = useLayoutSize();
   const action = useIsSignedIn()
     ? {
@@ -46,7 +48,7 @@ export function InvitationCard(): ReactNode {
             </AppText>
             <Button {...action} variant="primary" size="small" />
           </View>
-          <StandingPigeon width={112} />
+          <StandingPigeon width={isNarrowScreen ? 72 : 112} />
         </View>
       </View>
     </ThemeScope>

@@ -48,22 +48,20 @@ export function NotificationCard({
       onPress={() => linkTo(`/${linkPath}`)}>
       <IconCircle {...APPEARANCES[notification.kind]} size={44} />
       <View className="flex-1 gap-0.5">
-        <View className="flex-row items-center gap-2">
-          <AppText variant="headline" className="flex-1">
-            {title}
+        <AppText variant="headline">{title}</AppText>
+        <AppText variant="label" color="textSecondary">
+          {body}
+        </AppText>
+        <View className="flex-row items-center justify-between gap-2">
+          <AppText
+            variant="labelSmall"
+            color={notification.isRead ? 'textSecondary' : 'textAccent'}>
+            {formatAge(notification.createdAt, nowMs)}
           </AppText>
           {!notification.isRead && (
             <Badge label={t('inbox.unread')} tone="accent" />
           )}
         </View>
-        <AppText variant="label" color="textSecondary">
-          {body}
-        </AppText>
-        <AppText
-          variant="labelSmall"
-          color={notification.isRead ? 'textSecondary' : 'textAccent'}>
-          {formatAge(notification.createdAt, nowMs)}
-        </AppText>
       </View>
     </TouchableCard>
   );

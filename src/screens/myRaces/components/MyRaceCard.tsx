@@ -49,7 +49,7 @@ export function MyRaceCard({
           <View className="flex-row items-start gap-2">
             <AppText
               variant="headline"
-              numberOfLines={2}
+              numberOfLines={3}
               className="flex-1 pt-0.5">
               {race.name}
             </AppText>

@@ -42,11 +42,18 @@ function CareerRank({
 
 interface CareerRowProps {
   race: CareerRace;
+  ringNumber: string;
   isFirst: boolean;
   isLast: boolean;
 }
 
-export function CareerRow({race, isFirst, isLast}: CareerRowProps): ReactNode {
+/** Opens the result, where it can be claimed, or the race when there is no result. */
+export function CareerRow({
+  race,
+  ringNumber,
+  isFirst,
+  isLast,
+}: CareerRowProps): ReactNode {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const details = [
@@ -55,12 +62,19 @@ export function CareerRow({race, isFirst, isLast}: CareerRowProps): ReactNode {
     race.speedMpm !== null &&
       `${formatSpeed(race.speedMpm, race.speedDecimalCount)}\u00a0${t('units.mpm')}`,
   ];
+
+  function openRace(): void {
+    if (race.rank === null) {
+      navigation.navigate('RaceDetail', {raceId: race.id});
+    } else {
+      navigation.navigate('Results', {raceId: race.id, search: ringNumber});
+    }
+  }
+
   return (
     <CardSegment isFirst={isFirst} isLast={isLast} className="px-4">
       {!isFirst && <Divider />}
-      <Touchable
-        className="py-2.5"
-        onPress={() => navigation.navigate('RaceDetail', {raceId: race.id})}>
+      <Touchable className="py-2.5" onPress={openRace}>
         <View className="flex-row items-center gap-3">
           <View className="flex-1">
             <AppText variant="bodyStrong" numberOfLines={2}>

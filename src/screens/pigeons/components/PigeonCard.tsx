@@ -8,16 +8,14 @@ import {QueuedLabel} from '../../../components/feedback/QueuedLabel';
 import {ChevronRightGlyph} from '../../../components/icons/glyphs';
 import {Icon} from '../../../components/icons/Icon';
 import {PigeonPhoto} from '../../../components/pigeons/PigeonPhoto';
+import {RingText} from '../../../components/pigeons/RingText';
 import type {MyPigeon} from '../../../hooks/pigeons/useMyPigeons';
 import {formatPigeonTraits} from '../pigeonTraits';
 
 export function PigeonCard({pigeon}: {pigeon: MyPigeon}): ReactNode {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const detailLines = [
-    pigeon.name && pigeon.ringNumber,
-    formatPigeonTraits(pigeon, t),
-  ].filter(Boolean);
+  const traits = formatPigeonTraits(pigeon, t);
 
   function openPigeon(): void {
     // The server has not checked a queued ring, so it has no career yet.
@@ -34,18 +32,23 @@ export function PigeonCard({pigeon}: {pigeon: MyPigeon}): ReactNode {
       onPress={openPigeon}>
       <PigeonPhoto photo={pigeon.photo} size={72} />
       <View className="flex-1">
-        <AppText variant="headline" numberOfLines={2}>
-          {pigeon.name ?? pigeon.ringNumber}
-        </AppText>
-        {detailLines.map(line => (
-          <AppText
-            key={line}
-            variant="label"
-            color="textSecondary"
-            numberOfLines={1}>
-            {line}
+        {pigeon.name === null ? (
+          <RingText>{pigeon.ringNumber}</RingText>
+        ) : (
+          <>
+            <AppText variant="headline" numberOfLines={2}>
+              {pigeon.name}
+            </AppText>
+            <RingText variant="label" color="textSecondary">
+              {pigeon.ringNumber}
+            </RingText>
+          </>
+        )}
+        {traits !== '' && (
+          <AppText variant="label" color="textSecondary" numberOfLines={2}>
+            {traits}
           </AppText>
-        ))}
+        )}
         {pigeon.isQueued && <QueuedLabel />}
       </View>
       <Icon icon={ChevronRightGlyph} size={18} color="textSecondary" />

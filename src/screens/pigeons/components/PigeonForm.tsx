@@ -27,6 +27,7 @@ import {
 } from '../../../services/api/generated/zod.gen';
 import type {Photo} from '../../../services/photos';
 import {requestConfirmation} from '../../../store/confirmationStore';
+import {preventHyphenBreaks} from '../../../utils/lineBreaks';
 
 const formSchema = z.object({
   ringNumber: zPigeonInput.shape.ringNumber,
@@ -85,7 +86,9 @@ export function PigeonForm({
   async function deletePigeon({ringNumber}: MyPigeon): Promise<void> {
     const isConfirmed = await requestConfirmation({
       title: t('pigeons.deleteTitle'),
-      message: t('pigeons.deleteMessage', {ringNumber}),
+      message: t('pigeons.deleteMessage', {
+        ringNumber: preventHyphenBreaks(ringNumber),
+      }),
       confirmLabel: t('common.delete'),
       isDestructive: true,
     });

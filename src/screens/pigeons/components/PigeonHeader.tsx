@@ -5,6 +5,7 @@ import {StandingPigeon} from '../../../components/artwork/StandingPigeon';
 import {AppText} from '../../../components/base/AppText';
 import {QueuedLabel} from '../../../components/feedback/QueuedLabel';
 import {PhotoImage} from '../../../components/media/PhotoImage';
+import {RingText} from '../../../components/pigeons/RingText';
 import {useLayoutSize} from '../../../hooks/device/useLayoutSize';
 import type {MyPigeon} from '../../../hooks/pigeons/useMyPigeons';
 import {formatPigeonTraits} from '../pigeonTraits';
@@ -55,14 +56,10 @@ export function PigeonHeader({
             {subtitle}
           </AppText>
         )}
-        <View className="mt-2 min-h-8 justify-center rounded-small bg-primary px-2.5">
-          <AppText
-            selectable
-            variant="bodyStrong"
-            color="onPrimary"
-            maxFontSizeMultiplier={1.2}>
+        <View className="mt-2 min-h-8 max-w-full justify-center rounded-small bg-primary px-2.5">
+          <RingText selectable color="onPrimary" maxFontSizeMultiplier={1.2}>
             {ringNumber}
-          </AppText>
+          </RingText>
         </View>
         {pigeon?.isQueued && <QueuedLabel />}
       </View>

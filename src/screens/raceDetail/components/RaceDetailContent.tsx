@@ -6,19 +6,18 @@ import {Divider} from '../../../components/base/Divider';
 import {ShareButton} from '../../../components/buttons/ShareButton';
 import {Banner} from '../../../components/feedback/Banner';
 import {StatusBars} from '../../../components/layout/Screen';
+import {ScreenFooter} from '../../../components/layout/ScreenFooter';
 import {useRefreshControl} from '../../../components/layout/useRefreshControl';
 import {ForecastCredit} from '../../../components/weather/ForecastCredit';
 import {RaceWeatherMap} from '../../../components/weather/RaceWeatherMap';
 import {useCurrentTimeMs} from '../../../hooks/device/useCurrentTimeMs';
-import {useIsNarrowScreen} from '../../../hooks/device/useIsNarrowScreen';
 import {useRaceWeather} from '../../../hooks/weather/useRaceWeather';
 import type {Race} from '../../../services/api/generated';
 import {isAwaitingFirstArrival} from '../../../services/raceState';
 import {formatInstant} from '../../../services/timeFormat';
 import {formatKilometers} from '../../../utils/numberFormat';
 import {listScheduleSteps} from '../scheduleSteps';
-import {ArrivalReminderButton} from './ArrivalReminderButton';
-import {RaceActions} from './RaceActions';
+import {useRaceActions} from '../useRaceActions';
 import {RaceDetailLayout} from './RaceDetailLayout';
 import {RaceFacts} from './RaceFacts';
 import {RaceHeading} from './RaceHeading';
@@ -34,7 +33,6 @@ export function RaceDetailContent({
 }): ReactNode {
   const {t} = useTranslation();
   const nowMs = useCurrentTimeMs();
-  const isNarrowScreen = useIsNarrowScreen();
   const {
     state: weatherState,
     arrivalEstimate,
@@ -44,12 +42,9 @@ export function RaceDetailContent({
     Promise.all([refetchRace(), refetchWeather()]),
   );
   const isAwaitingArrivals = isAwaitingFirstArrival(race);
-  // On a narrow screen this button scrolls, because a third footer row would cover the schedule.
-  const reminderButton = isAwaitingArrivals && arrivalEstimate?.window && (
-    <ArrivalReminderButton
-      race={race}
-      arrivalAt={arrivalEstimate.window.earliestAt}
-    />
+  const {footerButtons, overflowButtons} = useRaceActions(
+    race,
+    isAwaitingArrivals ? arrivalEstimate?.window?.earliestAt : undefined,
   );
   const shareText = t('raceDetail.shareText', {
     race: race.name,
@@ -92,15 +87,12 @@ export function RaceDetailContent({
               steps={listScheduleSteps(race, arrivalEstimate?.window, nowMs)}
             />
           </Card>
-          {isNarrowScreen && reminderButton}
         </View>
         <RaceFacts race={race} />
+        {overflowButtons && <View className="pt-2.5">{overflowButtons}</View>}
         {'weather' in weatherState && <ForecastCredit />}
       </ScrollView>
-      <RaceActions
-        race={race}
-        reminderButton={!isNarrowScreen && reminderButton}
-      />
+      <ScreenFooter>{footerButtons}</ScreenFooter>
     </RaceDetailLayout>
   );
 }

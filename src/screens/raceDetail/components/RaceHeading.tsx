@@ -6,38 +6,53 @@ import {Touchable} from '../../../components/base/Touchable';
 import {ChevronRightGlyph} from '../../../components/icons/glyphs';
 import {Icon} from '../../../components/icons/Icon';
 import {RaceStatusBadge} from '../../../components/races/RaceStatusBadge';
+import {useIsNarrowScreen} from '../../../hooks/device/useIsNarrowScreen';
 import type {Race} from '../../../services/api/generated';
 import {formatCityAndProvince} from '../../../services/provinceNames';
 
-export function RaceHeading({race}: {race: Race}): ReactNode {
+function OrganizerLink({race}: {race: Race}): ReactNode {
   const navigation = useNavigation();
   return (
+    <Touchable
+      role="link"
+      onPress={() =>
+        navigation.navigate('OrganizerDetail', {organizerId: race.organizerId})
+      }
+      className="min-h-11 shrink flex-row items-center gap-0.5 py-2">
+      <AppText variant="bodyMedium" color="textAccent" className="shrink">
+        {race.organizerName}
+      </AppText>
+      <Icon icon={ChevronRightGlyph} size={14} color="textAccent" />
+    </Touchable>
+  );
+}
+
+/** On a narrow screen the status replaces the organizer's city, which leaves the name a full line. */
+export function RaceHeading({race}: {race: Race}): ReactNode {
+  const isNarrowScreen = useIsNarrowScreen();
+  const statusBadge = <RaceStatusBadge status={race.status} />;
+  return (
     <View className="px-1">
-      {/* A long name takes the full width, and the badge moves above it. */}
-      <View className="flex-row flex-wrap-reverse items-center justify-between gap-x-2 gap-y-1">
-        <AppText role="heading" variant="titleMedium" className="shrink">
+      <View className="flex-row items-start gap-2">
+        <AppText role="heading" variant="titleMedium" className="flex-1">
           {race.name}
         </AppText>
-        <RaceStatusBadge status={race.status} />
+        {!isNarrowScreen && statusBadge}
       </View>
-      <Touchable
-        role="link"
-        onPress={() =>
-          navigation.navigate('OrganizerDetail', {
-            organizerId: race.organizerId,
-          })
-        }
-        className="-mt-2 min-h-11 flex-row flex-wrap items-center gap-x-2 py-[11px]">
-        <View className="shrink flex-row items-center gap-0.5">
-          <AppText variant="bodyMedium" color="textAccent" className="shrink">
-            {race.organizerName}
+      <View className="-mt-2 flex-row items-center justify-between gap-2">
+        <OrganizerLink race={race} />
+        {isNarrowScreen ? (
+          statusBadge
+        ) : (
+          <AppText
+            variant="bodyMedium"
+            color="textSecondary"
+            numberOfLines={1}
+            className="flex-1">
+            {formatCityAndProvince(race.organizerCity, race.organizerProvince)}
           </AppText>
-          <Icon icon={ChevronRightGlyph} size={14} color="textAccent" />
-        </View>
-        <AppText variant="bodyMedium" color="textSecondary">
-          {formatCityAndProvince(race.organizerCity, race.organizerProvince)}
-        </AppText>
-      </Touchable>
+        )}
+      </View>
     </View>
   );
 }

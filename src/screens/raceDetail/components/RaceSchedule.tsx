@@ -1,10 +1,14 @@
 import {clsx} from 'clsx';
 import type {ReactNode} from 'react';
-import {View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 import {AppText} from '../../../components/base/AppText';
 import {CheckGlyph} from '../../../components/icons/glyphs';
 import {Icon} from '../../../components/icons/Icon';
 import type {ScheduleStep} from '../scheduleSteps';
+
+const LABEL_LINE_HEIGHT = 22;
+const ROW_PADDING = 5;
+const MARKER_SIZE = 20;
 
 function StepMarker({
   isDone,
@@ -15,9 +19,15 @@ function StepMarker({
   isFirst: boolean;
   isLast: boolean;
 }): ReactNode {
+  const {fontScale} = useWindowDimensions();
+  const markerTop =
+    ROW_PADDING + (LABEL_LINE_HEIGHT * fontScale - MARKER_SIZE) / 2;
   return (
     <View className="items-center">
-      <View className={clsx('h-1.5 w-0.5', !isFirst && 'bg-divider')} />
+      <View
+        className={clsx('w-0.5', !isFirst && 'bg-divider')}
+        style={{height: markerTop}}
+      />
       <View
         className={clsx(
           'h-5 w-5 items-center justify-center rounded-full',
@@ -38,12 +48,12 @@ export function RaceSchedule({steps}: {steps: ScheduleStep[]}): ReactNode {
         isFirst={index === 0}
         isLast={index === steps.length - 1}
       />
-      <View className="flex-1 py-[5px]">
-        <View className="flex-row flex-wrap items-baseline justify-between gap-x-2">
+      <View className="flex-1" style={{paddingVertical: ROW_PADDING}}>
+        <View className="flex-row flex-wrap items-baseline gap-x-2">
           <AppText variant="bodyMedium" className="shrink">
             {label}
           </AppText>
-          <View className="shrink flex-row flex-wrap items-baseline gap-x-2">
+          <View className="shrink grow flex-row flex-wrap items-baseline justify-end gap-x-2">
             <AppText variant="label" color="textSecondary">
               {dayText}
             </AppText>

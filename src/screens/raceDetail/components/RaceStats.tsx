@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {StatGroup, type Stat} from '../../../components/base/StatGroup';
 import {useIsNarrowScreen} from '../../../hooks/device/useIsNarrowScreen';
 import type {Race} from '../../../services/api/generated';
+import {isRaceReleased} from '../../../services/raceState';
 import {formatDuration} from '../../../services/timeFormat';
 import {formatCount, formatKilometers} from '../../../utils/numberFormat';
 
@@ -31,12 +32,12 @@ export function RaceStats({
         : undefined,
     },
   ];
-  if (race.status !== 'upcoming') {
+  if (isRaceReleased(race) || race.arrivalCount > 0) {
     stats.push({
       label: t('raceDetail.birdsHome'),
       value: formatCount(race.arrivalCount),
     });
-  } else if (!isNarrowScreen) {
+  } else if (race.status === 'upcoming' && !isNarrowScreen) {
     stats.push({
       label: t('myRaces.releaseIn'),
       value: formatDuration(Date.parse(race.releaseAt) - nowMs),

@@ -9,6 +9,7 @@ import {Touchable} from '../../../components/base/Touchable';
 import {ChevronRightGlyph} from '../../../components/icons/glyphs';
 import {Icon} from '../../../components/icons/Icon';
 import {RingText} from '../../../components/pigeons/RingText';
+import {useIsNarrowScreen} from '../../../hooks/device/useIsNarrowScreen';
 import type {Race, RaceEntry} from '../../../services/api/generated';
 import {formatPendingStatus} from '../../../services/arrivalFormat';
 import {isRaceReleased} from '../../../services/raceState';
@@ -23,6 +24,27 @@ interface EntryRowProps {
   onPress: () => void;
 }
 
+function EntryStatus({
+  entry: {rank},
+  race,
+}: Pick<EntryRowProps, 'entry' | 'race'>): ReactNode {
+  const {t} = useTranslation();
+  if (rank !== null) {
+    return (
+      <Badge
+        tone="positive"
+        label={t('results.rank', {rank: formatCount(rank)})}
+      />
+    );
+  }
+  return (
+    race &&
+    isRaceReleased(race) && (
+      <Badge tone="neutral" label={formatPendingStatus(race.status)} />
+    )
+  );
+}
+
 export function EntryRow({
   entry,
   race,
@@ -32,7 +54,8 @@ export function EntryRow({
   onPress,
 }: EntryRowProps): ReactNode {
   const {t} = useTranslation();
-  const isPending = entry.rank === null && race && isRaceReleased(race);
+  const isNarrowScreen = useIsNarrowScreen();
+  const status = <EntryStatus entry={entry} race={race} />;
   return (
     <CardSegment isFirst={isFirst} isLast={isLast} className="px-4">
       {!isFirst && <Divider />}
@@ -41,29 +64,20 @@ export function EntryRow({
         className="min-h-[60px] flex-row items-center gap-2 py-2">
         <View className="flex-1">
           <RingText>{entry.ringNumber}</RingText>
-          <AppText
-            variant={isMine ? 'labelStrong' : 'label'}
-            color={isMine ? 'textPositive' : 'textSecondary'}
-            numberOfLines={1}>
-            {isMine
-              ? `${t('results.yourBird')} · ${entry.ownerName}`
-              : entry.ownerName}
-          </AppText>
+          <View className="flex-row items-center gap-2">
+            <AppText
+              variant={isMine ? 'labelStrong' : 'label'}
+              color={isMine ? 'textPositive' : 'textSecondary'}
+              numberOfLines={1}
+              className="flex-1">
+              {isMine
+                ? `${t('results.you')} · ${entry.ownerName}`
+                : entry.ownerName}
+            </AppText>
+            {isNarrowScreen && status}
+          </View>
         </View>
-        {entry.rank !== null && (
-          <Badge
-            tone="positive"
-            label={t('results.rank', {rank: formatCount(entry.rank)})}
-          />
-        )}
-        {isPending && (
-          <AppText
-            variant="labelSmall"
-            color="textSecondary"
-            maxFontSizeMultiplier={1.3}>
-            {formatPendingStatus(race.status)}
-          </AppText>
-        )}
+        {!isNarrowScreen && status}
         <Icon icon={ChevronRightGlyph} size={16} color="textSecondary" />
       </Touchable>
     </CardSegment>

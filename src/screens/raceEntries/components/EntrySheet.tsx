@@ -27,7 +27,7 @@ export function EntrySheet({
       <ListGroup>
         <ListRow
           icon={Chart}
-          label={t('results.history')}
+          label={t('career.history')}
           onPress={() => {
             onClose();
             navigation.navigate('PigeonDetail', {ringNumber});

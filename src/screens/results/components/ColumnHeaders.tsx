@@ -7,6 +7,7 @@ import {formatForeignOffset} from '../../../services/timeFormat';
 
 export function ColumnHeaders({race}: {race: Race}): ReactNode {
   const {t} = useTranslation();
+  const offset = formatForeignOffset(race.releaseAt, race.utcOffset);
   const textProps = {
     variant: 'labelSmall',
     color: 'textSecondary',
@@ -22,8 +23,8 @@ export function ColumnHeaders({race}: {race: Race}): ReactNode {
       </AppText>
       <AppText {...textProps}>{t('results.columns.ringAndOwner')}</AppText>
       <AppText {...textProps} className="flex-1 text-right">
-        {t('results.columns.speedAndArrival')}{' '}
-        {formatForeignOffset(race.releaseAt, race.utcOffset)}
+        {t('results.columns.speedAndArrival')}
+        {offset && ` ${offset}`}
       </AppText>
     </CardSegment>
   );

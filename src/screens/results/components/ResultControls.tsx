@@ -26,6 +26,7 @@ export function ResultControls({
       <SearchField
         placeholder={t('results.search')}
         maxLength={100}
+        maxFontSizeMultiplier={1.3}
         value={searchText}
         onChangeText={onSearchTextChange}
         className="flex-1"

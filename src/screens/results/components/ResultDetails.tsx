@@ -107,7 +107,7 @@ export function ResultDetails({
       <SpeedBreakdown race={race} entry={entry} />
       <View className="flex-row gap-2">
         <Button
-          label={t('results.history')}
+          label={t('career.history')}
           icon={Chart}
           variant="outline"
           size="medium"

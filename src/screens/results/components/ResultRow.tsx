@@ -6,7 +6,6 @@ import {shallow} from 'zustand/shallow';
 import {AppText} from '../../../components/base/AppText';
 import {Touchable} from '../../../components/base/Touchable';
 import {Button} from '../../../components/buttons/Button';
-import {RingText} from '../../../components/pigeons/RingText';
 import {RankBadge} from '../../../components/results/RankBadge';
 import type {
   MyResult,
@@ -16,6 +15,7 @@ import type {
 import {formatArrivalTime} from '../../../services/arrivalFormat';
 import {formatSpeed} from '../../../utils/numberFormat';
 import {ArrivalHighlight} from './ArrivalHighlight';
+import {ResultColumns} from './ResultColumns';
 
 const CLAIM_CLASS_NAMES: Record<MyResult['claimState'], string> = {
   claimed: 'bg-primarySubtle',
@@ -111,26 +111,13 @@ function ResultRowContent({
         onPress={() => onPress(entry)}
         className="min-h-14 flex-row items-center gap-2 py-1.5 pl-2 pr-2.5">
         <RankBadge rank={entry.rank} isProvisional={entry.isProvisional} />
-        <View className="flex-1">
-          <View className="flex-row flex-wrap items-center justify-between gap-x-1">
-            <RingText>{entry.ringNumber}</RingText>
-            <AppText variant="headline" className="grow text-right">
-              {speed}
-            </AppText>
-          </View>
-          <View className="flex-row items-center gap-2">
-            <AppText
-              variant={isClaimed ? 'labelStrong' : 'label'}
-              color={isClaimed ? 'textPositive' : 'textSecondary'}
-              numberOfLines={1}
-              className="flex-1">
-              {owner}
-            </AppText>
-            <AppText variant="label" color="textSecondary">
-              {time}
-            </AppText>
-          </View>
-        </View>
+        <ResultColumns
+          ringNumber={entry.ringNumber}
+          owner={owner}
+          speed={speed}
+          time={time}
+          isClaimed={isClaimed}
+        />
       </Touchable>
       {myResult && !isClaimed && (
         <ClaimPrompt myResult={myResult} onClaim={onClaim} />

@@ -1,3 +1,4 @@
+import {millisecondsInMinute} from 'date-fns/constants';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
@@ -15,8 +16,6 @@ import {
 import {formatCount, formatSpeed} from '../../../utils/numberFormat';
 import {getRaceOffset} from '../../../utils/raceOffset';
 
-const MS_PER_MINUTE = 60_000;
-
 function BreakdownRow({
   label,
   value,
@@ -28,9 +27,11 @@ function BreakdownRow({
     <View
       accessible
       aria-label={`${label}: ${value}`}
-      className="flex-row flex-wrap justify-between gap-x-3 py-1">
+      className="flex-row flex-wrap gap-x-3 py-1">
       <AppText color="textSecondary">{label}</AppText>
-      <AppText variant="bodyStrong">{value}</AppText>
+      <AppText variant="bodyStrong" className="grow text-right">
+        {value}
+      </AppText>
     </View>
   );
 }
@@ -48,7 +49,7 @@ export function SpeedBreakdown({
   // A computed speed is unrounded, so it gives back the server's flight time without repeating the night rules.
   const flightTimeMs = entry.isSpeedPublished
     ? elapsedMs
-    : Math.round((distanceM / entry.speedMpm) * MS_PER_MINUTE);
+    : Math.round((distanceM / entry.speedMpm) * millisecondsInMinute);
   const neutralizedMs = elapsedMs - flightTimeMs;
 
   function formatTime(instant: string): string {
@@ -77,7 +78,7 @@ export function SpeedBreakdown({
           ? t('results.breakdown.published')
           : t('results.breakdown.formula', {
               meters: formatCount(distanceM),
-              minutes: Number((flightTimeMs / MS_PER_MINUTE).toFixed(5)),
+              minutes: Number((flightTimeMs / millisecondsInMinute).toFixed(5)),
             })}
       </AppText>
       <Divider className="mb-2 mt-3" />

@@ -1,6 +1,7 @@
 import type {ReactNode} from 'react';
 import {CardSegment} from '../../../components/base/Card';
 import {Divider} from '../../../components/base/Divider';
+import type {ResultEntry} from '../../../services/api/generated';
 import {
   isLastPrizeWinner,
   isResultEntry,
@@ -12,6 +13,8 @@ interface TableRowProps {
   items: ResultItem[];
   index: number;
   prizeCount: number | null;
+  /** Their rows are highlighted, so they have no dividers. */
+  myResults: ResultEntry[];
   children: ReactNode;
 }
 
@@ -24,6 +27,7 @@ export function TableRow({
   items,
   index,
   prizeCount,
+  myResults,
   children,
 }: TableRowProps): ReactNode {
   const [previousItem, item, nextItem] = [
@@ -35,13 +39,18 @@ export function TableRow({
     isProvisional(item) && !isProvisional(previousItem);
   const followsPrizeLine =
     prizeCount !== null && isLastPrizeWinner(previousItem, item, prizeCount);
+  const touchesHighlight = [previousItem, item].some(
+    row => isResultEntry(row) && myResults.some(({id}) => id === row.id),
+  );
+  const hasDivider =
+    !isFirstProvisional && !followsPrizeLine && !touchesHighlight;
   return (
     <CardSegment
       isFirst={false}
       isLast={!nextItem}
       className={nextItem ? 'px-1' : 'px-1 pb-1'}>
       {isFirstProvisional && <ProvisionalLine />}
-      {!isFirstProvisional && !followsPrizeLine && <Divider className="mx-3" />}
+      {hasDivider && <Divider className="mx-3" />}
       {children}
       {prizeCount !== null && isLastPrizeWinner(item, nextItem, prizeCount) && (
         <PrizeLine prizeCount={prizeCount} />

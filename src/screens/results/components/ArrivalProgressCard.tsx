@@ -13,7 +13,7 @@ import type {Race, ResultEntry} from '../../../services/api/generated';
 import {formatCount, formatKnownTotal} from '../../../utils/numberFormat';
 import {createArrivalChart} from '../arrivalChart';
 
-interface ArrivalSummaryProps {
+interface ArrivalProgressCardProps {
   race: Race;
   myResults: ResultEntry[];
 }
@@ -39,7 +39,7 @@ function PrizeBadge({
   );
 }
 
-function ArrivalChart({race, myResults}: ArrivalSummaryProps): ReactNode {
+function ArrivalChart({race, myResults}: ArrivalProgressCardProps): ReactNode {
   const {t} = useTranslation();
   const nowMs = useCurrentTimeMs();
   const {data: curve, isLoading, isFetched} = useArrivalCurve(race);
@@ -77,10 +77,10 @@ function MarkerLegend(): ReactNode {
   );
 }
 
-export function ArrivalSummary({
+export function ArrivalProgressCard({
   race,
   myResults,
-}: ArrivalSummaryProps): ReactNode {
+}: ArrivalProgressCardProps): ReactNode {
   const {t} = useTranslation();
   const total = formatKnownTotal(race.arrivalCount, race.entryCount);
   return (

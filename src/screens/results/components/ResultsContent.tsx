@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Banner} from '../../../components/feedback/Banner';
 import {QueryList} from '../../../components/layout/QueryList';
+import {Screen} from '../../../components/layout/Screen';
 import {ClaimAllBanner} from '../../../components/myRaces/ClaimAllBanner';
 import {ResultTableSkeleton} from '../../../components/results/ResultTableSkeleton';
 import {ModalSheet} from '../../../components/sheets/ModalSheet';
@@ -19,29 +20,29 @@ import {
   type ResultItem,
 } from '../resultItems';
 import {useResultSheet} from '../useResultSheet';
-import {ArrivalSummary} from './ArrivalSummary';
+import {ArrivalProgressCard} from './ArrivalProgressCard';
 import {ColumnHeaders} from './ColumnHeaders';
 import {PendingRow} from './PendingRow';
 import {ResultControls} from './ResultControls';
 import {ResultDetails} from './ResultDetails';
 import {ResultRow} from './ResultRow';
 import {ResultsEmptyState} from './ResultsEmptyState';
-import {ScrollToTopButton} from './ScrollToTopButton';
+import {ResultsHeader} from './ResultsHeader';
 import {TableRow} from './TableRow';
 
-interface ResultListProps {
+interface ResultsContentProps {
   race: Race;
   initialFilter: ResultFilter;
   initialSearch: string | undefined;
   refetchRace: () => Promise<unknown>;
 }
 
-export function ResultList({
+export function ResultsContent({
   race,
   initialFilter,
   initialSearch,
   refetchRace,
-}: ResultListProps): ReactNode {
+}: ResultsContentProps): ReactNode {
   const {t} = useTranslation();
   const listRef = useRef<FlashListRef<ResultItem>>(null);
   const isSignedIn = useIsSignedIn();
@@ -79,10 +80,11 @@ export function ResultList({
     );
   }
 
-  const header = (
+  const listHeader = (
     <View className="gap-2.5">
-      {race.arrivalCount > 0 && (
-        <ArrivalSummary race={race} myResults={myRace.results} />
+      {/* During a search, the matching rows need the space above the keyboard. */}
+      {race.arrivalCount > 0 && searchText === '' && (
+        <ArrivalProgressCard race={race} myResults={myRace.results} />
       )}
       <ResultControls
         searchText={searchText}
@@ -102,48 +104,50 @@ export function ResultList({
   );
 
   return (
-    <>
+    <Screen
+      header={
+        <ResultsHeader
+          race={race}
+          isScrolled={results.isScrolled}
+          onScrollToTop={() => listRef.current?.scrollToOffset({offset: 0})}
+        />
+      }>
       {results.hasRefetchFailed && (
         <View className="px-4 pb-2.5">
           <Banner message={t('results.outOfDate')} />
         </View>
       )}
-      <View className="flex-1">
-        <QueryList
-          ref={listRef}
-          query={filter === 'mine' && isSignedIn ? myRace.query : results.query}
-          items={items}
-          keyExtractor={item =>
-            isResultEntry(item) ? item.id : item.ringNumber
-          }
-          renderItem={({item, index}) => (
-            <TableRow items={items} index={index} prizeCount={race.prizeCount}>
-              {renderRow(item)}
-            </TableRow>
-          )}
-          ListHeaderComponent={header}
-          keyboardDismissMode="on-drag"
-          // Near the top, a new leader must come into view; further down, the visible rows must stay in place.
-          maintainVisibleContentPosition={{disabled: !results.isScrolled}}
-          onViewableItemsChanged={results.onViewableItemsChanged}
-          onRefresh={() =>
-            Promise.all([
-              refetchRace(),
-              results.refresh(),
-              isSignedIn && myRace.query.refetch(),
-            ])
-          }
-          skeleton={<ResultTableSkeleton />}
-          emptyState={
-            <ResultsEmptyState race={race} filter={filter} search={search} />
-          }
-        />
-        {results.isScrolled && (
-          <ScrollToTopButton
-            onPress={() => listRef.current?.scrollToOffset({offset: 0})}
-          />
+      <QueryList
+        ref={listRef}
+        query={filter === 'mine' && isSignedIn ? myRace.query : results.query}
+        items={items}
+        keyExtractor={item => (isResultEntry(item) ? item.id : item.ringNumber)}
+        renderItem={({item, index}) => (
+          <TableRow
+            items={items}
+            index={index}
+            prizeCount={race.prizeCount}
+            myResults={myRace.results}>
+            {renderRow(item)}
+          </TableRow>
         )}
-      </View>
+        ListHeaderComponent={listHeader}
+        keyboardDismissMode="on-drag"
+        // Near the top, a new leader must come into view; further down, the visible rows must stay in place.
+        maintainVisibleContentPosition={{disabled: !results.isScrolled}}
+        onViewableItemsChanged={results.onViewableItemsChanged}
+        onRefresh={() =>
+          Promise.all([
+            refetchRace(),
+            results.refresh(),
+            isSignedIn && myRace.query.refetch(),
+          ])
+        }
+        skeleton={<ResultTableSkeleton />}
+        emptyState={
+          <ResultsEmptyState race={race} filter={filter} search={search} />
+        }
+      />
       <ModalSheet
         isOpen={sheet.isOpen}
         onClose={sheet.closeSheet}
@@ -157,6 +161,6 @@ export function ResultList({
           />
         )}
       </ModalSheet>
-    </>
+    </Screen>
   );
 }

@@ -48,8 +48,8 @@ function TabButton({name, isActive, onPress}: TabButtonProps): ReactNode {
       onPress={onPress}
       className={
         isActive
-          ? 'h-[50px] shrink grow flex-row items-center justify-center gap-1.5 px-2'
-          : 'h-[50px] min-w-9 grow items-center justify-center'
+          ? 'h-[50px] grow flex-row items-center justify-center gap-1.5 px-2.5'
+          : 'h-[50px] w-11 shrink grow items-center justify-center'
       }
       hitSlop={4}>
       <Animated.View style={[StyleSheet.absoluteFill, pillStyle]}>

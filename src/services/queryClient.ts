@@ -57,3 +57,14 @@ export function updateCachedItems<Item>(
     page => page && {...page, items: updateItems(page.items)},
   );
 }
+
+/** Returns when the newest cached data was received, or 0 when nothing is cached. */
+export function getLastUpdateTimeMs(): number {
+  return Math.max(
+    0,
+    ...queryClient
+      .getQueryCache()
+      .getAll()
+      .map(query => query.state.dataUpdatedAt),
+  );
+}

@@ -22,8 +22,18 @@ const VARIANT_CLASS_NAMES = {
 
 export type TextVariant = keyof typeof VARIANT_CLASS_NAMES;
 
+/** The `maxFontSizeMultiplier` of text that can wrap. */
+export const MAX_FONT_SCALE = 2;
+/** The `maxFontSizeMultiplier` of text in a button, a bar or a column, which has no room to wrap. */
+export const COMPACT_FONT_SCALE = 1.3;
+
 /** Titles are already large, so they follow the system text size less than body text does. */
-const TITLE_VARIANTS: TextVariant[] = ['display', 'titleLarge', 'titleMedium'];
+const TITLE_FONT_SCALES: Partial<Record<TextVariant, number>> = {
+  display: COMPACT_FONT_SCALE,
+  titleLarge: COMPACT_FONT_SCALE,
+  titleMedium: COMPACT_FONT_SCALE,
+  titleSmall: 1.5,
+};
 
 export interface AppTextProps extends TextProps {
   variant?: TextVariant;
@@ -40,7 +50,7 @@ export function AppText({
   const {colors} = useTheme();
   return (
     <Text
-      maxFontSizeMultiplier={TITLE_VARIANTS.includes(variant) ? 1.3 : 2}
+      maxFontSizeMultiplier={TITLE_FONT_SCALES[variant] ?? MAX_FONT_SCALE}
       className={clsx(VARIANT_CLASS_NAMES[variant], className)}
       style={[{color: colors[color]}, style]}
       {...textProps}

@@ -2,7 +2,7 @@ import {clsx} from 'clsx';
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
 import {Icon, type IconComponent} from '../icons/Icon';
-import {AppText} from './AppText';
+import {AppText, COMPACT_FONT_SCALE} from './AppText';
 import {TONES, type Tone} from './tones';
 
 interface BadgeProps {
@@ -22,7 +22,10 @@ export function Badge({label, tone, icon, hasDot}: BadgeProps): ReactNode {
       )}>
       {hasDot && <View className="h-[7px] w-[7px] rounded-full bg-onPrimary" />}
       {icon && <Icon icon={icon} variant="Bold" size={15} color={color} />}
-      <AppText variant="badge" color={color} maxFontSizeMultiplier={1.3}>
+      <AppText
+        variant="badge"
+        color={color}
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
         {label}
       </AppText>
     </View>

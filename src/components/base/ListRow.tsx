@@ -32,18 +32,25 @@ export function ListRow({
       onPress={onPress}>
       <IconCircle icon={icon} tone={tone} />
       <View className="flex-1">
-        <AppText variant="bodyLarge">{label}</AppText>
+        <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+          <AppText variant="bodyLarge" className="shrink">
+            {label}
+          </AppText>
+          {value !== undefined && (
+            <AppText
+              variant="bodyMedium"
+              color="textSecondary"
+              className="shrink">
+              {value}
+            </AppText>
+          )}
+        </View>
         {description !== undefined && (
           <AppText variant="label" color="textSecondary">
             {description}
           </AppText>
         )}
       </View>
-      {value !== undefined && (
-        <AppText variant="bodyMedium" color="textSecondary">
-          {value}
-        </AppText>
-      )}
       <Icon icon={ChevronRightGlyph} size={18} color="textSecondary" />
     </Touchable>
   );

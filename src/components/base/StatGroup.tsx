@@ -3,7 +3,7 @@ import type {ReactNode} from 'react';
 import {View} from 'react-native';
 import {ChevronRightGlyph} from '../icons/glyphs';
 import {Icon} from '../icons/Icon';
-import {AppText} from './AppText';
+import {AppText, COMPACT_FONT_SCALE} from './AppText';
 import {Touchable} from './Touchable';
 
 export interface Stat {
@@ -34,6 +34,7 @@ function StatColumn({
         <AppText
           variant="labelSmall"
           color={onPress ? 'textAccent' : 'textSecondary'}
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
           className="shrink">
           {label}
         </AppText>
@@ -42,11 +43,16 @@ function StatColumn({
         )}
       </View>
       <View className="flex-row flex-wrap items-baseline gap-x-1">
-        <AppText variant="titleSmall" maxFontSizeMultiplier={1.3}>
+        <AppText
+          variant="titleSmall"
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
           {value}
         </AppText>
         {unit !== undefined && (
-          <AppText variant="label" color="textSecondary">
+          <AppText
+            variant="label"
+            color="textSecondary"
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
             {unit}
           </AppText>
         )}

@@ -2,7 +2,7 @@ import {clsx} from 'clsx';
 import type {ReactNode} from 'react';
 import {ActivityIndicator} from 'react-native';
 import {useTheme} from '../../hooks/theme/useTheme';
-import {AppText} from '../base/AppText';
+import {AppText, COMPACT_FONT_SCALE} from '../base/AppText';
 import {Touchable} from '../base/Touchable';
 import {Icon, type IconComponent} from '../icons/Icon';
 import {BUTTON_VARIANTS, type ButtonVariant} from './buttonVariants';
@@ -59,7 +59,7 @@ export function Button({
       <AppText
         variant={size === 'large' ? 'headline' : 'bodyStrong'}
         color={appearance.color}
-        maxFontSizeMultiplier={1.5}
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
         className="shrink text-center">
         {label}
       </AppText>

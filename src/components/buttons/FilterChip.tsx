@@ -1,6 +1,6 @@
 import {clsx} from 'clsx';
 import type {ReactNode} from 'react';
-import {AppText} from '../base/AppText';
+import {AppText, COMPACT_FONT_SCALE} from '../base/AppText';
 import {Touchable} from '../base/Touchable';
 import {BUTTON_VARIANTS} from './buttonVariants';
 
@@ -27,7 +27,10 @@ export function FilterChip({
         'min-h-11 min-w-14 items-center justify-center rounded-full px-3.5',
         className,
       )}>
-      <AppText variant={isSelected ? 'bodyStrong' : 'bodyMedium'} color={color}>
+      <AppText
+        variant={isSelected ? 'bodyStrong' : 'bodyMedium'}
+        color={color}
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
         {label}
       </AppText>
     </Touchable>

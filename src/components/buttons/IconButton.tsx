@@ -29,6 +29,7 @@ export function IconButton({
   return (
     <Touchable
       aria-label={label}
+      aria-busy={isLoading}
       disabled={isDisabled || isLoading}
       onPress={() => onPress()}
       style={style}

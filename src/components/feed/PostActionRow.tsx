@@ -15,7 +15,7 @@ import {getPublisherName} from '../../hooks/feed/feedPost';
 import type {Post} from '../../services/api/generated';
 import {shareLink} from '../../services/sharing';
 import {formatCount} from '../../utils/numberFormat';
-import {AppText} from '../base/AppText';
+import {AppText, COMPACT_FONT_SCALE} from '../base/AppText';
 import {Touchable} from '../base/Touchable';
 import {Icon} from '../icons/Icon';
 import {PostMenu} from './PostMenu';
@@ -43,7 +43,7 @@ function CountButton({
       onPress={onPress}
       className="min-h-11 min-w-11 flex-row items-center gap-1.5 px-2.5">
       {children}
-      <AppText variant="bodyMedium" maxFontSizeMultiplier={1.3}>
+      <AppText variant="bodyMedium" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
         {formatCount(count)}
       </AppText>
     </Touchable>

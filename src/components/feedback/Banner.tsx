@@ -2,6 +2,7 @@ import {clsx} from 'clsx';
 import InfoCircle from 'iconsax-react-nativejs/dist/esm/InfoCircle';
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
+import {useIsNarrowScreen} from '../../hooks/device/useIsNarrowScreen';
 import {AppText} from '../base/AppText';
 import {TONES, type Tone} from '../base/tones';
 import {Touchable} from '../base/Touchable';
@@ -21,6 +22,7 @@ export function Banner({
   icon = InfoCircle,
   link,
 }: BannerProps): ReactNode {
+  const isNarrowScreen = useIsNarrowScreen();
   if (!message) {
     return null;
   }
@@ -32,24 +34,35 @@ export function Banner({
         className,
       )}>
       <Icon icon={icon} size={24} color={color} />
-      <AppText
-        role="alert"
-        aria-live="polite"
-        variant="bodyMedium"
-        color={color}
-        className="flex-1 py-3">
-        {message}
-      </AppText>
-      {link && (
-        <Touchable
-          role="link"
-          onPress={link.onPress}
-          className="min-h-11 min-w-11 justify-center">
-          <AppText variant="bodyStrong" color={color} className="underline">
-            {link.label}
-          </AppText>
-        </Touchable>
-      )}
+      <View
+        className={clsx(
+          'flex-1',
+          isNarrowScreen
+            ? 'items-start'
+            : 'flex-row items-center justify-between gap-3',
+        )}>
+        <AppText
+          role="alert"
+          aria-live="polite"
+          variant="bodyMedium"
+          color={color}
+          className="shrink py-3">
+          {message}
+        </AppText>
+        {link && (
+          <Touchable
+            role="link"
+            onPress={link.onPress}
+            className={clsx(
+              'min-h-11 min-w-11 justify-center',
+              isNarrowScreen && '-mt-3',
+            )}>
+            <AppText variant="bodyStrong" color={color} className="underline">
+              {link.label}
+            </AppText>
+          </Touchable>
+        )}
+      </View>
     </View>
   );
 }

@@ -2,12 +2,10 @@ import Danger from 'iconsax-react-nativejs/dist/esm/Danger';
 import {Fragment, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, View} from 'react-native';
-import {
-  getLastUpdateTimeMs,
-  useSyncStatus,
-} from '../../hooks/actionQueue/useSyncStatus';
+import {useSyncStatus} from '../../hooks/actionQueue/useSyncStatus';
+import {getLastUpdateTimeMs} from '../../services/queryClient';
 import {computeDayOffset, formatInstant} from '../../services/timeFormat';
-import {AppText} from '../base/AppText';
+import {AppText, COMPACT_FONT_SCALE} from '../base/AppText';
 import {Divider} from '../base/Divider';
 import {ThemeScope} from '../base/ThemeScope';
 import {Touchable} from '../base/Touchable';
@@ -22,7 +20,10 @@ function LastUpdateLabel(): ReactNode {
     return null;
   }
   return (
-    <AppText variant="label" color="onOverlaySecondary">
+    <AppText
+      variant="label"
+      color="onOverlaySecondary"
+      maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
       {t('offline.updatedAt', {
         time: formatInstant(
           timeMs,
@@ -49,13 +50,15 @@ export function OfflineBar(): ReactNode {
           aria-expanded={isExpanded}
           disabled={!hasActions}
           onPress={() => setIsExpanded(!isExpanded)}
-          className="min-h-[52px] flex-row items-center gap-2.5 bg-overlay px-4 py-1">
+          className="min-h-[52px] flex-row items-center gap-2.5 bg-overlay px-4 py-2">
           <Icon
             icon={problem === 'failed' ? Danger : OfflineGlyph}
             color="textWarning"
           />
           <View className="flex-1 flex-row flex-wrap items-center gap-x-2.5">
-            <AppText variant="headline">
+            <AppText
+              variant="headline"
+              maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
               {t(`offline.status.${problem}`)}
             </AppText>
             {problem === 'offline' && <LastUpdateLabel />}
@@ -64,7 +67,8 @@ export function OfflineBar(): ReactNode {
             <>
               <AppText
                 variant="label"
-                color={failedCount > 0 ? 'textDanger' : 'textWarning'}>
+                color={failedCount > 0 ? 'textDanger' : 'textWarning'}
+                maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
                 {failedCount > 0
                   ? t('offline.failedCount', {total: failedCount})
                   : t('offline.waitingCount', {total: actions.length})}

@@ -11,7 +11,7 @@ import {
   type QueuedAction,
 } from '../../store/actions/queuedAction';
 import {requestConfirmation} from '../../store/confirmationStore';
-import {AppText} from '../base/AppText';
+import {AppText, COMPACT_FONT_SCALE} from '../base/AppText';
 import {Button} from '../buttons/Button';
 import {IconButton} from '../buttons/IconButton';
 import {CloseGlyph} from '../icons/glyphs';
@@ -48,7 +48,10 @@ export function QueuedActionRow({action}: {action: QueuedAction}): ReactNode {
           </AppText>
         </View>
         <View className="flex-row items-center">
-          <AppText variant="label" color="textSecondary">
+          <AppText
+            variant="label"
+            color="textSecondary"
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
             {formatInstant(action.createdAt, 'time')}
           </AppText>
           {!action.failure && (
@@ -69,7 +72,7 @@ export function QueuedActionRow({action}: {action: QueuedAction}): ReactNode {
           <AppText variant="label" color="textDanger">
             {describeProblem(action.failure)}
           </AppText>
-          <View className="flex-row gap-2">
+          <View className="flex-row flex-wrap gap-2">
             {editPath !== undefined && (
               <Button
                 label={t('common.edit')}

@@ -2,6 +2,7 @@ import Danger from 'iconsax-react-nativejs/dist/esm/Danger';
 import TickCircle from 'iconsax-react-nativejs/dist/esm/TickCircle';
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
+import {useReducedMotion} from 'react-native-reanimated';
 import Toast, {
   type ToastConfig,
   type ToastConfigParams,
@@ -13,12 +14,13 @@ import {
 } from '../../hooks/device/useBottomInsets';
 import {useKeyboardHeight} from '../../hooks/device/useKeyboardHeight';
 import type {ToastOptions} from '../../services/toast';
-import {AppText} from '../base/AppText';
+import {AppText, COMPACT_FONT_SCALE} from '../base/AppText';
 import {ThemeScope} from '../base/ThemeScope';
 import {Touchable} from '../base/Touchable';
 import {Icon} from '../icons/Icon';
 
 const BOTTOM_GAP = 12;
+const SLIDE_DURATION_MS = 220;
 
 function ToastMessage({
   message,
@@ -46,7 +48,10 @@ function ToastMessage({
               Toast.hide();
               action.onPress();
             }}>
-            <AppText variant="bodyStrong" color="primary">
+            <AppText
+              variant="bodyStrong"
+              color="primary"
+              maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
               {action.label}
             </AppText>
           </Touchable>
@@ -68,10 +73,12 @@ const TOAST_CONFIG: ToastConfig = {
 export function ToastHost(): ReactNode {
   const tabBarTop = useTabBarOffset() + TAB_BAR_HEIGHT;
   const bottomOffset = Math.max(tabBarTop, useKeyboardHeight()) + BOTTOM_GAP;
+  const duration = useReducedMotion() ? 0 : SLIDE_DURATION_MS;
   return (
     <Toast
       config={TOAST_CONFIG}
       position="bottom"
+      animationConfig={{type: 'timing', duration}}
       // The library avoids the keyboard only on iOS.
       avoidKeyboard={false}
       bottomOffset={bottomOffset}

@@ -3,6 +3,7 @@ import {useState, type ReactNode, type Ref} from 'react';
 import {Platform, TextInput, View, type TextInputProps} from 'react-native';
 import {SHADOWS} from '../../constants/shadows';
 import {useTheme} from '../../hooks/theme/useTheme';
+import {MAX_FONT_SCALE} from '../base/AppText';
 import {FieldFrame, type FieldFrameProps} from './FieldFrame';
 
 export interface TextFieldProps extends FieldFrameProps, TextInputProps {
@@ -56,7 +57,7 @@ export function TextField({
         <TextInput
           aria-label={label}
           keyboardType={resolveKeyboardType(keyboardType)}
-          maxFontSizeMultiplier={2}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           placeholderTextColor={colors.iconInactive}
           selectionColor={colors.secondary}
           textAlignVertical={inputProps.multiline ? 'top' : 'center'}

@@ -1,7 +1,7 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {AppText} from '../base/AppText';
+import {AppText, COMPACT_FONT_SCALE} from '../base/AppText';
 import {Touchable} from '../base/Touchable';
 import {ChevronRightGlyph} from '../icons/glyphs';
 import {Icon} from '../icons/Icon';
@@ -24,7 +24,10 @@ export function SectionHeader({
           aria-label={`${t('common.seeAll')}: ${title}`}
           onPress={onSeeAll}
           className="min-h-11 flex-row items-center gap-1 pl-3">
-          <AppText variant="bodyStrong" color="textAccent">
+          <AppText
+            variant="bodyStrong"
+            color="textAccent"
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
             {t('common.seeAll')}
           </AppText>
           <Icon icon={ChevronRightGlyph} size={16} color="textAccent" />

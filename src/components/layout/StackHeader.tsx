@@ -1,6 +1,6 @@
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
-import {AppText} from '../base/AppText';
+import {AppText, COMPACT_FONT_SCALE} from '../base/AppText';
 import {BackButton} from './BackButton';
 
 interface StackHeaderProps {
@@ -24,7 +24,7 @@ export function StackHeader({
             role="heading"
             variant="titleSmall"
             numberOfLines={1}
-            maxFontSizeMultiplier={1.3}
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
             className="text-center">
             {title}
           </AppText>
@@ -34,7 +34,7 @@ export function StackHeader({
             variant="labelSmall"
             color="textSecondary"
             numberOfLines={1}
-            maxFontSizeMultiplier={1.3}
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
             className="text-center">
             {subtitle}
           </AppText>

@@ -1,4 +1,3 @@
-import {queryClient} from '../../services/queryClient';
 import {useSendProgressStore} from '../../store/actionQueue/sendAction';
 import type {QueuedAction} from '../../store/actions/queuedAction';
 import {useIsOnline} from '../device/useIsOnline';
@@ -27,15 +26,4 @@ export function useSyncStatus(): SyncStatus {
     actions,
     failedCount,
   };
-}
-
-/** Returns when the newest cached data was received, or 0 when nothing is cached. */
-export function getLastUpdateTimeMs(): number {
-  return Math.max(
-    0,
-    ...queryClient
-      .getQueryCache()
-      .getAll()
-      .map(query => query.state.dataUpdatedAt),
-  );
 }

@@ -68,6 +68,7 @@ export function createAccountApi(): {
       records.user = {...records.user, ...body};
       return records.user;
     }),
+    handleOperation<Api.DeleteMeData>('delete', '/me', () => undefined),
     handleOperation<Api.UploadImageData, Api.UploadImageResponse>(
       'post',
       '/uploads',

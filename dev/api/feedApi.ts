@@ -176,7 +176,6 @@ function createUserHandlers(records: FeedRecords): HttpHandler[] {
         records.reports.push({...path, ...body});
       },
     ),
-    handleOperation<Api.DeleteMeData>('delete', '/me', () => undefined),
     handleOperation<Api.GetOperatorData, Api.Operator>(
       'get',
       '/operator',

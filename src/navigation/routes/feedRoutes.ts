@@ -1,11 +1,6 @@
 import {ComposeScreen} from '../../screens/feed/ComposeScreen';
 import {PhotoViewerScreen} from '../../screens/feed/PhotoViewerScreen';
 import {PostDetailScreen} from '../../screens/feed/PostDetailScreen';
-import {CommunityRulesScreen} from '../../screens/legal/CommunityRulesScreen';
-import {PrivacyNoticeScreen} from '../../screens/legal/PrivacyNoticeScreen';
-import {BlockedUsersScreen} from '../../screens/profile/BlockedUsersScreen';
-import {DeleteAccountScreen} from '../../screens/profile/DeleteAccountScreen';
-import {EditProfileScreen} from '../../screens/profile/EditProfileScreen';
 import {UserProfileScreen} from '../../screens/profile/UserProfileScreen';
 import type {RouteTable} from '../routeTable';
 
@@ -15,11 +10,6 @@ export type FeedParamList = {
   /** `photos` holds the relative URLs of uploads. */
   PhotoViewer: {photos: string[]; initialIndex?: number};
   UserProfile: {userId: string};
-  EditProfile: {actionId?: string} | undefined;
-  DeleteAccount: undefined;
-  BlockedUsers: undefined;
-  CommunityRules: undefined;
-  PrivacyNotice: undefined;
 };
 
 /** Each URL is appended to the API's address, where any other text could name a different host. */
@@ -36,17 +26,4 @@ export const feedRoutes: RouteTable<FeedParamList> = {
     parse: {photos: parseUploadUrls, initialIndex: Number},
   },
   UserProfile: {screen: UserProfileScreen, path: 'users/:userId'},
-  EditProfile: {screen: EditProfileScreen, path: 'me/edit', access: 'user'},
-  DeleteAccount: {
-    screen: DeleteAccountScreen,
-    path: 'me/delete',
-    access: 'user',
-  },
-  BlockedUsers: {
-    screen: BlockedUsersScreen,
-    path: 'me/blocked',
-    access: 'user',
-  },
-  CommunityRules: {screen: CommunityRulesScreen, path: 'rules'},
-  PrivacyNotice: {screen: PrivacyNoticeScreen, path: 'privacy'},
 };

@@ -1,6 +1,7 @@
 import Edit2 from 'iconsax-react-nativejs/dist/esm/Edit2';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
+import {SignInInvitation} from '../../components/account/SignInInvitation';
 import {Button} from '../../components/buttons/Button';
 import {SegmentedControl} from '../../components/buttons/SegmentedControl';
 import {Screen} from '../../components/layout/Screen';
@@ -9,7 +10,6 @@ import {useIsSignedIn} from '../../hooks/account/useUserId';
 import {usePendingActions} from '../../hooks/actionQueue/useQueuedActions';
 import {useOpenCompose} from '../../hooks/feed/useOpenCompose';
 import {FeedList, FEED_NAMES, type FeedName} from './components/FeedList';
-import {FollowingInvitation} from './components/FollowingInvitation';
 
 export function FeedScreen(): ReactNode {
   const {t} = useTranslation();
@@ -48,7 +48,10 @@ export function FeedScreen(): ReactNode {
         className="mx-4 mb-2.5"
       />
       {feed === 'following' && !isSignedIn ? (
-        <FollowingInvitation />
+        <SignInInvitation
+          title={t('feed.visitorTitle')}
+          message={t('feed.visitorMessage')}
+        />
       ) : (
         <FeedList key={feed + newestActionId} feed={feed} />
       )}

@@ -5,8 +5,8 @@ import Verify from 'iconsax-react-nativejs/dist/esm/Verify';
 import Warning2 from 'iconsax-react-nativejs/dist/esm/Warning2';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {NoticeSections} from '../../components/feed/NoticeSections';
 import {PigeonGlyph} from '../../components/icons/glyphs';
+import {NoticeSections} from '../../components/layout/NoticeSections';
 import {LegalDocument} from './components/LegalDocument';
 
 const SECTIONS = [

@@ -6,7 +6,7 @@ import Lock from 'iconsax-react-nativejs/dist/esm/Lock';
 import Trash from 'iconsax-react-nativejs/dist/esm/Trash';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {NoticeSections} from '../../components/feed/NoticeSections';
+import {NoticeSections} from '../../components/layout/NoticeSections';
 import {LegalDocument} from './components/LegalDocument';
 
 const SECTIONS = [

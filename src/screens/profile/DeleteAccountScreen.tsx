@@ -6,12 +6,13 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {AppText} from '../../components/base/AppText';
 import {Button} from '../../components/buttons/Button';
-import {NoticeSections} from '../../components/feed/NoticeSections';
 import {Banner} from '../../components/feedback/Banner';
+import {NoticeSections} from '../../components/layout/NoticeSections';
 import {Screen} from '../../components/layout/Screen';
 import {ScreenFooter} from '../../components/layout/ScreenFooter';
 import {ScrollContent} from '../../components/layout/ScrollContent';
 import {StackHeader} from '../../components/layout/StackHeader';
+import {ConnectionRequiredBanner} from '../../components/organizers/ConnectionRequiredBanner';
 import {useDeleteAccount} from '../../hooks/account/useDeleteAccount';
 import {useRequiredProfile} from '../../hooks/account/useRequiredProfile';
 import {useIsOnline} from '../../hooks/device/useIsOnline';
@@ -65,8 +66,8 @@ export function DeleteAccountScreen(): ReactNode {
         />
       </ScrollContent>
       <ScreenFooter>
-        {!isOnline && <Banner message={t('offline.needsConnection')} />}
-        {deletion.error && (
+        <ConnectionRequiredBanner />
+        {isOnline && deletion.error && (
           <Banner tone="danger" message={describeError(deletion.error)} />
         )}
         <Button

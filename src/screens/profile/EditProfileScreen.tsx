@@ -18,19 +18,16 @@ import {ScreenFooter} from '../../components/layout/ScreenFooter';
 import {ScrollContent} from '../../components/layout/ScrollContent';
 import {StackHeader} from '../../components/layout/StackHeader';
 import {Avatar} from '../../components/media/Avatar';
+import {displayNameSchema} from '../../hooks/account/displayNameSchema';
 import {useRequiredProfile} from '../../hooks/account/useRequiredProfile';
 import {useFailedAction} from '../../hooks/actionQueue/useQueuedActions';
 import {useDiscardGuard} from '../../hooks/forms/useDiscardGuard';
 import {useSubmitAction} from '../../hooks/forms/useSubmitAction';
-import {zProfileUpdate} from '../../services/api/generated/zod.gen';
 import type {Photo} from '../../services/photos';
 import type {ScreenProps} from '../screenProps';
 
 const formSchema = z.object({
-  displayName: z
-    .string()
-    .trim()
-    .pipe(zProfileUpdate.shape.displayName.unwrap()),
+  displayName: displayNameSchema,
   avatar: z.custom<Photo | null>(),
 });
 

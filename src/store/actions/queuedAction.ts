@@ -2,18 +2,22 @@ import type {Problem} from '../../services/api/generated';
 import type {Photo} from '../../services/photos';
 import type {ActionDefinition} from './actionDefinition';
 import {claimActions} from './claimActions';
-import {feedActions} from './feedActions';
+import {commentActions} from './commentActions';
 import {followActions} from './followActions';
 import {lineActions} from './lineActions';
+import {moderationActions} from './moderationActions';
 import {pigeonActions} from './pigeonActions';
+import {postActions} from './postActions';
 import {profileActions} from './profileActions';
 
 const ACTION_DEFINITIONS = {
   ...claimActions,
-  ...feedActions,
+  ...commentActions,
   ...followActions,
   ...lineActions,
+  ...moderationActions,
   ...pigeonActions,
+  ...postActions,
   ...profileActions,
 };
 

@@ -3,12 +3,10 @@ import Message from 'iconsax-react-nativejs/dist/esm/Message';
 import {useRef, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View, type TextInput} from 'react-native';
-import {AppText} from '../../../components/base/AppText';
-import {Card} from '../../../components/base/Card';
 import {Button} from '../../../components/buttons/Button';
 import {FullPostCard} from '../../../components/feed/PostCard';
+import {CompactState} from '../../../components/feedback/EmptyState';
 import {RowSkeleton} from '../../../components/feedback/Skeleton';
-import {IconCircle} from '../../../components/icons/IconCircle';
 import {QueryList} from '../../../components/layout/QueryList';
 import {ScreenFooter} from '../../../components/layout/ScreenFooter';
 import {SectionHeader} from '../../../components/layout/SectionHeader';
@@ -21,21 +19,6 @@ import {CommentRow} from './CommentRow';
 
 /** The part of the post that stays in view above a new comment. */
 const VISIBLE_POST_HEIGHT = 160;
-
-function EmptyComments(): ReactNode {
-  const {t} = useTranslation();
-  return (
-    <Card className="flex-row items-center gap-2.5 p-4">
-      <IconCircle icon={Message} />
-      <View className="flex-1">
-        <AppText variant="bodyStrong">{t('comments.emptyTitle')}</AppText>
-        <AppText variant="label" color="textSecondary">
-          {t('comments.emptyMessage')}
-        </AppText>
-      </View>
-    </Card>
-  );
-}
 
 interface PostThreadProps {
   post: Post;
@@ -99,7 +82,13 @@ export function PostThread({
           />
         )}
         skeleton={<RowSkeleton count={2} />}
-        emptyState={<EmptyComments />}
+        emptyState={
+          <CompactState
+            icon={Message}
+            title={t('comments.emptyTitle')}
+            message={t('comments.emptyMessage')}
+          />
+        }
       />
       <ScreenFooter>
         {isSignedIn ? (

@@ -12,7 +12,13 @@ export function OperatorContact(): ReactNode {
   const {t} = useTranslation();
   const query = useOperator();
   if (!query.data) {
-    return <QueryFallback query={query} skeleton={<RowSkeleton count={1} />} />;
+    return (
+      <QueryFallback
+        isCompact
+        query={query}
+        skeleton={<RowSkeleton count={1} />}
+      />
+    );
   }
   const email = query.data.contactEmail;
 

@@ -6,17 +6,12 @@ import {z} from 'zod';
 import {Button} from '../../../components/buttons/Button';
 import {Banner} from '../../../components/feedback/Banner';
 import {FormTextField} from '../../../components/forms/FormTextField';
+import {displayNameSchema} from '../../../hooks/account/displayNameSchema';
 import {useCompleteAccount} from '../../../hooks/account/useSignIn';
 import {setFormError} from '../../../hooks/forms/formErrors';
-import {zProfileUpdate} from '../../../services/api/generated/zod.gen';
 import {StepHeading} from './StepHeading';
 
-const formSchema = z.object({
-  displayName: z
-    .string()
-    .trim()
-    .pipe(zProfileUpdate.shape.displayName.unwrap()),
-});
+const formSchema = z.object({displayName: displayNameSchema});
 
 export function DisplayNameStep({token}: {token: string}): ReactNode {
   const {t} = useTranslation();

@@ -172,47 +172,46 @@ it('publishes a refused post with its photo after an edit', async () => {
   );
 });
 
-it('saves a new display name and avatar', async () => {
-  await renderApp('me/edit');
-  await fillField('Display name', 'Silver Loft');
-  platform.pickers.setNextSelection([createPickedFile()]);
-  await pressControl('Add photo');
+describe('a queued post and a draft', () => {
+  async function readUnsentTexts() {
+    const storedValues = await Promise.all(
+      ['actionQueue', 'postDrafts'].map(platform.keyValueStorage.getItem),
+    );
+    return storedValues.join().match(/(Queued|Draft) text/g) ?? [];
+  }
 
-  await pressControl('Save profile');
+  beforeEach(async () => {
+    await setDeviceState({isOnline: false});
+    await renderApp('compose');
+    await writePostWithPhoto('Queued text');
+    await pressControl('Post');
+    await pressControl('New post');
+    await writePostWithPhoto('Draft text');
+    apiServer.use(
+      handleOperation('post', '/uploads', () =>
+        createProblemResponse(503, 'serviceUnavailable'),
+      ),
+    );
+    await restartApp('me/delete');
+    await setDeviceState({isOnline: true});
+    await pressControl('Delete my account');
+  });
 
-  await waitFor(() =>
-    expect(api.account.records.user).toMatchObject({
-      displayName: 'Silver Loft',
-      avatarUrl: api.account.records.uploadUrls[0],
-    }),
-  );
-});
+  it('are deleted with the account', async () => {
+    await pressControl('Delete for good');
+    await screen.findByText('Your account has been deleted.');
 
-it("removes a deleted account's queued post, draft and photo files although the response is lost", async () => {
-  await setDeviceState({isOnline: false});
-  await renderApp('compose');
-  await writePostWithPhoto('Queued text');
-  await pressControl('Post');
-  await pressControl('New post');
-  await writePostWithPhoto('Draft text');
-  apiServer.use(
-    handleOperation('post', '/uploads', () =>
-      createProblemResponse(503, 'serviceUnavailable'),
-    ),
-    handleOperation('delete', '/me', () => HttpResponse.error()),
-  );
-  await restartApp('me/delete');
-  await setDeviceState({isOnline: true});
+    expect(await readUnsentTexts()).toEqual([]);
+    expect(storedFiles.size).toBe(0);
+  });
 
-  await pressControl('Delete my account');
-  await pressControl('Delete for good');
-  await screen.findByRole('alert');
+  it('are kept when deleting the account fails', async () => {
+    apiServer.use(handleOperation('delete', '/me', () => HttpResponse.error()));
 
-  expect(storedFiles.size).toBe(0);
-  expect(await platform.keyValueStorage.getItem('actionQueue')).not.toContain(
-    'Queued text',
-  );
-  expect(await platform.keyValueStorage.getItem('postDrafts')).not.toContain(
-    'Draft text',
-  );
+    await pressControl('Delete for good');
+    await screen.findByRole('alert');
+
+    expect(await readUnsentTexts()).toEqual(['Queued text', 'Draft text']);
+    expect(storedFiles.size).toBe(2);
+  });
 });

@@ -23,9 +23,8 @@ export function useDeleteAccount(
 ): UseMutationResult<void, Error, string> {
   return useMutation({
     async mutationFn(userId: string) {
-      // If the response is lost, the next request gets a 401, which cannot be told from an expired session.
-      await deleteUnsentData(userId);
       await deleteMe();
+      await deleteUnsentData(userId);
       await clearSession();
     },
     onSuccess: onDeleted,

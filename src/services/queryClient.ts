@@ -68,3 +68,18 @@ export function getLastUpdateTimeMs(): number {
       .map(query => query.state.dataUpdatedAt),
   );
 }
+
+/** Runs `refetch` and rejects with the error of a query that failed meanwhile, which a refetch does not do. */
+export async function refetchOrThrow(
+  refetch: () => Promise<unknown>,
+): Promise<void> {
+  const startTimeMs = Date.now();
+  await refetch();
+  const error = queryClient
+    .getQueryCache()
+    .getAll()
+    .find(({state}) => state.errorUpdatedAt >= startTimeMs)?.state.error;
+  if (error) {
+    throw error;
+  }
+}

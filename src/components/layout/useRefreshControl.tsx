@@ -2,6 +2,8 @@ import {useState, type ReactElement} from 'react';
 import {RefreshControl, type RefreshControlProps} from 'react-native';
 import {useIsOnline} from '../../hooks/device/useIsOnline';
 import {useTheme} from '../../hooks/theme/useTheme';
+import {refetchOrThrow} from '../../services/queryClient';
+import {showErrorToast} from '../../services/toast';
 
 /** Returns a pull-to-refresh control whose spinner follows the user's pull, not background refetches. */
 export function useRefreshControl(
@@ -22,7 +24,9 @@ export function useRefreshControl(
       progressBackgroundColor={colors.surfaceRaised}
       onRefresh={() => {
         setIsRefreshing(true);
-        void onRefresh().finally(() => setIsRefreshing(false));
+        refetchOrThrow(onRefresh)
+          .catch(showErrorToast)
+          .finally(() => setIsRefreshing(false));
       }}
     />
   );

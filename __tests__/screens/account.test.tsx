@@ -1,10 +1,16 @@
-import {screen, waitFor} from '@testing-library/react-native';
+import {act, screen, waitFor} from '@testing-library/react-native';
+import {HttpResponse} from 'msw';
+import {DeviceEventEmitter, Platform} from 'react-native';
 import {createUser, FAKE_USER_ID} from '../../dev/api/accountApi';
 import {createProblemResponse, handleOperation} from '../../dev/api/handler';
 import {createPigeon} from '../../dev/api/pigeonApi';
+import {enqueueAction} from '../../src/store/actionQueue/actionQueueStore';
+import {replayActions} from '../../src/store/actionQueue/replayActions';
+import {useConfirmationStore} from '../../src/store/confirmationStore';
 import {
   api,
   apiServer,
+  createPickedFile,
   platform,
   requestLog,
   storeSession,
@@ -18,10 +24,14 @@ import {
   setDeviceState,
 } from '../support/renderApp';
 
-async function submitEmailAndCode() {
+async function submitEmail() {
   await pressControl('Sign in');
   await fillField('Email', 'li.wei@example.com');
   await pressControl('Email me a code');
+}
+
+async function submitEmailAndCode() {
+  await submitEmail();
   await fillField('6-digit code', '482716');
 }
 
@@ -52,7 +62,7 @@ describe('sign-in', () => {
     expect(await screen.findByText('East Ridge Loft')).toBeOnTheScreen();
   });
 
-  it('explains an incorrect code', async () => {
+  it('clears an incorrect code for the next attempt', async () => {
     apiServer.use(
       handleOperation('post', '/auth/verify', () =>
         createProblemResponse(422, 'codeIncorrect', 'code'),
@@ -61,8 +71,33 @@ describe('sign-in', () => {
     await renderApp('me');
 
     await submitEmailAndCode();
+    await screen.findByText(/That code is not right/);
 
-    expect(await screen.findByText(/That code is not right/)).toBeOnTheScreen();
+    expect(screen.getByLabelText('6-digit code')).toHaveDisplayValue('');
+  });
+
+  it('keeps a code that did not reach the server', async () => {
+    apiServer.use(
+      handleOperation('post', '/auth/verify', () => HttpResponse.error()),
+    );
+    await renderApp('me');
+
+    await submitEmailAndCode();
+    await screen.findByText(/Loftline cannot be reached/);
+
+    expect(screen.getByLabelText('6-digit code')).toHaveDisplayValue('482716');
+  });
+
+  it('goes back from the code to the email address', async () => {
+    await renderApp('me');
+    await submitEmail();
+    await screen.findByText('Enter your code');
+
+    await pressControl('Back');
+
+    expect(screen.getByLabelText('Email')).toHaveDisplayValue(
+      'li.wei@example.com',
+    );
   });
 
   it('says that it needs a connection while offline', async () => {
@@ -93,7 +128,7 @@ describe('session', () => {
     expect(await platform.tokenStorage.readToken()).toBeNull();
   });
 
-  it('ends after a 401', async () => {
+  it('tells the user when a 401 ends it', async () => {
     await storeSession();
     apiServer.use(
       handleOperation('get', '/me', () =>
@@ -103,7 +138,7 @@ describe('session', () => {
 
     await renderApp('me');
 
-    expect(await screen.findByText('Is your bird home?')).toBeOnTheScreen();
+    expect(await screen.findByText(/Please sign in again/)).toBeOnTheScreen();
   });
 
   it('is revoked on the server at sign-out', async () => {
@@ -128,6 +163,45 @@ describe('session', () => {
       (await platform.keyValueStorage.getItem('queryCache')) ?? '',
     ).not.toMatch(/Silver Arrow|li\.wei/);
   });
+});
+
+it('saves a new display name and avatar', async () => {
+  await storeSession();
+  await renderApp('me/edit');
+  await fillField('Display name', 'Silver Loft');
+  platform.pickers.setNextSelection([createPickedFile()]);
+  await pressControl('Add photo');
+
+  await pressControl('Save profile');
+
+  await waitFor(() =>
+    expect(api.account.records.user).toMatchObject({
+      displayName: 'Silver Loft',
+      avatarUrl: api.account.records.uploadUrls[0],
+    }),
+  );
+});
+
+it('opens a refused change from the status bar of its own form', async () => {
+  await storeSession();
+  apiServer.use(
+    handleOperation('patch', '/me', () =>
+      createProblemResponse(422, 'prohibitedText', 'displayName'),
+    ),
+  );
+  await renderApp('me/edit');
+  await act(async () => {
+    await enqueueAction({
+      type: 'saveProfile',
+      payload: {displayName: 'Rude name'},
+    });
+    await replayActions();
+  });
+
+  await pressControl('Not saved');
+  await pressControl('Edit');
+
+  expect(await screen.findByDisplayValue('Rude name')).toBeOnTheScreen();
 });
 
 it('signs out after the account is deleted', async () => {
@@ -162,6 +236,20 @@ describe('settings', () => {
     });
   });
 });
+
+if (Platform.OS === 'android') {
+  it('closes a sheet instead of its screen with the back button', async () => {
+    await storeSession();
+    await renderApp('me/delete');
+    await pressControl('Delete my account');
+    await screen.findByText('Delete your account?');
+
+    await act(async () => DeviceEventEmitter.emit('hardwareBackPress'));
+
+    expect(useConfirmationStore.getState().isOpen).toBe(false);
+    expect(screen.getByText('What is deleted')).toBeOnTheScreen();
+  });
+}
 
 describe('loft location', () => {
   beforeEach(async () => {

@@ -17,6 +17,17 @@ declare module '@react-navigation/core' {
   interface RootNavigator extends RootStack {}
 }
 
+const SCREEN_OPTIONS = {
+  headerShown: false,
+  // From iOS 26 a swipe anywhere goes back by default, which competes with maps, sliders and the photo viewer.
+  fullScreenGestureEnabled: false,
+};
+
+/** A form that edits a failed action opens as a screen of its own, also above another instance of that form. */
+function getRouteId({params}: {params?: object}): string | undefined {
+  return (params as {actionId?: string} | undefined)?.actionId;
+}
+
 function renderSignedInLayout({children}: {children: ReactNode}): ReactElement {
   return <SignInRequired>{children}</SignInRequired>;
 }
@@ -30,12 +41,13 @@ export function RootNavigator(): ReactNode {
     ([, {access}]) => access !== 'organizer' || isOrganizer,
   );
   return (
-    <Stack.Navigator screenOptions={{headerShown: false}}>
+    <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
       <Stack.Screen name="Tabs" component={TabNavigator} />
       {routes.map(([name, {screen, access}]) => (
         <Stack.Screen
           key={name}
           name={name}
+          getId={getRouteId}
           // RouteTable has checked each screen's props against its own parameters.
           component={screen as ComponentType}
           layout={access === 'user' ? renderSignedInLayout : undefined}

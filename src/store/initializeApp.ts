@@ -1,9 +1,11 @@
 import {focusManager, onlineManager} from '@tanstack/react-query';
+import {t} from 'i18next';
 import {z} from 'zod';
 import {setPlatform, type AppPlatform} from '../platform/appPlatform';
 import {configureApiClient} from '../services/api/configureApiClient';
 import {describeValidationIssue} from '../services/errorMessages';
 import {restoreQueryCache} from '../services/queryCachePersistence';
+import {showToast} from '../services/toast';
 import {initializeTranslations} from '../services/translations';
 import {restorePersistedStores} from './restorePersistedStores';
 import {
@@ -20,7 +22,10 @@ export async function initializeApp(platform: AppPlatform): Promise<void> {
   configureApiClient({
     apiUrl: platform.apiUrl,
     getToken,
-    handleUnauthorized: () => void clearSession(),
+    handleUnauthorized() {
+      showToast({message: t('errors.unauthorized'), tone: 'error'});
+      void clearSession();
+    },
   });
   onlineManager.setEventListener(setOnline =>
     platform.connectivity.subscribe(setOnline),

@@ -18,11 +18,6 @@ import {PublisherField} from './components/PublisherField';
 import {usePostForm} from './usePostForm';
 
 export function ComposeScreen({route}: ScreenProps<'Compose'>): ReactNode {
-  // Editing a refused post from this screen's own status bar changes only the parameters.
-  return <ComposeForm key={route.params?.actionId} route={route} />;
-}
-
-function ComposeForm({route}: ScreenProps<'Compose'>): ReactNode {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {form, organizer, isDraft, hasSavedDraft, publishPost, discardDraft} =

@@ -1,4 +1,4 @@
-import {useNavigation} from '@react-navigation/native';
+import {useNavigation, usePreventRemove} from '@react-navigation/native';
 import {useEffect, useState, type ReactNode} from 'react';
 import {Screen} from '../../components/layout/Screen';
 import {ScrollContent} from '../../components/layout/ScrollContent';
@@ -10,15 +10,18 @@ import {CodeStep} from './components/CodeStep';
 import {DisplayNameStep} from './components/DisplayNameStep';
 import {EmailStep} from './components/EmailStep';
 
-type Step =
-  | {name: 'email' | 'code'; email: string}
-  | {name: 'displayName'; token: string};
+type Step = {name: 'email' | 'code'} | {name: 'displayName'; token: string};
 
 export function SignInScreen(): ReactNode {
   const navigation = useNavigation();
   const isSignedIn = useIsSignedIn();
-  const [step, setStep] = useState<Step>({name: 'email', email: ''});
+  const [step, setStep] = useState<Step>({name: 'email'});
+  const [email, setEmail] = useState('');
 
+  // Back returns from the code to the email address.
+  usePreventRemove(step.name === 'code' && !isSignedIn, () =>
+    setStep({name: 'email'}),
+  );
   useEffect(() => {
     if (isSignedIn) {
       navigation.goBack();
@@ -31,14 +34,17 @@ export function SignInScreen(): ReactNode {
       <ScrollContent>
         {step.name === 'email' && (
           <EmailStep
-            initialEmail={step.email}
-            onCodeSent={email => setStep({name: 'code', email})}
+            initialEmail={email}
+            onCodeSent={recipient => {
+              setEmail(recipient);
+              setStep({name: 'code'});
+            }}
           />
         )}
         {step.name === 'code' && (
           <CodeStep
-            email={step.email}
-            onChangeEmail={() => setStep({name: 'email', email: step.email})}
+            email={email}
+            onChangeEmail={() => setStep({name: 'email'})}
             onNameRequired={token => setStep({name: 'displayName', token})}
           />
         )}

@@ -93,7 +93,7 @@ export function PostThread({
       <ScreenFooter>
         {isSignedIn ? (
           <CommentForm
-            key={failedActionId}
+            key={post.id}
             postId={post.id}
             failedActionId={failedActionId}
             inputRef={inputRef}

@@ -50,7 +50,8 @@ export function CodeInput({
         aria-label={t('signIn.code')}
         autoFocus
         caretHidden
-        autoComplete="one-time-code"
+        autoComplete="email-otp"
+        textContentType="oneTimeCode"
         inputMode="numeric"
         value={value}
         onChangeText={text =>

@@ -5,6 +5,7 @@ import {AppText} from '../../../components/base/AppText';
 import {Button} from '../../../components/buttons/Button';
 import {FieldFrame} from '../../../components/forms/FieldFrame';
 import {useVerifyCode} from '../../../hooks/account/useSignIn';
+import {getPermanentProblem} from '../../../services/api/problem';
 import {describeError} from '../../../services/errorMessages';
 import {CODE_LENGTH, CodeInput} from './CodeInput';
 import {ResendControl} from './ResendControl';
@@ -34,6 +35,12 @@ export function CodeStep({
             onNameRequired(token);
           }
         },
+        onError(error) {
+          // After a timeout the code stays, because it can be sent again.
+          if (getPermanentProblem(error)) {
+            setCode('');
+          }
+        },
       },
     );
   }
@@ -51,14 +58,15 @@ export function CodeStep({
         title={t('signIn.codeTitle')}
         message={t('signIn.codeMessage')}
       />
-      <View className="-mt-4 flex-row flex-wrap items-center justify-center pl-4">
-        <AppText variant="headline" className="shrink">
+      <View className="-mt-4 flex-row flex-wrap items-center justify-center">
+        <AppText variant="headline" className="shrink py-2.5 text-center">
           {email}
         </AppText>
         <Button
           label={t('signIn.changeEmail')}
           variant="plain"
           size="small"
+          className="-mx-2"
           onPress={onChangeEmail}
         />
       </View>
@@ -72,7 +80,7 @@ export function CodeStep({
           onChange={changeCode}
         />
       </FieldFrame>
-      <ResendControl email={email} />
+      <ResendControl email={email} onCodeSent={verification.reset} />
       <Button
         label={t('signIn.title')}
         isDisabled={code.length < CODE_LENGTH}

@@ -11,7 +11,15 @@ import {showErrorToast} from '../../../services/toast';
 
 const RESEND_DELAY_S = 45;
 
-export function ResendControl({email}: {email: string}): ReactNode {
+interface ResendControlProps {
+  email: string;
+  onCodeSent: () => void;
+}
+
+export function ResendControl({
+  email,
+  onCodeSent,
+}: ResendControlProps): ReactNode {
   const {t} = useTranslation();
   const nowMs = useCurrentTimeMs(1000);
   const [sentAtMs, setSentAtMs] = useState(nowMs);
@@ -27,7 +35,10 @@ export function ResendControl({email}: {email: string}): ReactNode {
         isLoading={codeRequest.isPending}
         onPress={() =>
           codeRequest.mutate(email, {
-            onSuccess: () => setSentAtMs(nowMs),
+            onSuccess() {
+              setSentAtMs(nowMs);
+              onCodeSent();
+            },
             onError: showErrorToast,
           })
         }
@@ -37,7 +48,7 @@ export function ResendControl({email}: {email: string}): ReactNode {
   return (
     <View className="min-h-11 flex-row items-center justify-center gap-1.5">
       <Icon icon={Clock} size={18} color="textSecondary" />
-      <AppText color="textSecondary">
+      <AppText color="textSecondary" className="shrink">
         {t('signIn.resendIn', {
           time: `0:${String(remainingS).padStart(2, '0')}`,
         })}

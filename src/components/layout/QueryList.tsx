@@ -1,10 +1,11 @@
+import {useScrollToTop} from '@react-navigation/native';
 import {
   FlashList,
   type FlashListProps,
   type FlashListRef,
 } from '@shopify/flash-list';
 import type {UseInfiniteQueryResult} from '@tanstack/react-query';
-import type {ReactElement, ReactNode, Ref} from 'react';
+import {useRef, type ReactElement, type ReactNode, type RefObject} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ActivityIndicator, View} from 'react-native';
 import {useContentBottomPadding} from '../../hooks/device/useBottomInsets';
@@ -28,7 +29,7 @@ interface QueryListProps<Item> extends Omit<
   FlashListProps<Item>,
   'data' | 'onRefresh'
 > {
-  ref?: Ref<FlashListRef<Item>>;
+  ref?: RefObject<FlashListRef<Item> | null>;
   /** A finite or infinite query. */
   query: ListQuery;
   items: Item[] | undefined;
@@ -49,7 +50,7 @@ function PagingFooter({query}: {query: ListQuery}): ReactNode {
   if (query.isFetchingNextPage) {
     return (
       <ActivityIndicator
-        aria-label={t('common.loading')}
+        accessibilityLabel={t('common.loading')}
         color={colors.secondary}
         className="py-5"
       />
@@ -71,6 +72,7 @@ function PagingFooter({query}: {query: ListQuery}): ReactNode {
 
 /** A virtualized list with pull to refresh, paging, and loading, error, offline and empty states. */
 export function QueryList<Item>({
+  ref,
   query,
   items,
   skeleton,
@@ -78,6 +80,9 @@ export function QueryList<Item>({
   onRefresh,
   ...listProps
 }: QueryListProps<Item>): ReactNode {
+  const defaultRef = useRef<FlashListRef<Item>>(null);
+  const listRef = ref ?? defaultRef;
+  useScrollToTop(listRef);
   const paddingBottom = useContentBottomPadding();
   const refreshControl = useRefreshControl(
     onRefresh ?? (() => query.refetch()),
@@ -91,6 +96,7 @@ export function QueryList<Item>({
 
   return (
     <FlashList
+      ref={listRef}
       data={items ?? []}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={{paddingHorizontal: SCREEN_MARGIN, paddingBottom}}

@@ -3,7 +3,7 @@ import {View} from 'react-native';
 import Svg, {Defs, Ellipse, RadialGradient, Stop} from 'react-native-svg';
 import {useTheme} from '../../hooks/theme/useTheme';
 
-const GRADIENTS = [
+const BRAND_GRADIENTS = [
   {
     color: 'primary',
     cx: '5%',
@@ -29,16 +29,27 @@ const GRADIENTS = [
     opacity: {light: 0.12, dark: 0.12},
   },
 ] as const;
+const DANGER_GRADIENTS = [
+  {
+    color: 'danger',
+    cx: '50%',
+    cy: 20,
+    rx: 230,
+    ry: 150,
+    opacity: {light: 0.16, dark: 0.3},
+  },
+] as const;
 
-/** Fills its parent with the lime and periwinkle radial gradients. */
-export function ScreenBackground(): ReactNode {
+/** Fills its parent with the lime and periwinkle radial gradients, or with a red one for the "danger" tone. */
+export function ScreenBackground({tone}: {tone?: 'danger'}): ReactNode {
   const id = useId();
   const {colorScheme, colors} = useTheme();
+  const gradients = tone === 'danger' ? DANGER_GRADIENTS : BRAND_GRADIENTS;
   return (
     <View aria-hidden className="pointer-events-none absolute inset-0">
       <Svg width="100%" height="100%">
         <Defs>
-          {GRADIENTS.map(({color, opacity}, index) => (
+          {gradients.map(({color, opacity}, index) => (
             <RadialGradient key={index} id={`${id}${index}`}>
               <Stop
                 offset={0}
@@ -54,7 +65,7 @@ export function ScreenBackground(): ReactNode {
             </RadialGradient>
           ))}
         </Defs>
-        {GRADIENTS.map(({cx, cy, rx, ry}, index) => (
+        {gradients.map(({cx, cy, rx, ry}, index) => (
           <Ellipse
             key={index}
             cx={cx}

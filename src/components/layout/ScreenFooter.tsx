@@ -13,7 +13,9 @@ export function ScreenFooter({children}: {children: ReactNode}): ReactNode {
     useKeyboardHeight() > 0 ? 0 : insets.bottom + 2,
   );
   return (
-    <View className="gap-2 px-4 pt-2" style={{paddingBottom}}>
+    <View
+      className="gap-2 border-t border-divider px-4 pt-2.5"
+      style={{paddingBottom}}>
       {children}
     </View>
   );

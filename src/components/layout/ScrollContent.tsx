@@ -1,3 +1,4 @@
+import {useScrollToTop} from '@react-navigation/native';
 import {
   createContext,
   useContext,
@@ -32,6 +33,7 @@ export function ScrollContent({
 }: ScrollContentProps): ReactNode {
   const scrollRef = useRef<ScrollView>(null);
   const contentRef = useRef<View>(null);
+  useScrollToTop(scrollRef);
   const scrollProps = useFocusedInputScroll(scrollRef, contentRef);
   const paddingBottom = useContentBottomPadding();
   const refreshControl = useRefreshControl(onRefresh);

@@ -1,5 +1,6 @@
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
+import {useLayoutSize} from '../../hooks/device/useLayoutSize';
 import {AppText, COMPACT_FONT_SCALE} from '../base/AppText';
 import {BackButton} from './BackButton';
 
@@ -15,10 +16,16 @@ export function StackHeader({
   subtitle,
   action,
 }: StackHeaderProps): ReactNode {
+  const [actionSize, handleActionLayout] = useLayoutSize();
   return (
     <View className="min-h-14 flex-row items-center gap-2 px-4">
-      <BackButton />
-      <View className="flex-1">
+      {/* As wide as the action, which centres the title, and the first to shrink for a long one. */}
+      <View
+        className="min-w-11 shrink-[100]"
+        style={{width: actionSize?.width}}>
+        <BackButton />
+      </View>
+      <View className="shrink grow">
         {title !== undefined && (
           <AppText
             role="heading"
@@ -40,7 +47,9 @@ export function StackHeader({
           </AppText>
         )}
       </View>
-      <View className="min-w-11 flex-row items-center justify-end gap-2">
+      <View
+        onLayout={handleActionLayout}
+        className="min-w-11 flex-row items-center justify-end gap-2">
         {action}
       </View>
     </View>

@@ -13,16 +13,21 @@ import Toast from 'react-native-toast-message';
 import {useHardwareBack} from '../../hooks/device/useHardwareBack';
 import {useKeyboardHeight} from '../../hooks/device/useKeyboardHeight';
 import {AppText} from '../base/AppText';
+import {ScreenBackground} from '../layout/ScreenBackground';
 
 const TOP_GAP = 24;
 const BOTTOM_GAP = 16;
 const ANIMATION = {duration: 220};
+const BACKGROUND_CLASS_NAME =
+  'pointer-events-none overflow-hidden rounded-t-extraLarge bg-surfaceSheet';
 
 interface ModalSheetProps {
   isOpen: boolean;
   /** Called when the user dismisses the sheet; it must set `isOpen` to false. */
   onClose: () => void;
   title?: string;
+  /** Tints the top of a sheet that reports a refusal. */
+  tone?: 'danger';
   /** Rendered at the app's root, outside the contexts of the screen. */
   children: ReactNode;
 }
@@ -42,11 +47,14 @@ function SheetBackdrop(props: BottomSheetBackdropProps): ReactNode {
 }
 
 function SheetBackground({style}: BottomSheetBackgroundProps): ReactNode {
+  return <View style={style} className={BACKGROUND_CLASS_NAME} />;
+}
+
+function DangerSheetBackground({style}: BottomSheetBackgroundProps): ReactNode {
   return (
-    <View
-      style={style}
-      className="pointer-events-none rounded-t-extraLarge bg-surfaceSheet"
-    />
+    <View style={style} className={BACKGROUND_CLASS_NAME}>
+      <ScreenBackground tone="danger" />
+    </View>
   );
 }
 
@@ -61,6 +69,7 @@ function SheetPresentation({
   isOpen,
   onClose,
   title,
+  tone,
   children,
 }: ModalSheetProps): ReactNode {
   const sheetRef = useRef<BottomSheetModal>(null);
@@ -104,7 +113,9 @@ function SheetPresentation({
       topInset={insets.top + TOP_GAP}
       backdropComponent={SheetBackdrop}
       handleComponent={SheetHandle}
-      backgroundComponent={SheetBackground}
+      backgroundComponent={
+        tone === 'danger' ? DangerSheetBackground : SheetBackground
+      }
       onDismiss={handleDismiss}>
       <BottomSheetScrollView keyboardShouldPersistTaps="handled">
         <View

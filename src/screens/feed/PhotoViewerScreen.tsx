@@ -11,7 +11,6 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {ThemeScope} from '../../components/base/ThemeScope';
 import {IconButton} from '../../components/buttons/IconButton';
 import {CloseGlyph} from '../../components/icons/glyphs';
-import {ScreenFooter} from '../../components/layout/ScreenFooter';
 import {useLayoutSize} from '../../hooks/device/useLayoutSize';
 import type {ScreenProps} from '../screenProps';
 import {PhotoPager} from './components/PhotoPager';
@@ -48,7 +47,9 @@ export function PhotoViewerScreen({
   return (
     <ThemeScope colorScheme="dark" className="flex-1">
       <StatusBar barStyle="light-content" />
-      <View className="flex-1 bg-overlay" style={{paddingTop: insets.top}}>
+      <View
+        className="flex-1 bg-overlay"
+        style={{paddingTop: insets.top, paddingBottom: insets.bottom}}>
         <View className="h-14 justify-center px-4">
           <IconButton
             icon={CloseGlyph}
@@ -84,13 +85,13 @@ export function PhotoViewerScreen({
             />
           )}
         </View>
-        <ScreenFooter>
+        <View className="h-16 justify-center">
           <PhotoPager
             index={activeIndex}
             count={photos.length}
             onChange={showPhoto}
           />
-        </ScreenFooter>
+        </View>
       </View>
     </ThemeScope>
   );

@@ -1,13 +1,11 @@
-import {useNavigation, useScrollToTop} from '@react-navigation/native';
-import type {FlashListRef} from '@shopify/flash-list';
+import {useNavigation} from '@react-navigation/native';
 import Buildings from 'iconsax-react-nativejs/dist/esm/Buildings';
 import Edit2 from 'iconsax-react-nativejs/dist/esm/Edit2';
-import {useRef, type ReactNode} from 'react';
+import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {PostCard, PostCardSkeleton} from '../../../components/feed/PostCard';
 import {EmptyState} from '../../../components/feedback/EmptyState';
 import {CardSeparator, QueryList} from '../../../components/layout/QueryList';
-import type {FeedPost} from '../../../hooks/feed/feedPost';
 import {useOpenCompose} from '../../../hooks/feed/useOpenCompose';
 import {usePosts} from '../../../hooks/feed/usePosts';
 
@@ -20,8 +18,6 @@ export function FeedList({feed}: {feed: FeedName}): ReactNode {
   const navigation = useNavigation();
   const openCompose = useOpenCompose();
   const {posts, query} = usePosts({feed});
-  const listRef = useRef<FlashListRef<FeedPost>>(null);
-  useScrollToTop(listRef);
   const emptyActions = {
     all: {label: t('feed.writePost'), icon: Edit2, onPress: openCompose},
     following: {
@@ -32,7 +28,6 @@ export function FeedList({feed}: {feed: FeedName}): ReactNode {
   };
   return (
     <QueryList
-      ref={listRef}
       query={query}
       items={posts}
       keyExtractor={post => post.id}

@@ -22,6 +22,11 @@ main {
   scrollbar-width: none;
 }
 
+/* A phone's multiline input grows with its text. */
+#phone textarea {
+  field-sizing: content;
+}
+
 @media (min-width: 800px) {
   #phone {
     width: 390px;

@@ -4,6 +4,7 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useCurrentTimeMs} from '../../hooks/device/useCurrentTimeMs';
+import {useIsNarrowScreen} from '../../hooks/device/useIsNarrowScreen';
 import {getPublisherName} from '../../hooks/feed/feedPost';
 import type {Post} from '../../services/api/generated';
 import {formatAge} from '../../services/timeFormat';
@@ -17,7 +18,11 @@ export function PostHeader({post}: {post: Post}): ReactNode {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const nowMs = useCurrentTimeMs();
+  const isNarrowScreen = useIsNarrowScreen();
   const {author, organizer} = post;
+  const badge = organizer && (
+    <Badge label={t('me.roles.organizer')} tone="accent" icon={Verify} />
+  );
 
   function openPublisher(): void {
     if (organizer) {
@@ -42,22 +47,17 @@ export function PostHeader({post}: {post: Post}): ReactNode {
         <Avatar name={author.displayName} photo={author.avatarUrl} />
       )}
       <View className="flex-1">
-        <AppText variant="headline" numberOfLines={1}>
+        <AppText variant="headline" numberOfLines={2}>
           {getPublisherName(post)}
         </AppText>
         <View className="flex-row flex-wrap items-center gap-x-2">
-          {organizer && (
-            <Badge
-              label={t('me.roles.organizer')}
-              tone="accent"
-              icon={Verify}
-            />
-          )}
           <AppText variant="labelSmall" color="textSecondary">
             {formatAge(post.createdAt, nowMs)}
           </AppText>
+          {isNarrowScreen && badge}
         </View>
       </View>
+      {!isNarrowScreen && badge}
     </Touchable>
   );
 }

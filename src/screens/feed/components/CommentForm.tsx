@@ -15,8 +15,7 @@ import {useDiscardGuard} from '../../../hooks/forms/useDiscardGuard';
 import {zCommentInput} from '../../../services/api/generated/zod.gen';
 import {queueContent} from '../../../store/actionQueue/queueContent';
 
-const ONE_LINE_STYLE = {minHeight: 48, maxHeight: 48};
-const GROWING_STYLE = {minHeight: 48, maxHeight: 140};
+const INPUT_STYLE = {minHeight: 48, maxHeight: 140};
 
 const formSchema = z.object({
   text: z.string().trim().pipe(zCommentInput.shape.text),
@@ -69,7 +68,7 @@ export function CommentForm({
           aria-label={t('comments.placeholder')}
           placeholder={t('comments.placeholder')}
           multiline
-          style={hasText ? GROWING_STYLE : ONE_LINE_STYLE}
+          style={INPUT_STYLE}
           className="flex-1"
         />
         <View className="pt-[3px]">

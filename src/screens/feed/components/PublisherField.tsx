@@ -3,7 +3,8 @@ import {useController, type Control} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {AppText} from '../../../components/base/AppText';
-import {Button} from '../../../components/buttons/Button';
+import {IconButton} from '../../../components/buttons/IconButton';
+import {ChevronDownGlyph} from '../../../components/icons/glyphs';
 import {Avatar} from '../../../components/media/Avatar';
 import {OrganizerLogo} from '../../../components/organizers/OrganizerLogo';
 import {OptionSheet} from '../../../components/sheets/OptionSheet';
@@ -47,10 +48,9 @@ export function PublisherField({
       </View>
       {organizer && (
         <>
-          <Button
+          <IconButton
+            icon={ChevronDownGlyph}
             label={t('compose.postAs')}
-            variant="outline"
-            size="small"
             onPress={() => setIsOpen(true)}
           />
           <OptionSheet

@@ -15,6 +15,7 @@ import {LoftThumbnail} from '../../../components/map/LoftThumbnail';
 import {Avatar} from '../../../components/media/Avatar';
 import {useChooseLoft} from '../../../hooks/account/useChooseLoft';
 import type {Profile} from '../../../hooks/account/useProfile';
+import {useIsNarrowScreen} from '../../../hooks/device/useIsNarrowScreen';
 import {formatInstant} from '../../../services/timeFormat';
 import {formatPoint} from '../../../utils/coordinates';
 
@@ -22,10 +23,15 @@ export function ProfileCard({profile}: {profile: Profile}): ReactNode {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const chooseLoft = useChooseLoft();
+  const isNarrowScreen = useIsNarrowScreen();
   return (
     <Card className="gap-3 p-3.5">
       <View className="flex-row items-center gap-3">
-        <Avatar name={profile.displayName} photo={profile.avatar} size={64} />
+        <Avatar
+          name={profile.displayName}
+          photo={profile.avatar}
+          size={isNarrowScreen ? 48 : 64}
+        />
         <View className="flex-1">
           <AppText variant="titleMedium" numberOfLines={2}>
             {profile.displayName}

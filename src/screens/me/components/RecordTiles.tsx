@@ -52,8 +52,8 @@ export function RecordTiles(): ReactNode {
         className="w-[42%] overflow-hidden rounded-large border border-border bg-primarySubtle px-4 pb-24 pt-3.5"
         onPress={() => navigation.navigate('MyPigeons')}>
         <View className="absolute -bottom-12 -right-7 h-36 w-36 rounded-full bg-primary opacity-50" />
-        <View className="absolute -bottom-8 right-1">
-          <StandingPigeon width={136} />
+        <View className="absolute -bottom-7 right-3">
+          <StandingPigeon width={124} />
         </View>
         <AppText variant="titleMedium">
           {pigeonQuery.data ? pigeons.length : '–'}

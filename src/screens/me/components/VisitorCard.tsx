@@ -6,21 +6,27 @@ import {AppText} from '../../../components/base/AppText';
 import {Card} from '../../../components/base/Card';
 import {Button} from '../../../components/buttons/Button';
 import {useRequireSignIn} from '../../../hooks/account/useRequireSignIn';
+import {useIsNarrowScreen} from '../../../hooks/device/useIsNarrowScreen';
 
 export function VisitorCard(): ReactNode {
   const {t} = useTranslation();
   const requireSignIn = useRequireSignIn();
+  const isNarrowScreen = useIsNarrowScreen();
+  const invitation = (
+    <AppText color="textSecondary">{t('signIn.invitation')}</AppText>
+  );
   return (
-    <Card className="gap-4 p-4">
+    <Card className="gap-3 p-4">
       <View className="flex-row items-center gap-3">
         <View className="flex-1 gap-1">
           <AppText variant="titleMedium">{t('me.visitorTitle')}</AppText>
-          <AppText color="textSecondary">{t('signIn.invitation')}</AppText>
+          {!isNarrowScreen && invitation}
         </View>
         <View className="h-[104px] w-[104px] items-center justify-center rounded-full bg-primarySubtle">
           <StandingPigeon width={96} />
         </View>
       </View>
+      {isNarrowScreen && invitation}
       <Button label={t('signIn.title')} onPress={() => void requireSignIn()} />
     </Card>
   );

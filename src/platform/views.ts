@@ -22,6 +22,7 @@ export interface MapMarker {
   rotationDeg?: number;
   accessibilityLabel?: string;
   onPress?: () => void;
+  onDragStart?: () => void;
   /** Makes the marker draggable; called during the drag and at its end. */
   onDrag?: (point: GeoPoint) => void;
 }

@@ -31,6 +31,7 @@ export function FakeMapMarker({
   const position = projectPoint(marker.point, camera, size);
   const responder = useDragResponder<ScreenPoint>({
     origin: position,
+    onDragStart: marker.onDragStart,
     onDrag:
       onDrag &&
       (({x, y}, offset) =>

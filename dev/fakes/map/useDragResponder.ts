@@ -10,12 +10,14 @@ const TAP_TOLERANCE = 4;
 interface DragOptions<Origin> {
   /** The value when the gesture starts is passed to `onDrag`. */
   origin: Origin;
+  onDragStart?: () => void;
   onDrag?: (origin: Origin, offset: ScreenPoint) => void;
   onTap?: (location: ScreenPoint) => void;
 }
 
 export function useDragResponder<Origin>({
   origin,
+  onDragStart,
   onDrag,
   onTap,
 }: DragOptions<Origin>): GestureResponderHandlers {
@@ -32,7 +34,10 @@ export function useDragResponder<Origin>({
         x: nativeEvent.pageX - gesture.pageX,
         y: nativeEvent.pageY - gesture.pageY,
       };
-      gesture.isDrag ||= Math.hypot(offset.x, offset.y) > TAP_TOLERANCE;
+      if (!gesture.isDrag && Math.hypot(offset.x, offset.y) > TAP_TOLERANCE) {
+        gesture.isDrag = true;
+        onDragStart?.();
+      }
       if (gesture.isDrag) {
         onDrag?.(gesture.origin, offset);
       }

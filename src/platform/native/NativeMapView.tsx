@@ -21,15 +21,23 @@ export function NativeMapView({
 }: MapViewProps): ReactNode {
   const mapRef = useRef<MapView>(null);
   const [isReady, setIsReady] = useState(false);
+  const isPannedRef = useRef(false);
 
   useEffect(() => {
-    if (isReady) {
-      mapRef.current?.animateCamera(
-        convertToNativeCamera(camera),
-        CAMERA_ANIMATION,
-      );
+    isPannedRef.current = false;
+    mapRef.current?.animateCamera(
+      convertToNativeCamera(camera),
+      CAMERA_ANIMATION,
+    );
+  }, [camera]);
+
+  // Android recreates the map when its screen is uncovered, with the camera that it had when it was covered.
+  function handleMapReady(): void {
+    setIsReady(true);
+    if (!isPannedRef.current) {
+      mapRef.current?.setCamera(convertToNativeCamera(camera));
     }
-  }, [camera, isReady]);
+  }
 
   function handlePress({nativeEvent}: MapPressEvent): void {
     // Android also sends a polyline's press to the map, with its own action.
@@ -39,13 +47,13 @@ export function NativeMapView({
   }
 
   async function reportCamera(isGesture: boolean): Promise<void> {
-    if (mapRef.current && onCameraChange) {
-      const {
-        center,
-        zoom = camera.zoom,
-        heading,
-      } = await mapRef.current.getCamera();
-      onCameraChange(
+    // getCamera rejects when the map is removed before it answers.
+    const nativeCamera = await mapRef.current
+      ?.getCamera()
+      .catch(() => undefined);
+    if (nativeCamera) {
+      const {center, zoom = camera.zoom, heading} = nativeCamera;
+      onCameraChange?.(
         {center: convertToGeoPoint(center), zoom, headingDeg: heading},
         isGesture,
       );
@@ -79,12 +87,13 @@ export function NativeMapView({
       showsCompass={false}
       toolbarEnabled={false}
       moveOnMarkerPress={false}
-      onMapReady={() => setIsReady(true)}
+      onMapReady={handleMapReady}
       onMapLoaded={onTilesLoaded}
       onPress={handlePress}
       // A screen that follows the position must stop moving the camera as soon as a drag starts.
       onRegionChangeStart={(_region, {isGesture}) => {
         if (isGesture) {
+          isPannedRef.current = true;
           void reportCamera(true);
         }
       }}
@@ -98,10 +107,14 @@ export function NativeMapView({
           zIndex={index}
         />
       ))}
-      {isReady &&
-        markers.map((marker, index) => (
-          <NativeMapMarker key={marker.id} marker={marker} zIndex={index} />
-        ))}
+      {/* Android reads a marker's zIndex only at mount. Counted from the top, it stays valid when markers are added below. */}
+      {markers.map((marker, index) => (
+        <NativeMapMarker
+          key={marker.id}
+          marker={marker}
+          zIndex={index - markers.length}
+        />
+      ))}
     </MapView>
   );
 }

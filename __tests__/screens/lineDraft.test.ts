@@ -10,6 +10,16 @@ const TAPS: DraftAction[] = [
   {type: 'tap', point: NORTH},
 ];
 
+function createDrag(latitudes: number[]): DraftAction[] {
+  return [
+    {type: 'startDrag'},
+    ...latitudes.map(
+      lat =>
+        ({type: 'drag', lineEnd: 'start', point: {lat, lng: 116}}) as const,
+    ),
+  ];
+}
+
 function applyActions(actions: DraftAction[]) {
   return actions.reduce(reduceLineDraft, {points: {}, history: []}).points;
 }
@@ -30,10 +40,20 @@ it('moves the nearer point with a third tap', () => {
 it('undoes a whole drag in one step', () => {
   const points = applyActions([
     ...TAPS,
-    {type: 'drag', lineEnd: 'start', point: {lat: 37.1, lng: 116}},
-    {type: 'drag', lineEnd: 'start', point: {lat: 37.2, lng: 116}},
+    ...createDrag([37.1, 37.2]),
     {type: 'undo'},
   ]);
 
   expect(points).toEqual({start: SOUTH, end: NORTH});
+});
+
+it('undoes only the latest of two drags of the same pin', () => {
+  const points = applyActions([
+    ...TAPS,
+    ...createDrag([37.1, 37.2]),
+    ...createDrag([37.3, 37.4]),
+    {type: 'undo'},
+  ]);
+
+  expect(points.start).toEqual({lat: 37.2, lng: 116});
 });

@@ -22,8 +22,7 @@ export function ReleaseRing(): ReactNode {
   );
 }
 
-/** A point on a line at which the weather is sampled. */
-export function SampleDot(): ReactNode {
+export function LineDot(): ReactNode {
   return (
     <View className="h-2.5 w-2.5 rounded-full border-2 border-onOverlay bg-overlay" />
   );

@@ -11,14 +11,12 @@ interface LineDraft {
   points: DraftPoints;
   /** The points before each change, oldest first. */
   history: DraftPoints[];
-  /** The end that the latest change dragged. */
-  draggedEnd?: LineEnd;
 }
 
 export type DraftAction =
   | {type: 'tap'; point: GeoPoint}
   | {type: 'set' | 'drag'; lineEnd: LineEnd; point: GeoPoint}
-  | {type: 'undo'};
+  | {type: 'startDrag' | 'undo'};
 
 /** A tap sets the release point, then the end point, and afterwards moves the nearer of the two. */
 function selectTappedEnd({start, end}: DraftPoints, point: GeoPoint): LineEnd {
@@ -31,23 +29,30 @@ function selectTappedEnd({start, end}: DraftPoints, point: GeoPoint): LineEnd {
 }
 
 export function reduceLineDraft(
-  {points, history, draggedEnd}: LineDraft,
+  {points, history}: LineDraft,
   action: DraftAction,
 ): LineDraft {
-  if (action.type === 'undo') {
-    return {points: history.at(-1) ?? points, history: history.slice(0, -1)};
+  switch (action.type) {
+    case 'tap':
+      return {
+        points: {
+          ...points,
+          [selectTappedEnd(points, action.point)]: action.point,
+        },
+        history: [...history, points],
+      };
+    case 'set':
+      return {
+        points: {...points, [action.lineEnd]: action.point},
+        history: [...history, points],
+      };
+    case 'startDrag':
+      return {points, history: [...history, points]};
+    case 'drag':
+      return {points: {...points, [action.lineEnd]: action.point}, history};
+    case 'undo':
+      return {points: history.at(-1) ?? points, history: history.slice(0, -1)};
   }
-  const lineEnd =
-    action.type === 'tap'
-      ? selectTappedEnd(points, action.point)
-      : action.lineEnd;
-  // The events of a drag are undone together.
-  const isContinuedDrag = action.type === 'drag' && lineEnd === draggedEnd;
-  return {
-    points: {...points, [lineEnd]: action.point},
-    history: isContinuedDrag ? history : [...history, points],
-    draggedEnd: action.type === 'drag' ? lineEnd : undefined,
-  };
 }
 
 export function getCompleteLine({

@@ -1,5 +1,6 @@
+import {scaleLinear} from 'd3-scale';
 import Ruler from 'iconsax-react-nativejs/dist/esm/Ruler';
-import {LoftPin, ReleaseHandle, SampleDot} from '../../components/map/mapPins';
+import {LineDot, LoftPin, ReleaseHandle} from '../../components/map/mapPins';
 import {createCalloutMarker} from '../../components/weather/calloutMarker';
 import {
   createLabelCallout,
@@ -10,10 +11,14 @@ import {
 import {useLineLabels} from '../../hooks/lines/useLineLabels';
 import type {MapMarker} from '../../platform/views';
 import {formatCourse} from '../../services/weatherFormat';
-import {computeBearingDeg, type GeoLine} from '../../utils/greatCircle';
+import {
+  computeBearingDeg,
+  computeDistanceM,
+  type GeoLine,
+} from '../../utils/greatCircle';
+import {interpolateLine} from '../../utils/lineGeometry';
 import {projectPoint} from '../../utils/mapProjection';
 import {getCompleteLine} from './lineDraft';
-import {listSampleDots} from './sampleDots';
 import type {LineEditorState} from './useLineEditor';
 import {
   BEARING_DIAL_ANCHOR,
@@ -22,8 +27,22 @@ import {
 } from './components/BearingDial';
 
 const PIN_SIZE = 44;
+const TICK_COUNT = 5;
 
-/** Returns the bearing dial, the sample dots, the end's label and the distance chip. */
+/** Returns dots at round distances from the release point, such as every 50 km. */
+function createTickMarkers(line: GeoLine): MapMarker[] {
+  const fractionScale = scaleLinear(
+    [0, computeDistanceM(line.start, line.end)],
+    [0, 1],
+  );
+  return fractionScale.ticks(TICK_COUNT).map((distanceM, index) => ({
+    id: `tick:${index}`,
+    point: interpolateLine(line, fractionScale(distanceM)),
+    content: <LineDot />,
+  }));
+}
+
+/** Returns the bearing dial, the ticks, the end's label and the distance chip. */
 function createAnnotationMarkers(
   line: GeoLine,
   endLabel: string,
@@ -38,7 +57,7 @@ function createAnnotationMarkers(
   );
   const callouts = [
     createLabelCallout('end-label', endLabel, endPin),
-    // A connector's dot would read as a sample point.
+    // A connector's dot would read as a tick.
     ...distanceCallouts
       .filter(callout => !callout.mayCoverLine)
       .map(callout => ({...callout, hasConnector: false})),
@@ -53,11 +72,7 @@ function createAnnotationMarkers(
       anchor: BEARING_DIAL_ANCHOR,
       content: <BearingDial bearingDeg={bearingDeg} />,
     },
-    ...listSampleDots(line).map((point, index) => ({
-      id: `sample-dot:${index}`,
-      point,
-      content: <SampleDot />,
-    })),
+    ...createTickMarkers(line),
     ...positionCallouts(callouts, [startPin, endPin], frame, [
       northBadgeRect,
     ]).map(createCalloutMarker),
@@ -79,6 +94,7 @@ export function useDrawingMarkers(
       point: points.start,
       content: <ReleaseHandle size={PIN_SIZE} />,
       accessibilityLabel: startLabel,
+      onDragStart: () => dispatch({type: 'startDrag'}),
       onDrag: point => dispatch({type: 'drag', lineEnd: 'start', point}),
     });
   }
@@ -88,6 +104,7 @@ export function useDrawingMarkers(
       point: points.end,
       content: <LoftPin size={PIN_SIZE} />,
       accessibilityLabel: endLabel,
+      onDragStart: () => dispatch({type: 'startDrag'}),
       onDrag: point => dispatch({type: 'drag', lineEnd: 'end', point}),
     });
   }

@@ -14,11 +14,22 @@ import {ArrowHead, RoadLabel, VehiclePin} from './components/routePins';
 import {getVehiclePose} from './vehiclePose';
 
 const ARROW_HALF_LENGTH_M = 60;
+const TRAIL_LENGTH_M = 2000;
 const COLORS = PALETTES.dark;
 
 interface MapOverlays {
   polylines: MapPolyline[];
   markers: MapMarker[];
+}
+
+function createTrailPolyline({segments, position}: Guidance): MapPolyline {
+  const start = getPathPosition(segments, position.offsetM - TRAIL_LENGTH_M);
+  return {
+    id: 'trail',
+    points: slicePath(segments, start, position),
+    color: COLORS.onOverlaySecondary,
+    width: 9,
+  };
 }
 
 /** Draws the route ahead in two parts, so that only the part up to the next maneuver changes with each fix. */
@@ -40,6 +51,7 @@ function useRoutePolylines(guidance: Guidance | undefined): MapPolyline[] {
   const outline = {color: COLORS.onOverlay, width: 13};
   const fill = {color: COLORS.loftMarker, width: 9};
   return [
+    createTrailPolyline(guidance),
     {id: 'route-outline', points: pointsAfterManeuver, ...outline},
     {id: 'step-outline', points: pointsToManeuver, ...outline},
     {id: 'route', points: pointsAfterManeuver, ...fill},

@@ -1,6 +1,6 @@
 import {degreesToRadians} from '@turf/helpers';
+import type {MapNotice} from '../../src/components/map/mapChips';
 import {fitLineCamera} from '../../src/components/weather/lineCamera';
-import type {MapNotice} from '../../src/components/weather/mapChips';
 import {positionWeatherCallouts} from '../../src/components/weather/weatherMarkers';
 import {createWeatherNotice} from '../../src/components/weather/weatherNotice';
 import {initializeTranslations} from '../../src/services/translations';

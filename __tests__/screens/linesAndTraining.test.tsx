@@ -1,6 +1,6 @@
 import {screen, waitFor} from '@testing-library/react-native';
+import {createSavedLine, createTrainingRelease} from '../../dev/api/lineApi';
 import {createRace} from '../../dev/api/raceApi';
-import {createSavedLine, createTrainingRelease} from '../../dev/api/weatherApi';
 import type {Race, TrainingRelease} from '../../src/services/api/generated';
 import {api, setClock, storeSession} from '../support/environment';
 import {
@@ -23,14 +23,14 @@ async function openDrawMyLine(raceFields: Partial<Race> = {}) {
 }
 
 async function openLineOptions() {
-  api.weather.records.lines = [createSavedLine({name: 'Julu long toss'})];
+  api.lines.records.savedLines = [createSavedLine({name: 'Julu long toss'})];
   await renderApp('lines');
   await pressControl('Options for Julu long toss');
 }
 
 async function openReleaseForm(fields: Partial<TrainingRelease> = {}) {
   const release = createTrainingRelease(fields);
-  api.weather.records.trainingReleases = [release];
+  api.lines.records.trainingReleases = [release];
   await renderApp(`training-releases/edit?releaseId=${release.id}`);
 }
 
@@ -91,7 +91,9 @@ describe('lines', () => {
     await pressControl('Save');
 
     await waitFor(() =>
-      expect(api.weather.records.lines).toMatchObject([{name: 'Sunday toss'}]),
+      expect(api.lines.records.savedLines).toMatchObject([
+        {name: 'Sunday toss'},
+      ]),
     );
   });
 
@@ -101,7 +103,7 @@ describe('lines', () => {
     await pressControl('Delete line');
     await pressControl('Delete');
 
-    await waitFor(() => expect(api.weather.records.lines).toEqual([]));
+    await waitFor(() => expect(api.lines.records.savedLines).toEqual([]));
   });
 });
 
@@ -161,20 +163,20 @@ describe('training releases', () => {
     await pressControl('Save release');
 
     await waitFor(() =>
-      expect(api.weather.records.trainingReleases).toMatchObject([
+      expect(api.lines.records.trainingReleases).toMatchObject([
         {...storedFields, birdCount: 39},
       ]),
     );
   });
 
   it('records the current time as the first arrival with one tap', async () => {
-    api.weather.records.trainingReleases = [createTrainingRelease()];
+    api.lines.records.trainingReleases = [createTrainingRelease()];
     await renderApp('training-releases');
 
     await pressControl('First bird home now');
 
     await waitFor(() =>
-      expect(api.weather.records.trainingReleases[0]?.firstArrivalAt).toMatch(
+      expect(api.lines.records.trainingReleases[0]?.firstArrivalAt).toMatch(
         /^2026-11-14T01:4/,
       ),
     );
@@ -186,8 +188,6 @@ describe('training releases', () => {
     await pressControl('Delete release');
     await pressControl('Delete');
 
-    await waitFor(() =>
-      expect(api.weather.records.trainingReleases).toEqual([]),
-    );
+    await waitFor(() => expect(api.lines.records.trainingReleases).toEqual([]));
   });
 });

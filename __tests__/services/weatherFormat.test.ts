@@ -1,5 +1,4 @@
 import {
-  formatBearing,
   formatSignedNumber,
   formatTemperature,
   getSkyKind,
@@ -27,8 +26,4 @@ it.each([
 
 it('formats a temperature just below zero without a sign', () => {
   expect(formatTemperature(-0.3)).toBe('0°');
-});
-
-it('formats a bearing just west of north as 0°', () => {
-  expect(formatBearing(359.7)).toBe('0°');
 });

@@ -116,14 +116,14 @@ describe('off the route', () => {
     await advanceClock(MINUTE_MS);
   });
 
-  it('tolerates two stray fixes', () => {
+  it('tolerates two unmatched fixes', () => {
     moveTo(-200, 500);
     moveTo(-200, 510);
 
     expect(getStatus(getSession())).toBe('guiding');
   });
 
-  it('requests a route from the position and heading of the third stray fix', async () => {
+  it('requests a route from the position and heading of the third unmatched fix', async () => {
     await leaveRoute();
 
     expect(requestLog.slice(1).map(decodeURIComponent)).toEqual([

@@ -2,6 +2,7 @@ import {createAccountApi} from './accountApi';
 import {createConsoleApi} from './consoleApi';
 import {createFeedApi} from './feedApi';
 import {createImportApi} from './importApi';
+import {createLineApi} from './lineApi';
 import {createMyRaceApi} from './myRaceApi';
 import {createNotificationApi} from './notificationApi';
 import {createOrganizerApi} from './organizerApi';
@@ -21,6 +22,7 @@ export interface FakeApi {
   notifications: ReturnType<typeof createNotificationApi>;
   organizers: ReturnType<typeof createOrganizerApi>;
   weather: ReturnType<typeof createWeatherApi>;
+  lines: ReturnType<typeof createLineApi>;
   feed: ReturnType<typeof createFeedApi>;
   routing: ReturnType<typeof createRoutingApi>;
 }
@@ -38,6 +40,7 @@ export function createFakeApi(): FakeApi {
     notifications,
     organizers: createOrganizerApi(),
     weather: createWeatherApi(),
+    lines: createLineApi(),
     feed: createFeedApi(),
     routing: createRoutingApi(),
   };

@@ -6,17 +6,17 @@ import {
   setDeviceState,
   test,
 } from '../support/app';
-import {saveScreenshot, translateKey} from '../support/screenshots';
+import {
+  pressButton,
+  saveScreenshot,
+  translateKey,
+} from '../support/screenshots';
 import {
   getRouteLine,
   moveTo,
   setLocationState,
   VENUE_PATH,
 } from '../support/venueNavigation';
-
-function pressButton(page: Page, key: string) {
-  return getButton(page, translateKey(key)).click();
-}
 
 async function saveState(page: Page, textKey: string, name: string) {
   await getVisibleText(page, translateKey(`navigation.${textKey}`)).waitFor();
@@ -31,7 +31,7 @@ test.beforeEach(async ({page}) => {
 test('guidance', async ({page}) => {
   await pressButton(page, 'navigation.navigate');
   await getRouteLine(page).waitFor();
-  await moveTo(page, 39.7456, 116.7649);
+  await moveTo(page, 39.7461, 116.7648);
   await saveState(page, 'then', 'guidance');
   await pressButton(page, 'navigation.showWholeRoute');
   await saveState(page, 'then', 'overview');

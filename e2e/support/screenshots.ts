@@ -2,6 +2,7 @@ import {expect, test, type Page} from '@playwright/test';
 import {createInstance} from 'i18next';
 import en from '../../translations/en.json';
 import zhHans from '../../translations/zh-Hans.json';
+import {getButton} from './app';
 
 const translator = createInstance();
 void translator.init({
@@ -15,6 +16,11 @@ export function translateKey(key: string, values = {}) {
     ...values,
     lng: test.info().project.use.locale === 'zh-CN' ? 'zh-Hans' : 'en',
   });
+}
+
+/** Presses the button whose label is the translation of `key`. */
+export function pressButton(page: Page, key: string, values = {}) {
+  return getButton(page, translateKey(key, values)).click();
 }
 
 /** Saves build/screenshots/<variant>/<name>.png once loading has ended and two frames in a row are equal. */

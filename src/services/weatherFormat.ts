@@ -1,31 +1,7 @@
 import {t} from 'i18next';
-import {
-  computeBearingDeg,
-  computeDistanceM,
-  type GeoLine,
-} from '../utils/greatCircle';
-import {formatKilometers} from '../utils/numberFormat';
 import type {ArrivalWindow, LineSample} from './api/generated';
+import {formatCompassPoint} from './lineFormat';
 import {formatInstant} from './timeFormat';
-
-const COMPASS_POINTS = [
-  'N',
-  'NNE',
-  'NE',
-  'ENE',
-  'E',
-  'ESE',
-  'SE',
-  'SSE',
-  'S',
-  'SSW',
-  'SW',
-  'WSW',
-  'W',
-  'WNW',
-  'NW',
-  'NNW',
-] as const;
 
 /** The first kind that occurs in a MET Norway symbol code names it, so the order matters. */
 const SKY_KINDS = [
@@ -45,17 +21,6 @@ export type SkyKind = (typeof SKY_KINDS)[number];
 
 export function getSkyKind(symbol: string): SkyKind {
   return SKY_KINDS.find(kind => symbol.includes(kind)) ?? 'cloudy';
-}
-
-export function formatCompassPoint(bearingDeg: number): string {
-  // A bearing just west of north rounds to the index after the last point.
-  return t(
-    `weather.compass.${COMPASS_POINTS[Math.round(bearingDeg / 22.5)] ?? 'N'}`,
-  );
-}
-
-export function formatBearing(bearingDeg: number): string {
-  return `${Math.round(bearingDeg) % 360}°`;
 }
 
 export function formatTemperature(tempC: number): string {
@@ -106,17 +71,4 @@ export function formatArrivalWindow(
   return earliestAt === latestAt
     ? earliestText
     : `${earliestText} – ${formatInstant(latestAt, 'time', utcOffset)}`;
-}
-
-/** Returns whole kilometres, with one decimal for a line shorter than 10 km. */
-export function formatLineKilometers(distanceM: number): string {
-  return formatKilometers(
-    distanceM,
-    distanceM > 0 && distanceM < 10_000 ? 1 : 0,
-  );
-}
-
-/** Returns "298 km NNE". */
-export function formatCourse({start, end}: GeoLine): string {
-  return `${formatLineKilometers(computeDistanceM(start, end))} ${t('units.km')} ${formatCompassPoint(computeBearingDeg(start, end))}`;
 }

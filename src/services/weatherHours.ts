@@ -1,5 +1,10 @@
 import {millisecondsInHour} from 'date-fns/constants';
-import type {ArrivalEstimate, LineSample, LineWeather} from './api/generated';
+import type {
+  ArrivalEstimate,
+  LineSample,
+  LineWeather,
+  Race,
+} from './api/generated';
 
 export interface PointSample extends LineSample {
   distanceM: number;
@@ -43,4 +48,12 @@ export function findNextBestHour(
   timeMs: number,
 ): WeatherHour | undefined {
   return hours.find(hour => hour.estimate.isBest && hour.timeMs >= timeMs);
+}
+
+/** Returns the time whose weather a race shows: `nowMs` while it is live, and otherwise its release. */
+export function getRaceWeatherTimeMs(
+  race: Pick<Race, 'status' | 'releaseAt'>,
+  nowMs: number,
+): number {
+  return race.status === 'live' ? nowMs : Date.parse(race.releaseAt);
 }

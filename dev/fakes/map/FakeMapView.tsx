@@ -3,7 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import Svg, {Polyline} from 'react-native-svg';
 import {useStore} from 'zustand';
 import {useLayoutSize} from '../../../src/hooks/device/useLayoutSize';
-import {useVisibleCamera} from '../../../src/hooks/lines/useVisibleCamera';
+import {useVisibleCamera} from '../../../src/hooks/map/useVisibleCamera';
 import type {MapViewProps} from '../../../src/platform/views';
 import {
   MAP_SIZE_BEFORE_LAYOUT,

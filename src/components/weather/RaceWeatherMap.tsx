@@ -3,11 +3,11 @@ import type {ReactNode} from 'react';
 import {useCurrentTimeMs} from '../../hooks/device/useCurrentTimeMs';
 import {useRaceWeather} from '../../hooks/weather/useRaceWeather';
 import type {Race} from '../../services/api/generated';
+import {getRaceWeatherTimeMs} from '../../services/weatherHours';
 import {getRaceLine} from '../../utils/greatCircle';
 import {FullBleedWeatherMap} from './FullBleedWeatherMap';
 import {getRaceLineLabels} from './raceLineLabels';
 
-/** The chips show the current hour while the race is live, and otherwise the hour of its release. */
 export function RaceWeatherMap({
   race,
   className,
@@ -23,7 +23,7 @@ export function RaceWeatherMap({
       line={getRaceLine(race)}
       {...getRaceLineLabels(race)}
       state={state}
-      timeMs={race.status === 'live' ? nowMs : Date.parse(race.releaseAt)}
+      timeMs={getRaceWeatherTimeMs(race, nowMs)}
       utcOffset={race.utcOffset}
       onOpenWeather={() =>
         navigation.navigate('RaceWeather', {raceId: race.id})

@@ -1,7 +1,7 @@
 import {useMemo, type ReactNode} from 'react';
 import {View} from 'react-native';
 import {useLayoutSize} from '../../hooks/device/useLayoutSize';
-import {useVisibleCamera} from '../../hooks/lines/useVisibleCamera';
+import {useVisibleCamera} from '../../hooks/map/useVisibleCamera';
 import type {WeatherState} from '../../hooks/weather/useWeatherState';
 import {findHour, listWeatherHours} from '../../services/weatherHours';
 import type {GeoLine} from '../../utils/greatCircle';
@@ -11,11 +11,11 @@ import {
 } from '../../utils/lineGeometry';
 import {MAP_SIZE_BEFORE_LAYOUT} from '../../utils/mapProjection';
 import {ThemeScope} from '../base/ThemeScope';
+import type {MapInsets} from '../map/lineCallouts';
 import {createLinePolylines} from '../map/linePolylines';
+import {NoticeChip} from '../map/mapChips';
 import {SatelliteMap} from '../map/SatelliteMap';
-import type {MapInsets} from './lineCallouts';
 import {fitLineCamera} from './lineCamera';
-import {NoticeChip} from './mapChips';
 import {createWeatherMarkers, positionWeatherCallouts} from './weatherMarkers';
 import {createWeatherNotice} from './weatherNotice';
 

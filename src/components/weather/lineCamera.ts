@@ -1,7 +1,7 @@
 import {degreesToRadians} from '@turf/helpers';
 import {computeBearingDeg, type GeoLine} from '../../utils/greatCircle';
 import {fitCamera, type MapCamera, type Size} from '../../utils/mapProjection';
-import type {MapInsets} from './lineCallouts';
+import type {MapInsets} from '../map/lineCallouts';
 
 const TOP_PADDING = 26;
 const PIN_PADDING = 38;

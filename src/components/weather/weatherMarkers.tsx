@@ -7,21 +7,22 @@ import {
 } from '../../services/weatherFormat';
 import type {GeoLine} from '../../utils/greatCircle';
 import {interpolateLine} from '../../utils/lineGeometry';
-import {LoftPin, ReleaseRing} from '../map/mapPins';
 import {
   createCalloutMarker,
   type Callout,
   type PositionedCallout,
-} from './calloutMarker';
-import {estimateSampleChipSize} from './calloutSizes';
+} from '../map/calloutMarker';
+import {estimateSampleChipSize} from '../map/calloutSizes';
 import {
   CHIP_GAP,
   createLabelCallout,
   createNoticeCallouts,
   positionCallouts,
   type MapFrame,
-} from './lineCallouts';
-import {SampleChip, type MapNotice} from './mapChips';
+} from '../map/lineCallouts';
+import type {MapNotice} from '../map/mapChips';
+import {LoftPin, ReleaseRing} from '../map/mapPins';
+import {SampleChip} from './SampleChip';
 
 const RELEASE_PIN_RADIUS = 9;
 const LOFT_PIN_RADIUS = 17;

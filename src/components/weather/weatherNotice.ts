@@ -4,7 +4,7 @@ import Clock from 'iconsax-react-nativejs/dist/esm/Clock';
 import Wind from 'iconsax-react-nativejs/dist/esm/Wind';
 import type {WeatherState} from '../../hooks/weather/useWeatherState';
 import {computeDayOffset, formatInstant} from '../../services/timeFormat';
-import type {MapNotice} from './mapChips';
+import type {MapNotice} from '../map/mapChips';
 import {WeatherUnavailableGlyph} from './weatherGlyphs';
 
 function formatFetchTime(

@@ -7,8 +7,8 @@ import {
 import {listMyTrainingReleasesQueryKey} from '../../services/api/generated/@tanstack/react-query.gen';
 import {fetchAllPages} from '../../services/api/paging';
 import {ESSENTIAL_QUERY_META} from '../../services/queryCachePersistence';
-import type {TrainingReleasePayload} from '../../store/actions/lineActions';
 import type {QueuedAction} from '../../store/actions/queuedAction';
+import type {TrainingReleasePayload} from '../../store/actions/trainingReleaseActions';
 import {removeById, upsertById} from '../../utils/collections';
 import {computeDistanceM, type GeoLine} from '../../utils/greatCircle';
 import {computeTrainingSpeedMpm} from '../../utils/trainingFlight';

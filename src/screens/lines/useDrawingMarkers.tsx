@@ -1,16 +1,16 @@
 import {scaleLinear} from 'd3-scale';
 import Ruler from 'iconsax-react-nativejs/dist/esm/Ruler';
-import {LineDot, LoftPin, ReleaseHandle} from '../../components/map/mapPins';
-import {createCalloutMarker} from '../../components/weather/calloutMarker';
+import {createCalloutMarker} from '../../components/map/calloutMarker';
 import {
   createLabelCallout,
   createNoticeCallouts,
   positionCallouts,
   type MapFrame,
-} from '../../components/weather/lineCallouts';
+} from '../../components/map/lineCallouts';
+import {LineDot, LoftPin, ReleaseHandle} from '../../components/map/mapPins';
 import {useLineLabels} from '../../hooks/lines/useLineLabels';
 import type {MapMarker} from '../../platform/views';
-import {formatCourse} from '../../services/weatherFormat';
+import {formatCourse} from '../../services/lineFormat';
 import {
   computeBearingDeg,
   computeDistanceM,
@@ -18,13 +18,13 @@ import {
 } from '../../utils/greatCircle';
 import {interpolateLine} from '../../utils/lineGeometry';
 import {projectPoint} from '../../utils/mapProjection';
-import {getCompleteLine} from './lineDraft';
-import type {LineEditorState} from './useLineEditor';
 import {
   BEARING_DIAL_ANCHOR,
   BearingDial,
   computeNorthBadgeRect,
 } from './components/BearingDial';
+import {getCompleteLine} from './lineDraft';
+import type {LineEditorState} from './useLineEditor';
 
 const PIN_SIZE = 44;
 const TICK_COUNT = 5;

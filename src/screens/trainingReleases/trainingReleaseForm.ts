@@ -4,7 +4,7 @@ import type {Control} from 'react-hook-form';
 import {z} from 'zod';
 import {getTrainingLine} from '../../hooks/trainingReleases/useTrainingReleases';
 import {zTrainingReleaseInput} from '../../services/api/generated/zod.gen';
-import type {TrainingReleasePayload} from '../../store/actions/lineActions';
+import type {TrainingReleasePayload} from '../../store/actions/trainingReleaseActions';
 import type {GeoPoint} from '../../utils/greatCircle';
 
 const {birdCount, note} = zTrainingReleaseInput.shape;

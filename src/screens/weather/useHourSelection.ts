@@ -4,6 +4,7 @@ import type {ArrivalEstimate, LineWeather} from '../../services/api/generated';
 import {
   findHour,
   findNextBestHour,
+  getRaceWeatherTimeMs,
   listWeatherHours,
   type WeatherHour,
 } from '../../services/weatherHours';
@@ -26,10 +27,9 @@ function getDefaultTimeMs(
   race: SubjectRace,
   nowMs: number,
 ): number {
-  if (!race) {
-    return findNextBestHour(hours, nowMs)?.timeMs ?? nowMs;
-  }
-  return race.status === 'live' ? nowMs : Date.parse(race.releaseAt);
+  return race
+    ? getRaceWeatherTimeMs(race, nowMs)
+    : (findNextBestHour(hours, nowMs)?.timeMs ?? nowMs);
 }
 
 /** The selection is a time, not an index, so it survives a refetch that shifts the hours. Undefined without hours. */

@@ -9,6 +9,7 @@ import {moderationActions} from './moderationActions';
 import {pigeonActions} from './pigeonActions';
 import {postActions} from './postActions';
 import {profileActions} from './profileActions';
+import {trainingReleaseActions} from './trainingReleaseActions';
 
 const ACTION_DEFINITIONS = {
   ...claimActions,
@@ -19,6 +20,7 @@ const ACTION_DEFINITIONS = {
   ...pigeonActions,
   ...postActions,
   ...profileActions,
+  ...trainingReleaseActions,
 };
 
 export type ActionType = keyof typeof ACTION_DEFINITIONS;

@@ -13,11 +13,11 @@ import {MAP_PANEL_OVERLAP} from '../../../components/map/MapPanel';
 import {SatelliteMap} from '../../../components/map/SatelliteMap';
 import {useProfile} from '../../../hooks/account/useProfile';
 import {useLayoutSize} from '../../../hooks/device/useLayoutSize';
-import {useVisibleCamera} from '../../../hooks/lines/useVisibleCamera';
+import {useVisibleCamera} from '../../../hooks/map/useVisibleCamera';
 import {fitCamera, getOverviewCamera} from '../../../utils/mapProjection';
 import {getCompleteLine} from '../lineDraft';
-import type {LineEditorState} from '../useLineEditor';
 import {useDrawingMarkers} from '../useDrawingMarkers';
+import type {LineEditorState} from '../useLineEditor';
 
 const INSTRUCTION_HEIGHT = 36;
 const PIN_PADDING = 48;

@@ -2,10 +2,7 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {AppText} from '../../../components/base/AppText';
-import {
-  formatBearing,
-  formatCompassPoint,
-} from '../../../services/weatherFormat';
+import {formatBearing, formatCompassPoint} from '../../../services/lineFormat';
 import {
   computeBearingDeg,
   computeDistanceM,

@@ -8,11 +8,8 @@ import {Divider} from '../../../components/base/Divider';
 import {ListRow} from '../../../components/base/ListRow';
 import {StatGroup} from '../../../components/base/StatGroup';
 import type {WeatherState} from '../../../hooks/weather/useWeatherState';
+import {formatBearing, formatCompassPoint} from '../../../services/lineFormat';
 import {formatDayAndTime} from '../../../services/timeFormat';
-import {
-  formatBearing,
-  formatCompassPoint,
-} from '../../../services/weatherFormat';
 import {
   findNextBestHour,
   listWeatherHours,

@@ -12,7 +12,7 @@ import {
   formatBearing,
   formatCompassPoint,
   formatLineKilometers,
-} from '../../../services/weatherFormat';
+} from '../../../services/lineFormat';
 import {computeBearingDeg, computeDistanceM} from '../../../utils/greatCircle';
 import {LineOptionsButton} from './LineOptionsButton';
 

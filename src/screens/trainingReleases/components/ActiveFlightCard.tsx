@@ -11,8 +11,8 @@ import {
   getTrainingLine,
   type MyTrainingRelease,
 } from '../../../hooks/trainingReleases/useTrainingReleases';
+import {formatCourse} from '../../../services/lineFormat';
 import {formatDuration} from '../../../services/timeFormat';
-import {formatCourse} from '../../../services/weatherFormat';
 
 export function ActiveFlightCard({
   release,

@@ -6,8 +6,8 @@ import {StatGroup} from '../../../components/base/StatGroup';
 import {SegmentedControl} from '../../../components/buttons/SegmentedControl';
 import {LineChart} from '../../../components/charts/LineChart';
 import type {MyTrainingRelease} from '../../../hooks/trainingReleases/useTrainingReleases';
+import {formatLineKilometers} from '../../../services/lineFormat';
 import {formatInstant} from '../../../services/timeFormat';
-import {formatLineKilometers} from '../../../services/weatherFormat';
 import {
   formatCount,
   formatKilometers,

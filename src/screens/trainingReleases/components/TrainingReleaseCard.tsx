@@ -11,8 +11,8 @@ import {
   getTrainingLine,
   type MyTrainingRelease,
 } from '../../../hooks/trainingReleases/useTrainingReleases';
+import {formatCourse} from '../../../services/lineFormat';
 import {formatDayAndTime} from '../../../services/timeFormat';
-import {formatCourse} from '../../../services/weatherFormat';
 import {formatSpeed} from '../../../utils/numberFormat';
 import {getFlightStatus} from '../flightStatus';
 

@@ -17,7 +17,7 @@ import {useSubmitAction} from '../../../hooks/forms/useSubmitAction';
 import {getTrainingLine} from '../../../hooks/trainingReleases/useTrainingReleases';
 import {getPlatform} from '../../../platform/appPlatform';
 import {formatDayAndTime} from '../../../services/timeFormat';
-import type {TrainingReleasePayload} from '../../../store/actions/lineActions';
+import type {TrainingReleasePayload} from '../../../store/actions/trainingReleaseActions';
 import {requestConfirmation} from '../../../store/confirmationStore';
 import {
   convertToFormValues,

@@ -8,6 +8,7 @@ import {Touchable} from '../../../components/base/Touchable';
 import {BUTTON_VARIANTS} from '../../../components/buttons/buttonVariants';
 import {CheckGlyph} from '../../../components/icons/glyphs';
 import {Icon} from '../../../components/icons/Icon';
+import {getTailwindTone} from '../../../components/weather/windColors';
 import {useLayoutSize} from '../../../hooks/device/useLayoutSize';
 import {formatDayAndTime, formatInstant} from '../../../services/timeFormat';
 import {
@@ -16,7 +17,6 @@ import {
 } from '../../../services/weatherFormat';
 import type {WeatherHour} from '../../../services/weatherHours';
 import {HAZARD_ICONS} from '../hazardIcons';
-import {getTailwindTone} from '../tailwindTone';
 import type {HourSelection} from '../useHourSelection';
 
 const CELL_WIDTH = 45;

@@ -7,7 +7,7 @@ import {Screen} from '../../../components/layout/Screen';
 import {ScrollContent} from '../../../components/layout/ScrollContent';
 import {StackHeader} from '../../../components/layout/StackHeader';
 import type {WeatherState} from '../../../hooks/weather/useWeatherState';
-import {formatCourse} from '../../../services/weatherFormat';
+import {formatCourse} from '../../../services/lineFormat';
 import type {WeatherSubject} from '../weatherSubject';
 import {HourlyWeather} from './HourlyWeather';
 import {WeatherFallback} from './WeatherFallback';

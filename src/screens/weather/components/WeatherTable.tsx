@@ -7,16 +7,18 @@ import {Card} from '../../../components/base/Card';
 import {TONES} from '../../../components/base/tones';
 import {SkyIcon} from '../../../components/weather/SkyIcon';
 import {WindArrow} from '../../../components/weather/weatherGlyphs';
+import {getTailwindTone} from '../../../components/weather/windColors';
 import {
-  describeSample,
   formatCompassPoint,
   formatLineKilometers,
+} from '../../../services/lineFormat';
+import {
+  describeSample,
   formatSignedNumber,
   formatTemperature,
   getSkyKind,
 } from '../../../services/weatherFormat';
 import type {PointSample} from '../../../services/weatherHours';
-import {getTailwindTone} from '../tailwindTone';
 
 /** Below this window width, divided by the system text scale, the sky is shown by its icon only. */
 const MIN_WIDTH_FOR_SKY_NAME = 375;

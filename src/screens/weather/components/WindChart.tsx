@@ -1,8 +1,8 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {LineChart} from '../../../components/charts/LineChart';
+import {formatLineKilometers} from '../../../services/lineFormat';
 import {
-  formatLineKilometers,
   formatSignedNumber,
   formatTailwind,
 } from '../../../services/weatherFormat';

@@ -5,6 +5,7 @@ import {View} from 'react-native';
 import {AppText} from '../../../components/base/AppText';
 import {Card} from '../../../components/base/Card';
 import {Banner} from '../../../components/feedback/Banner';
+import {getTailwindColor} from '../../../components/weather/windColors';
 import type {ArrivalEstimate} from '../../../services/api/generated';
 import {computeDayOffset, formatInstant} from '../../../services/timeFormat';
 import {
@@ -40,9 +41,6 @@ export function WindSummaryCard({
 }: WindSummaryCardProps): ReactNode {
   const {t} = useTranslation();
   const {meanTailwindMps} = hour.estimate;
-  const signColor = isHeadwind(meanTailwindMps)
-    ? 'textWarning'
-    : 'textPositive';
   return (
     <Card className="gap-1.5 px-4 py-3">
       <View className="flex-row flex-wrap justify-between gap-x-2">
@@ -57,7 +55,7 @@ export function WindSummaryCard({
           </AppText>
           <AppText
             variant="titleMedium"
-            color={isGreyed ? 'textSecondary' : 'textPrimary'}>
+            color={isGreyed ? 'iconInactive' : 'textPrimary'}>
             {estimate?.window
               ? formatArrivalWindow(estimate.window, utcOffset)
               : t('weather.noEstimate')}
@@ -73,7 +71,7 @@ export function WindSummaryCard({
           </AppText>
           <AppText
             variant="titleMedium"
-            color={isGreyed ? 'textSecondary' : signColor}>
+            color={getTailwindColor(meanTailwindMps, isGreyed)}>
             {formatSignedNumber(meanTailwindMps)}{' '}
             <AppText variant="label" color="textSecondary">
               {t('units.mps')}

@@ -1,0 +1,50 @@
+import {t} from 'i18next';
+import {
+  computeBearingDeg,
+  computeDistanceM,
+  type GeoLine,
+} from '../utils/greatCircle';
+import {formatKilometers} from '../utils/numberFormat';
+
+const COMPASS_POINTS = [
+  'N',
+  'NNE',
+  'NE',
+  'ENE',
+  'E',
+  'ESE',
+  'SE',
+  'SSE',
+  'S',
+  'SSW',
+  'SW',
+  'WSW',
+  'W',
+  'WNW',
+  'NW',
+  'NNW',
+] as const;
+
+export function formatCompassPoint(bearingDeg: number): string {
+  // A bearing just west of north rounds to the index after the last point.
+  return t(
+    `weather.compass.${COMPASS_POINTS[Math.round(bearingDeg / 22.5)] ?? 'N'}`,
+  );
+}
+
+export function formatBearing(bearingDeg: number): string {
+  return `${Math.round(bearingDeg) % 360}°`;
+}
+
+/** Returns whole kilometres, with one decimal for a line shorter than 10 km. */
+export function formatLineKilometers(distanceM: number): string {
+  return formatKilometers(
+    distanceM,
+    distanceM > 0 && distanceM < 10_000 ? 1 : 0,
+  );
+}
+
+/** Returns "298 km NNE". */
+export function formatCourse({start, end}: GeoLine): string {
+  return `${formatLineKilometers(computeDistanceM(start, end))} ${t('units.km')} ${formatCompassPoint(computeBearingDeg(start, end))}`;
+}

@@ -73,6 +73,12 @@ describe('lines', () => {
     ).toBeOnTheScreen();
   });
 
+  it('leaves the point picker empty for a link with an invalid latitude', async () => {
+    await renderApp('pick-point/release?lat=north&lng=116');
+
+    expect(await screen.findByLabelText('Latitude')).toHaveDisplayValue('');
+  });
+
   it('opens a line that is saved offline and marks it as waiting', async () => {
     await openDrawMyLine();
     await setDeviceState({isOnline: false});

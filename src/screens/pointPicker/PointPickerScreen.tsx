@@ -22,6 +22,7 @@ import type {ScreenProps} from '../screenProps';
 import {PickerMap} from './components/PickerMap';
 import {
   convertToFormValues,
+  initialPointSchema,
   pointFormSchema,
   splitCoordinatePair,
 } from './pointForm';
@@ -36,9 +37,8 @@ export function PointPickerScreen({
   const navigation = useNavigation();
   const keyboardHeight = useKeyboardHeight();
   const loft = useProfile()?.loft;
-  const {purpose, lat, lng} = route.params;
-  const initialPoint =
-    lat === undefined || lng === undefined ? undefined : {lat, lng};
+  const {purpose} = route.params;
+  const initialPoint = initialPointSchema.safeParse(route.params).data;
   const [camera, setCamera] = useState(() =>
     initialPoint
       ? {center: initialPoint, zoom: POINT_ZOOM}

@@ -1,5 +1,6 @@
 import {t} from 'i18next';
 import {z} from 'zod';
+import {zSavedLineInput} from '../../services/api/generated/zod.gen';
 import {parseCoordinate, parsePoint, type Axis} from '../../utils/coordinates';
 import type {GeoPoint} from '../../utils/greatCircle';
 
@@ -39,3 +40,9 @@ export const pointFormSchema = z
       lng: createCoordinateSchema('lng'),
     }),
   );
+
+/** A link can omit or garble the coordinates of the initial point. */
+export const initialPointSchema = z.object({
+  lat: zSavedLineInput.shape.startLat,
+  lng: zSavedLineInput.shape.startLng,
+});

@@ -32,6 +32,14 @@ async function startGuidance() {
   await screen.findByText('Turn right onto Xiji Road');
 }
 
+function moveTo(eastM: number, northM: number) {
+  return act(async () =>
+    platform.location.store.setState({
+      fix: {...createPoint(eastM, northM), accuracyM: 5},
+    }),
+  );
+}
+
 it('shows the next two turns, the distance left and the arrival time', async () => {
   setClock('2026-11-14T13:24:00');
 
@@ -41,6 +49,16 @@ it('shows the next two turns, the distance left and the arrival time', async () 
   expect(screen.getByText('Turn left onto Chaobai Road')).toBeOnTheScreen();
   expect(screen.getByText('12 min')).toBeOnTheScreen();
   expect(screen.getByText(/^2\.0 km left · arrive 13:3\d$/)).toBeOnTheScreen();
+});
+
+it('stops location from the question that follows 15 stationary minutes', async () => {
+  await startGuidance();
+  await setDeviceState({clockOffsetMs: 15 * 60_000});
+  await moveTo(0, 0);
+
+  await pressControl('Stop navigation');
+
+  expect(platform.location.store.getState().watchCount).toBe(0);
 });
 
 it('keeps the display awake only while the Navigation screen is open', async () => {

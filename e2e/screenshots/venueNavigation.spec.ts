@@ -89,6 +89,7 @@ test('off the route, stationary and timed out', async ({page}) => {
   await setDeviceState(page, {clockOffsetMs: 16 * 60_000});
   await moveTo(page, 39.745, 116.765);
   await saveState(page, 'stationary.title', 'stationary');
+  await pressButton(page, 'navigation.stationary.continue');
   await setDeviceState(page, {isOnline: false});
   for (const lng of [116.7638, 116.7636, 116.7634]) {
     await moveTo(page, 39.747, lng, 320);

@@ -8,7 +8,7 @@ import {
   useNavigationStore,
 } from '../../store/venueNavigation/navigationStore';
 import {describeGuidance} from '../../store/venueNavigation/navigationText';
-import {AppText} from '../base/AppText';
+import {AppText, COMPACT_FONT_SCALE} from '../base/AppText';
 import {ThemeScope} from '../base/ThemeScope';
 import type {Tone} from '../base/tones';
 import {Touchable} from '../base/Touchable';
@@ -46,10 +46,16 @@ function NavigationBar({
         className="min-h-[60px] flex-1 flex-row items-center gap-2.5 p-2">
         <IconCircle icon={icon} tone={tone} size={44} />
         <View className="flex-1">
-          <AppText variant="bodyStrong" numberOfLines={1}>
+          <AppText
+            variant="bodyStrong"
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
             {title}
           </AppText>
-          <AppText variant="label" color="onOverlaySecondary" numberOfLines={1}>
+          <AppText
+            variant="label"
+            color="onOverlaySecondary"
+            numberOfLines={1}
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
             {detail}
           </AppText>
         </View>

@@ -11,14 +11,13 @@ import {MAP_PANEL_OVERLAP} from '../../../components/map/MapPanel';
 import {SatelliteMap} from '../../../components/map/SatelliteMap';
 import {useLayoutSize} from '../../../hooks/device/useLayoutSize';
 import type {NavigationSession} from '../../../store/venueNavigation/navigationSession';
+import {MAP_SIZE_BEFORE_LAYOUT} from '../../../utils/mapProjection';
 import {useNavigationViewport} from '../useNavigationViewport';
 import {useRouteOverlays} from '../useRouteOverlays';
 import {ManeuverCard} from './ManeuverCard';
 import {StepListButton} from './StepListButton';
 
 const CARD_GAP = 10;
-/** From the vehicle to the map's bottom edge. */
-const VEHICLE_BOTTOM_DISTANCE = MAP_PANEL_OVERLAP + 76;
 
 export function GuidanceMap({
   session,
@@ -26,24 +25,13 @@ export function GuidanceMap({
   session: NavigationSession;
 }): ReactNode {
   const {t} = useTranslation();
-  const [mapSize, handleMapLayout] = useLayoutSize();
+  const [{height} = MAP_SIZE_BEFORE_LAYOUT, handleMapLayout] = useLayoutSize();
   const [cardSize, handleCardLayout] = useLayoutSize();
   const cardTop = useSafeAreaInsets().top + 6;
   const contentTop = cardTop + (cardSize?.height ?? 0) + CARD_GAP;
-  const padding = useMemo(
-    () => ({
-      top: contentTop + 56,
-      right: 84,
-      bottom: MAP_PANEL_OVERLAP + 48,
-      left: 84,
-    }),
-    [contentTop],
-  );
-  const vehicleOffset = mapSize
-    ? mapSize.height / 2 - VEHICLE_BOTTOM_DISTANCE
-    : 0;
+  const layout = useMemo(() => ({height, contentTop}), [height, contentTop]);
   const {viewport, isFollowing, showWholeRoute, startFollowing, stopFollowing} =
-    useNavigationViewport(session, padding, vehicleOffset);
+    useNavigationViewport(session, layout);
   const overlays = useRouteOverlays(session, isFollowing);
 
   return (
@@ -85,12 +73,14 @@ export function GuidanceMap({
             />
           </>
         )}
-        <IconButton
-          icon={Gps}
-          label={t('navigation.followPosition')}
-          variant={isFollowing ? 'overlay' : 'primary'}
-          onPress={startFollowing}
-        />
+        {session.fix && (
+          <IconButton
+            icon={Gps}
+            label={t('navigation.followPosition')}
+            variant={isFollowing ? 'overlay' : 'primary'}
+            onPress={startFollowing}
+          />
+        )}
       </View>
     </View>
   );

@@ -90,9 +90,9 @@ export function OutcomeView({
       />
       <MapHeader title={t('navigation.title')} />
       <NavigationPanel className="max-h-[70%]">
-        <View className="flex-row items-center gap-3 pb-1">
+        <View className="flex-row gap-3 pb-1">
           <IconCircle {...ENDING_ICONS[ending]} size={56} />
-          <View className="flex-1">
+          <View className="flex-1 justify-center">
             <AppText role="heading" variant="titleMedium">
               {t(`navigation.endings.${ending}.title`)}
             </AppText>

@@ -1,37 +1,38 @@
-import {useNavigation} from '@react-navigation/native';
 import type {ReactNode} from 'react';
 import {Trans, useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {AppText} from '../../../components/base/AppText';
+import {AppText, COMPACT_FONT_SCALE} from '../../../components/base/AppText';
 import {Button} from '../../../components/buttons/Button';
 import {StopGlyph} from '../../../components/venueNavigation/navigationGlyphs';
-import {stopNavigation} from '../../../store/venueNavigation/navigationController';
 import type {NavigationSession} from '../../../store/venueNavigation/navigationSession';
 import {describeRemainingTrip} from '../../../store/venueNavigation/navigationText';
 import {formatVenueAddress} from '../mapApp';
 
 export function TripSummary({
   session,
+  onStop,
 }: {
   session: NavigationSession;
+  onStop: () => void;
 }): ReactNode {
   const {t} = useTranslation();
-  const navigation = useNavigation();
   const trip = describeRemainingTrip(session);
-
-  function stopAndGoBack(): void {
-    void stopNavigation();
-    navigation.goBack();
-  }
 
   return (
     <View className="pl-1">
       <View className="flex-row items-center gap-3">
         <View className="flex-1">
-          <AppText variant="label" color="textSecondary" numberOfLines={1}>
+          <AppText
+            variant="label"
+            color="textSecondary"
+            numberOfLines={1}
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
             {t('navigation.destination', {name: session.venue.name})}
           </AppText>
-          <AppText variant={trip ? 'display' : 'headline'} numberOfLines={2}>
+          <AppText
+            variant={trip ? 'display' : 'headline'}
+            numberOfLines={2}
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
             {trip ? trip.duration : formatVenueAddress(session.venue)}
           </AppText>
         </View>
@@ -39,7 +40,7 @@ export function TripSummary({
           label={t('navigation.stop')}
           icon={StopGlyph}
           variant="danger"
-          onPress={stopAndGoBack}
+          onPress={onStop}
           className="min-w-[108px]"
         />
       </View>

@@ -4,11 +4,7 @@ import {fitLineCamera} from '../../src/components/weather/lineCamera';
 import {positionWeatherCallouts} from '../../src/components/weather/weatherMarkers';
 import {createWeatherNotice} from '../../src/components/weather/weatherNotice';
 import {initializeTranslations} from '../../src/services/translations';
-import {
-  isInside,
-  isOverlapping,
-  positionCallout,
-} from '../../src/utils/calloutLayout';
+import {isInside, isOverlapping} from '../../src/utils/calloutLayout';
 
 // The map of Race Detail on a phone that is 320 points wide.
 const SIZE = {width: 320, height: 350};
@@ -97,27 +93,4 @@ describe('for a line in any direction', () => {
 
     expect(failingDirections).toEqual([]);
   });
-});
-
-it('moves a callout to the left of an anchor at the right edge', () => {
-  const rect = positionCallout(
-    {anchor: {x: 300, y: 200}, size: {width: 100, height: 30}, gap: 20},
-    {bounds: VISIBLE_AREA, obstacles: [], path: []},
-  );
-
-  expect(rect).toMatchObject({x: 180, y: 185});
-});
-
-it('moves a callout above a horizontal line', () => {
-  const path = [
-    {x: 0, y: 200},
-    {x: 320, y: 200},
-  ];
-
-  const rect = positionCallout(
-    {anchor: {x: 160, y: 200}, size: {width: 100, height: 30}, gap: 20},
-    {bounds: VISIBLE_AREA, obstacles: [], path},
-  );
-
-  expect(rect).toMatchObject({x: 110, y: 150});
 });

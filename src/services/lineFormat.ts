@@ -44,7 +44,12 @@ export function formatLineKilometers(distanceM: number): string {
   );
 }
 
+/** Returns "298 km". */
+export function formatLineDistance({start, end}: GeoLine): string {
+  return `${formatLineKilometers(computeDistanceM(start, end))} ${t('units.km')}`;
+}
+
 /** Returns "298 km NNE". */
-export function formatCourse({start, end}: GeoLine): string {
-  return `${formatLineKilometers(computeDistanceM(start, end))} ${t('units.km')} ${formatCompassPoint(computeBearingDeg(start, end))}`;
+export function formatCourse(line: GeoLine): string {
+  return `${formatLineDistance(line)} ${formatCompassPoint(computeBearingDeg(line.start, line.end))}`;
 }

@@ -18,7 +18,7 @@ interface CalloutConstraints {
   path: ScreenPoint[];
 }
 
-const OBSTACLE_MARGIN = 6;
+const OBSTACLE_MARGIN = 4;
 const PATH_MARGIN = 3;
 /** Beside a diagonal path, a callout needs a wider gap to keep its corner off the path. */
 const DIAGONAL_EXTRA_GAP = 10;

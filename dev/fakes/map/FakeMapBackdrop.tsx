@@ -1,5 +1,5 @@
 import type {ReactNode} from 'react';
-import {Image, Rect} from 'react-native-svg';
+import {Image} from 'react-native-svg';
 import {
   projectPoint,
   type MapCamera,
@@ -30,19 +30,19 @@ export function FakeMapBackdrop({
       />
     );
   }
-  const {x, y} = projectPoint(TERRAIN_NORTH_WEST, camera, size);
+  const northWest = projectPoint(TERRAIN_NORTH_WEST, camera, size);
   const southEast = projectPoint(TERRAIN_SOUTH_EAST, camera, size);
+  // Where the view extends past the drawn area, the image stretches to fill it.
+  const x = Math.min(0, northWest.x);
+  const y = Math.min(0, northWest.y);
   return (
-    <>
-      <Rect width={size.width} height={size.height} fill="#3f4d30" />
-      <Image
-        href={terrainUrl}
-        x={x}
-        y={y}
-        width={Math.abs(southEast.x - x)}
-        height={southEast.y - y}
-        preserveAspectRatio="none"
-      />
-    </>
+    <Image
+      href={terrainUrl}
+      x={x}
+      y={y}
+      width={Math.max(size.width, southEast.x) - x}
+      height={Math.max(size.height, southEast.y) - y}
+      preserveAspectRatio="none"
+    />
   );
 }

@@ -2,7 +2,7 @@ import {useIsFocused} from '@react-navigation/native';
 import type {ReactNode} from 'react';
 import {StatusBar, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {AppText} from '../base/AppText';
+import {AppText, COMPACT_FONT_SCALE} from '../base/AppText';
 import {BackButton} from '../layout/BackButton';
 
 export const MAP_HEADER_HEIGHT = 56;
@@ -33,7 +33,7 @@ export function MapHeader({
             variant="titleSmall"
             color="onOverlay"
             numberOfLines={1}
-            maxFontSizeMultiplier={1.3}
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
             className="text-center">
             {title}
           </AppText>

@@ -1,28 +1,36 @@
 import {clsx} from 'clsx';
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
-import {AppText} from '../base/AppText';
+import {AppText, COMPACT_FONT_SCALE} from '../base/AppText';
 
 interface MapMessageProps {
   text: string;
   /** The distance from the map's top edge. */
   top: number;
-  /** Sets the horizontal insets. */
-  className: string;
+  /** Omits the vertical padding, for a notice that must not cover a pin. */
+  isCompact?: boolean;
 }
 
 /** A sentence centred over a map. Touches pass through it. */
-export function MapMessage({text, top, className}: MapMessageProps): ReactNode {
+export function MapMessage({
+  text,
+  top,
+  isCompact = false,
+}: MapMessageProps): ReactNode {
   return (
     <View
-      className={clsx('pointer-events-none absolute items-center', className)}
+      className="pointer-events-none absolute inset-x-4 items-center"
       style={{top}}>
-      <View className="rounded-medium border border-overlayBorder bg-overlayTranslucent px-3 py-1.5">
+      <View
+        className={clsx(
+          'rounded-medium border border-overlayBorder bg-overlayTranslucent px-3',
+          !isCompact && 'py-1.5',
+        )}>
         <AppText
           aria-live="polite"
           variant="labelSmall"
           color="onOverlay"
-          maxFontSizeMultiplier={1.3}
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
           className="text-center">
           {text}
         </AppText>

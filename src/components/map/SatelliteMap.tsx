@@ -92,7 +92,7 @@ export function SatelliteMap({
         <MapMessage
           text={t('map.tilesUnavailable')}
           top={noticeTop}
-          className="inset-x-16"
+          isCompact
         />
       )}
     </View>

@@ -1,4 +1,5 @@
 import type {Size} from '../../utils/mapProjection';
+import type {MapNotice} from './mapChips';
 
 // A native marker is a bitmap that cannot be measured before it is positioned, so sizes come from the text.
 
@@ -37,8 +38,8 @@ export function estimateLabelSize(text: string): Size {
   };
 }
 
-export function estimateNoticeSize(text: string): Size {
-  const iconAndPaddingWidth = 42;
+export function estimateNoticeSize({text, icon}: MapNotice): Size {
+  const iconAndPaddingWidth = icon ? 42 : 24;
   return {
     width: estimateTextWidth(text, 14) + iconAndPaddingWidth,
     height: CHIP_HEIGHT,

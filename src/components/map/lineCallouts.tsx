@@ -13,10 +13,10 @@ import {
   type ScreenPoint,
   type Size,
 } from '../../utils/mapProjection';
-import {MapLabel} from '../map/mapPins';
 import type {Callout, PositionedCallout} from './calloutMarker';
 import {estimateLabelSize, estimateNoticeSize} from './calloutSizes';
 import {NoticeChip, type MapNotice} from './mapChips';
+import {MapLabel} from './mapPins';
 
 export const CHIP_GAP = 18;
 /** Free space around a chip, which leaves the map readable. */
@@ -76,7 +76,7 @@ export function createNoticeCallouts(
     points.map(point => ({
       id: `notice:${notice.text}`,
       point,
-      size: estimateNoticeSize(notice.text),
+      size: estimateNoticeSize(notice),
       gap: CHIP_GAP,
       content: <NoticeChip {...notice} />,
       accessibilityLabel: notice.text,

@@ -6,8 +6,8 @@ import {Icon, type IconComponent} from '../icons/Icon';
 
 export interface MapNotice {
   text: string;
-  icon: IconComponent;
-  iconColor: ColorName;
+  icon?: IconComponent;
+  iconColor?: ColorName;
 }
 
 export function MapChip({children}: {children: ReactNode}): ReactNode {
@@ -40,7 +40,7 @@ export function MapChipText({
 export function NoticeChip({text, icon, iconColor}: MapNotice): ReactNode {
   return (
     <MapChip>
-      <Icon icon={icon} size={18} color={iconColor} />
+      {icon && <Icon icon={icon} size={18} color={iconColor} />}
       <MapChipText text={text} />
     </MapChip>
   );

@@ -2,7 +2,7 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Linking} from 'react-native';
 import {showErrorToast} from '../../services/toast';
-import {AppText} from '../base/AppText';
+import {AppText, COMPACT_FONT_SCALE} from '../base/AppText';
 import {Touchable} from '../base/Touchable';
 
 const LICENSE = {
@@ -17,10 +17,17 @@ export function ForecastCredit(): ReactNode {
     <Touchable
       role="link"
       onPress={() => void Linking.openURL(LICENSE.url).catch(showErrorToast)}
-      className="min-h-11 justify-center px-1">
-      <AppText variant="labelSmall" color="textSecondary">
+      className="min-h-11 justify-center p-1 pt-2">
+      <AppText
+        variant="labelSmall"
+        color="textSecondary"
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
         {t('weather.attribution')} ·{' '}
-        <AppText variant="badge" color="textAccent" className="underline">
+        <AppText
+          variant="badge"
+          color="textAccent"
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+          className="underline">
           {LICENSE.name}
         </AppText>
       </AppText>

@@ -8,7 +8,7 @@ import {MAP_HEADER_HEIGHT} from '../map/MapHeader';
 import {MAP_PANEL_OVERLAP} from '../map/MapPanel';
 import {WeatherMap, type WeatherMapProps} from './WeatherMap';
 
-const NOTICE_MARGIN = 10;
+const NOTICE_MARGIN = 8;
 
 interface FullBleedWeatherMapProps extends Omit<
   WeatherMapProps,

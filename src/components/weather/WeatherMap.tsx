@@ -53,7 +53,7 @@ export function WeatherMap({
 }: WeatherMapProps): ReactNode {
   const [size = MAP_SIZE_BEFORE_LAYOUT, handleLayout] = useLayoutSize();
   const [controlsSize = EMPTY_SIZE, handleControlsLayout] = useLayoutSize();
-  const {top = 0, bottom = 0} = insets ?? {};
+  const {top = noticeTop + CAPTION_HEIGHT, bottom = 0} = insets ?? {};
   const {startLat, startLng, endLat, endLng} = convertToLineCoordinates(line);
   const fittedCamera = useMemo(
     () =>

@@ -1,5 +1,4 @@
 import {scaleLinear} from 'd3-scale';
-import Ruler from 'iconsax-react-nativejs/dist/esm/Ruler';
 import {createCalloutMarker} from '../../components/map/calloutMarker';
 import {
   createLabelCallout,
@@ -10,7 +9,7 @@ import {
 import {LineDot, LoftPin, ReleaseHandle} from '../../components/map/mapPins';
 import {useLineLabels} from '../../hooks/lines/useLineLabels';
 import type {MapMarker} from '../../platform/views';
-import {formatCourse} from '../../services/lineFormat';
+import {formatBearing, formatLineDistance} from '../../services/lineFormat';
 import {
   computeBearingDeg,
   computeDistanceM,
@@ -28,6 +27,8 @@ import type {LineEditorState} from './useLineEditor';
 
 const PIN_SIZE = 44;
 const TICK_COUNT = 5;
+/** On a narrower map, a chip with the bearing does not fit between the line and the buttons. */
+const MIN_WIDTH_FOR_CHIP_BEARING = 360;
 
 /** Returns dots at round distances from the release point, such as every 50 km. */
 function createTickMarkers(line: GeoLine): MapMarker[] {
@@ -51,16 +52,17 @@ function createAnnotationMarkers(
   const bearingDeg = Math.round(computeBearingDeg(line.start, line.end));
   const startPin = {point: line.start, radius: PIN_SIZE / 2};
   const endPin = {point: line.end, radius: PIN_SIZE / 2};
-  const distanceCallouts = createNoticeCallouts(
-    {text: formatCourse(line), icon: Ruler, iconColor: 'primary'},
-    line,
-  );
+  const chipText =
+    frame.size.width < MIN_WIDTH_FOR_CHIP_BEARING
+      ? formatLineDistance(line)
+      : `${formatLineDistance(line)} · ${formatBearing(bearingDeg)}`;
   const callouts = [
     createLabelCallout('end-label', endLabel, endPin),
     // A connector's dot would read as a tick.
-    ...distanceCallouts
-      .filter(callout => !callout.mayCoverLine)
-      .map(callout => ({...callout, hasConnector: false})),
+    ...createNoticeCallouts({text: chipText}, line).map(callout => ({
+      ...callout,
+      hasConnector: false,
+    })),
   ];
   const northBadgeRect = computeNorthBadgeRect(
     projectPoint(line.start, frame.camera, frame.size),

@@ -19,8 +19,8 @@ import {getCompleteLine} from '../lineDraft';
 import {useDrawingMarkers} from '../useDrawingMarkers';
 import type {LineEditorState} from '../useLineEditor';
 
-const INSTRUCTION_HEIGHT = 36;
-const PIN_PADDING = 48;
+const INSTRUCTION_HEIGHT = 40;
+const PIN_PADDING = 46;
 const SIDE_PADDING = 88;
 const CONTROLS_SIZE = {width: 60, height: 160};
 
@@ -85,7 +85,6 @@ export function DrawingMap({editor}: {editor: LineEditorState}): ReactNode {
       <MapMessage
         text={t(`lines.instructions.${line ? 'adjust' : unsetEnd}`)}
         top={headerBottom}
-        className="inset-x-4"
       />
       <View className="absolute bottom-11 right-4 gap-2">
         {line && (

@@ -1,3 +1,4 @@
+import {clsx} from 'clsx';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
@@ -8,6 +9,7 @@ import {Touchable} from '../../../components/base/Touchable';
 import {ChevronRightGlyph} from '../../../components/icons/glyphs';
 import {Icon} from '../../../components/icons/Icon';
 import {LoftPin, ReleaseHandle} from '../../../components/map/mapPins';
+import {useIsNarrowScreen} from '../../../hooks/device/useIsNarrowScreen';
 import {useLineLabels} from '../../../hooks/lines/useLineLabels';
 import {formatPoint} from '../../../utils/coordinates';
 import type {GeoPoint} from '../../../utils/greatCircle';
@@ -24,6 +26,7 @@ interface LineEndRowProps {
 
 function LineEndRow({pin, label, point, onPress}: LineEndRowProps): ReactNode {
   const {t} = useTranslation();
+  const isNarrow = useIsNarrowScreen();
   const value = point ? formatPoint(point) : t('lines.typeCoordinates');
   return (
     <Touchable
@@ -31,7 +34,12 @@ function LineEndRow({pin, label, point, onPress}: LineEndRowProps): ReactNode {
       onPress={onPress}
       className="min-h-[50px] flex-row items-center gap-2 py-1">
       {pin}
-      <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-2">
+      <View
+        className={clsx(
+          'flex-1',
+          !isNarrow &&
+            'flex-row flex-wrap items-center justify-between gap-x-2',
+        )}>
         <AppText variant="bodyStrong">{label}</AppText>
         <AppText variant="label" color="textSecondary">
           {value}

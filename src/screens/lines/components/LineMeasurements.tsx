@@ -1,7 +1,8 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {AppText} from '../../../components/base/AppText';
+import {AppText, COMPACT_FONT_SCALE} from '../../../components/base/AppText';
+import {useIsNarrowScreen} from '../../../hooks/device/useIsNarrowScreen';
 import {formatBearing, formatCompassPoint} from '../../../services/lineFormat';
 import {
   computeBearingDeg,
@@ -23,19 +24,26 @@ function Measurement({
   unit,
   className,
 }: MeasurementProps): ReactNode {
+  const isNarrow = useIsNarrowScreen();
   return (
     <View accessible className={className}>
-      <AppText variant="labelSmall" color="textSecondary">
+      <AppText
+        variant="labelSmall"
+        color="textSecondary"
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
         {label}
       </AppText>
       <View className="flex-row items-baseline gap-1.5">
         <AppText
-          variant="display"
+          variant={isNarrow ? 'titleLarge' : 'display'}
           color={value === undefined ? 'iconInactive' : 'textPrimary'}>
           {value ?? '–'}
         </AppText>
         {value !== undefined && (
-          <AppText variant="label" color="textSecondary">
+          <AppText
+            variant="label"
+            color="textSecondary"
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
             {unit}
           </AppText>
         )}
@@ -64,7 +72,7 @@ export function LineMeasurements({
         label={t('lines.bearing')}
         value={line && formatBearing(bearingDeg)}
         unit={formatCompassPoint(bearingDeg)}
-        className="items-end"
+        className="grow items-end"
       />
     </View>
   );

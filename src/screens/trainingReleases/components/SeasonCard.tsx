@@ -5,6 +5,7 @@ import {Card} from '../../../components/base/Card';
 import {StatGroup} from '../../../components/base/StatGroup';
 import {SegmentedControl} from '../../../components/buttons/SegmentedControl';
 import {LineChart} from '../../../components/charts/LineChart';
+import {useIsNarrowScreen} from '../../../hooks/device/useIsNarrowScreen';
 import type {MyTrainingRelease} from '../../../hooks/trainingReleases/useTrainingReleases';
 import {formatLineKilometers} from '../../../services/lineFormat';
 import {formatInstant} from '../../../services/timeFormat';
@@ -78,6 +79,7 @@ function SeasonChart({
 export function SeasonCard({season}: {season: MyTrainingRelease[]}): ReactNode {
   const {t} = useTranslation();
   const [metric, setMetric] = useState<Metric>('speedMpm');
+  const speedDecimalCount = useIsNarrowScreen() ? 0 : 3;
   const totalDistanceM = season.reduce(
     (sum, release) => sum + release.distanceM,
     0,
@@ -102,7 +104,9 @@ export function SeasonCard({season}: {season: MyTrainingRelease[]}): ReactNode {
           {
             label: t('trainingReleases.bestSpeed'),
             value:
-              speedsMpm.length > 0 ? formatSpeed(Math.max(...speedsMpm)) : '–',
+              speedsMpm.length > 0
+                ? formatSpeed(Math.max(...speedsMpm), speedDecimalCount)
+                : '–',
             unit: t('units.mpm'),
           },
         ]}

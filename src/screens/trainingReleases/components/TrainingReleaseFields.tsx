@@ -61,7 +61,11 @@ export function TrainingReleaseFields({
         render={({field, fieldState}) => (
           <DateTimeField
             label={t('trainingReleases.firstArrival')}
-            hint={t('trainingReleases.firstArrivalHint')}
+            hint={
+              field.value === null
+                ? t('trainingReleases.firstArrivalHint')
+                : undefined
+            }
             value={
               field.value === null ? null : convertToLocalDateTime(field.value)
             }

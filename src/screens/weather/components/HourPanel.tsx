@@ -3,7 +3,7 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {AppText} from '../../../components/base/AppText';
+import {AppText, COMPACT_FONT_SCALE} from '../../../components/base/AppText';
 import {Badge} from '../../../components/base/Badge';
 import {Button} from '../../../components/buttons/Button';
 import {SHADOWS} from '../../../constants/shadows';
@@ -60,14 +60,21 @@ export function HourPanel(props: HourStripProps): ReactNode {
       style={[SHADOWS.sheet, {paddingBottom: insets.bottom}]}
       className="rounded-t-extraLarge bg-surfaceRaised pt-3.5">
       <View className="min-h-11 flex-row items-center gap-2 px-5">
+        {/* Each text keeps to one line, so that the panel keeps its height while the slider moves. */}
         <View className="flex-1">
           <AppText
             variant="labelSmall"
             color={hazard ? 'textWarning' : 'textSecondary'}
-            maxFontSizeMultiplier={1.3}>
+            numberOfLines={1}
+            adjustsFontSizeToFit
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
             {hazard ? t(`weather.hazards.${hazard}`) : label}
           </AppText>
-          <AppText variant="titleSmall" maxFontSizeMultiplier={1.3}>
+          <AppText
+            variant="titleSmall"
+            numberOfLines={1}
+            adjustsFontSizeToFit
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
             {timeText}
           </AppText>
         </View>

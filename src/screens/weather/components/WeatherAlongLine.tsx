@@ -6,6 +6,7 @@ import {IconButton} from '../../../components/buttons/IconButton';
 import {Screen} from '../../../components/layout/Screen';
 import {ScrollContent} from '../../../components/layout/ScrollContent';
 import {StackHeader} from '../../../components/layout/StackHeader';
+import {useIsNarrowScreen} from '../../../hooks/device/useIsNarrowScreen';
 import type {WeatherState} from '../../../hooks/weather/useWeatherState';
 import {formatCourse} from '../../../services/lineFormat';
 import type {WeatherSubject} from '../weatherSubject';
@@ -25,15 +26,17 @@ export function WeatherAlongLine({
 }: WeatherAlongLineProps): ReactNode {
   const {t} = useTranslation();
   const [isMapShown, setIsMapShown] = useState(false);
+  const isNarrow = useIsNarrowScreen();
+  const subtitleParts = [subject.name, formatCourse(subject.line)].filter(
+    Boolean,
+  );
   const hasWeather = 'weather' in state;
   return (
     <Screen
       header={
         <StackHeader
           title={t('weather.title')}
-          subtitle={[subject.name, formatCourse(subject.line)]
-            .filter(Boolean)
-            .join(' · ')}
+          subtitle={isNarrow ? subtitleParts[0] : subtitleParts.join(' · ')}
           action={
             hasWeather && (
               <IconButton

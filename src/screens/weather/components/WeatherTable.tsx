@@ -22,13 +22,20 @@ import type {PointSample} from '../../../services/weatherHours';
 
 /** Below this window width, divided by the system text scale, the sky is shown by its icon only. */
 const MIN_WIDTH_FOR_SKY_NAME = 375;
+const MAX_FONT_SCALE = 1.25;
+/** Widths are proportional, so the space that the sky's name leaves goes to larger text. */
 const COLUMN_CLASS_NAMES = {
-  distance: 'w-9 text-right',
-  sky: 'flex-1 pl-2',
-  temperature: 'w-10 text-right',
-  wind: 'w-[102px] pl-2.5 pr-2',
-  tailwind: 'min-w-12',
+  distance: 'flex-[34] text-right',
+  skyIcon: 'ml-2.5 flex-[28]',
+  skyWithName: 'ml-2.5 flex-[92]',
+  temperature: 'flex-[38] text-right',
+  wind: 'ml-2 flex-[96]',
+  tailwind: 'flex-[48]',
 };
+
+function getSkyClassName(hasSkyName: boolean): string {
+  return COLUMN_CLASS_NAMES[hasSkyName ? 'skyWithName' : 'skyIcon'];
+}
 
 function CellText(textProps: AppTextProps): ReactNode {
   return (
@@ -36,24 +43,24 @@ function CellText(textProps: AppTextProps): ReactNode {
       variant="bodyMedium"
       numberOfLines={1}
       adjustsFontSizeToFit
-      maxFontSizeMultiplier={1.2}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       {...textProps}
     />
   );
 }
 
-function HeaderRow(): ReactNode {
+function HeaderRow({hasSkyName}: {hasSkyName: boolean}): ReactNode {
   const {t} = useTranslation();
   const columns = [
     {label: t('units.km'), className: COLUMN_CLASS_NAMES.distance},
-    {label: t('weather.columns.sky'), className: COLUMN_CLASS_NAMES.sky},
+    {label: t('weather.columns.sky'), className: getSkyClassName(hasSkyName)},
     {
       label: t('weather.columns.temperature'),
       className: COLUMN_CLASS_NAMES.temperature,
     },
     {
       label: t('weather.columns.wind'),
-      className: clsx(COLUMN_CLASS_NAMES.wind, 'text-right'),
+      className: clsx(COLUMN_CLASS_NAMES.wind, 'text-center'),
     },
     {
       label: t('weather.columns.tailwind'),
@@ -75,15 +82,14 @@ function HeaderRow(): ReactNode {
   );
 }
 
-function SampleRow({
-  sample,
-  isGreyed,
-}: {
+interface SampleRowProps {
   sample: PointSample;
   isGreyed: boolean;
-}): ReactNode {
+  hasSkyName: boolean;
+}
+
+function SampleRow({sample, isGreyed, hasSkyName}: SampleRowProps): ReactNode {
   const {t} = useTranslation();
-  const {width, fontScale} = useWindowDimensions();
   const color = isGreyed ? 'iconInactive' : 'textPrimary';
   const tone = TONES[getTailwindTone(sample.tailwindMps, isGreyed)];
   const kilometers = formatLineKilometers(sample.distanceM);
@@ -101,11 +107,11 @@ function SampleRow({
       </CellText>
       <View
         className={clsx(
-          COLUMN_CLASS_NAMES.sky,
+          getSkyClassName(hasSkyName),
           'flex-row items-center gap-1.5',
         )}>
         <SkyIcon symbol={sample.symbol} size={21} isGreyed={isGreyed} />
-        {width / fontScale >= MIN_WIDTH_FOR_SKY_NAME && (
+        {hasSkyName && (
           <CellText color={color} className="shrink">
             {t(`weather.sky.${getSkyKind(sample.symbol)}`)}
           </CellText>
@@ -119,11 +125,16 @@ function SampleRow({
           COLUMN_CLASS_NAMES.wind,
           'flex-row items-center gap-0.5',
         )}>
+        <CellText color={color} className="flex-1 text-right">
+          {sample.windMs.toFixed(1)}
+        </CellText>
         <WindArrow windFromDeg={sample.windFromDeg} color="textSecondary" />
-        <CellText variant="labelSmall" color="textSecondary" className="flex-1">
+        <CellText
+          variant="labelSmall"
+          color="textSecondary"
+          className="flex-[1.2]">
           {formatCompassPoint(sample.windFromDeg)}
         </CellText>
-        <CellText color={color}>{sample.windMs.toFixed(1)}</CellText>
       </View>
       <View
         className={clsx(
@@ -146,11 +157,18 @@ export function WeatherTable({
   samples: PointSample[];
   isGreyed: boolean;
 }): ReactNode {
+  const {width, fontScale} = useWindowDimensions();
+  const hasSkyName = width / fontScale >= MIN_WIDTH_FOR_SKY_NAME;
   return (
     <Card role="table" className="px-3 py-1">
-      <HeaderRow />
+      <HeaderRow hasSkyName={hasSkyName} />
       {samples.map((sample, index) => (
-        <SampleRow key={index} sample={sample} isGreyed={isGreyed} />
+        <SampleRow
+          key={index}
+          sample={sample}
+          isGreyed={isGreyed}
+          hasSkyName={hasSkyName}
+        />
       ))}
     </Card>
   );

@@ -2,7 +2,7 @@ import {clsx} from 'clsx';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {AppText} from '../../../components/base/AppText';
+import {AppText, COMPACT_FONT_SCALE} from '../../../components/base/AppText';
 import {Card} from '../../../components/base/Card';
 import {Banner} from '../../../components/feedback/Banner';
 import {getTailwindColor} from '../../../components/weather/windColors';
@@ -45,7 +45,10 @@ export function WindSummaryCard({
     <Card className="gap-1.5 px-4 py-3">
       <View className="flex-row flex-wrap justify-between gap-x-2">
         <View accessible>
-          <AppText variant="labelSmall" color="textSecondary">
+          <AppText
+            variant="labelSmall"
+            color="textSecondary"
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
             {[
               t('weather.estimatedArrival'),
               estimate && formatArrivalDay(estimate, utcOffset),
@@ -62,7 +65,10 @@ export function WindSummaryCard({
           </AppText>
         </View>
         <View accessible className="grow items-end">
-          <AppText variant="labelSmall" color="textSecondary">
+          <AppText
+            variant="labelSmall"
+            color="textSecondary"
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
             {t(
               isHeadwind(meanTailwindMps)
                 ? 'weather.meanHeadwind'
@@ -73,7 +79,10 @@ export function WindSummaryCard({
             variant="titleMedium"
             color={getTailwindColor(meanTailwindMps, isGreyed)}>
             {formatSignedNumber(meanTailwindMps)}{' '}
-            <AppText variant="label" color="textSecondary">
+            <AppText
+              variant="label"
+              color="textSecondary"
+              maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
               {t('units.mps')}
             </AppText>
           </AppText>

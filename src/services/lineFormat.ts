@@ -5,6 +5,7 @@ import {
   type GeoLine,
 } from '../utils/greatCircle';
 import {formatKilometers} from '../utils/numberFormat';
+import {formatDistance} from './distanceFormat';
 
 const COMPASS_POINTS = [
   'N',
@@ -36,17 +37,20 @@ export function formatBearing(bearingDeg: number): string {
   return `${Math.round(bearingDeg) % 360}°`;
 }
 
-/** Returns whole kilometres, with one decimal for a line shorter than 10 km. */
+/** A distance under 10 km has one decimal. */
+function getDecimalCount(distanceM: number): number {
+  return distanceM > 0 && distanceM < 10_000 ? 1 : 0;
+}
+
+/** Returns "298". */
 export function formatLineKilometers(distanceM: number): string {
-  return formatKilometers(
-    distanceM,
-    distanceM > 0 && distanceM < 10_000 ? 1 : 0,
-  );
+  return formatKilometers(distanceM, getDecimalCount(distanceM));
 }
 
 /** Returns "298 km". */
 export function formatLineDistance({start, end}: GeoLine): string {
-  return `${formatLineKilometers(computeDistanceM(start, end))} ${t('units.km')}`;
+  const distanceM = computeDistanceM(start, end);
+  return formatDistance(distanceM, getDecimalCount(distanceM));
 }
 
 /** Returns "298 km NNE". */

@@ -3,6 +3,11 @@ import type pg from 'pg';
 import {RateLimiterPostgres, RateLimiterRes} from 'rate-limiter-flexible';
 import {ProblemError} from './problem.js';
 
+interface RateLimit {
+  requestCount: number;
+  windowS: number;
+}
+
 const RATE_LIMITS = {
   codeRequestByEmail: {requestCount: 5, windowS: 3600},
   codeRequestByClient: {requestCount: 60, windowS: 3600},
@@ -26,6 +31,23 @@ export type ConsumeRateLimit = (
 ) => Promise<void>;
 
 /** The counters are stored in PostgreSQL, so every process shares them. */
+export function createSharedLimiter(
+  pool: pg.Pool,
+  name: string,
+  {requestCount, windowS}: RateLimit,
+): RateLimiterPostgres {
+  return new RateLimiterPostgres({
+    storeClient: pool,
+    storeType: 'pool',
+    tableName: 'rate_limits',
+    tableCreated: true,
+    clearExpiredByTimeout: false,
+    keyPrefix: name,
+    points: requestCount,
+    duration: windowS,
+  });
+}
+
 export function createRateLimiter(
   pool: pg.Pool,
   limitMultiplier: number,
@@ -33,15 +55,9 @@ export function createRateLimiter(
   const limiters = Object.fromEntries(
     Object.entries(RATE_LIMITS).map(([name, {requestCount, windowS}]) => [
       name,
-      new RateLimiterPostgres({
-        storeClient: pool,
-        storeType: 'pool',
-        tableName: 'rate_limits',
-        tableCreated: true,
-        clearExpiredByTimeout: false,
-        keyPrefix: name,
-        points: requestCount * limitMultiplier,
-        duration: windowS,
+      createSharedLimiter(pool, name, {
+        requestCount: requestCount * limitMultiplier,
+        windowS,
       }),
     ]),
   ) as Record<RateLimitName, RateLimiterPostgres>;

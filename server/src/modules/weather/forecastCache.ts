@@ -1,16 +1,17 @@
 import {round} from '@turf/helpers';
 import type pg from 'pg';
 import type {Logger} from 'pino';
-import {RateLimiterPostgres, RateLimiterQueue} from 'rate-limiter-flexible';
+import {RateLimiterQueue} from 'rate-limiter-flexible';
 import type {ForecastClient} from '../../clients/forecastClient.js';
 import {ProblemError} from '../../http/problem.js';
+import {createSharedLimiter} from '../../http/rateLimits.js';
 import type {GeoPoint} from '../geometry/greatCircle.js';
 import {findForecast, upsertForecast, type StoredForecast} from './queries.js';
 
 /** About 1 km: neighbouring lofts share a forecast, and the source never learns an exact position. */
 const COORDINATE_DECIMAL_COUNT = 2;
-/** Two adjacent one-second windows together stay within the source's 20 requests a second. */
-const UPSTREAM_REQUESTS_PER_SECOND = 10;
+/** For all processes together. Two adjacent windows stay within the source's 20 requests a second. */
+const UPSTREAM_RATE_LIMIT = {requestCount: 10, windowS: 1};
 const MAX_QUEUED_REQUEST_COUNT = 100;
 
 type PointForecast = Pick<StoredForecast, 'entries' | 'fetchedAt'>;
@@ -29,29 +30,15 @@ export interface ForecastCache {
   ): Promise<PointForecast>;
 }
 
-/** The counter is stored in PostgreSQL, because the source's limit applies to all processes together. */
-function createUpstreamQueue(database: pg.Pool): RateLimiterQueue {
-  const limiter = new RateLimiterPostgres({
-    storeClient: database,
-    storeType: 'pool',
-    tableName: 'rate_limits',
-    tableCreated: true,
-    clearExpiredByTimeout: false,
-    keyPrefix: 'forecastSource',
-    points: UPSTREAM_REQUESTS_PER_SECOND,
-    duration: 1,
-  });
-  return new RateLimiterQueue(limiter, {
-    maxQueueSize: MAX_QUEUED_REQUEST_COUNT,
-  });
-}
-
 export function createForecastCache(
   database: pg.Pool,
   forecastClient: ForecastClient,
   logger: Logger,
 ): ForecastCache {
-  const upstreamQueue = createUpstreamQueue(database);
+  const upstreamQueue = new RateLimiterQueue(
+    createSharedLimiter(database, 'forecastSource', UPSTREAM_RATE_LIMIT),
+    {maxQueueSize: MAX_QUEUED_REQUEST_COUNT},
+  );
   const pendingLoads = new Map<string, Promise<PointForecast>>();
 
   async function requestForecast(

@@ -12,15 +12,14 @@ CREATE TABLE forecasts (
 );
 CREATE INDEX forecasts_age ON forecasts (fetched_at);
 
--- The forecast along a race's line at its release.
--- A row applies only while its release_at and coordinates equal the race's.
+-- The forecast along a race's line at its release, with the release time and line that it was stored for.
 CREATE TABLE race_forecasts (
   race_id uuid PRIMARY KEY REFERENCES races ON DELETE CASCADE,
   release_at timestamptz(3) NOT NULL,
   -- release_lat, release_lng, end_lat and end_lng.
   coordinates double precision[] NOT NULL,
-  weather jsonb NOT NULL,
-  arrival_estimate jsonb NOT NULL
+  -- The sample points, each with the source's time series.
+  forecast jsonb NOT NULL
 );
 
 CREATE TABLE saved_lines (

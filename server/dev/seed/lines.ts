@@ -10,7 +10,7 @@ import type {ForecastCache} from '../../src/modules/weather/forecastCache.js';
 import {
   RACE_RELEASE_COLUMNS,
   type RaceRelease,
-} from '../../src/modules/weather/queries.js';
+} from '../../src/modules/weather/raceForecastQueries.js';
 import {storeRaceForecast} from '../../src/modules/weather/raceWeather.js';
 import {createFakeEntries} from '../fakeForecastClient.js';
 import {TEST_ACCOUNTS} from '../testAccounts.js';

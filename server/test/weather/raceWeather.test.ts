@@ -97,6 +97,7 @@ it('stores the forecast on a later run after an outage', async () => {
   await storeRaceForecastsJob.execute(server.context);
   server.forecastClient.isAvailable = true;
 
+  // The failed run's other requests can still be pending, and a run that joins one fails too.
   await expect
     .poll(async () => {
       await storeRaceForecastsJob.execute(server.context);
@@ -116,9 +117,28 @@ it("serves a live race's stored forecast during an outage", async () => {
   });
 });
 
+it('estimates from the stored forecast after the release time is corrected', async () => {
+  const race = await createRaceWithStoredForecast();
+  const releaseAt = computeFutureTime(0.5);
+
+  await server.database.query(
+    "UPDATE races SET status = 'finished', release_at = $1",
+    [releaseAt],
+  );
+
+  expect(await getRaceWeather(race)).toMatchObject({
+    status: 'stored',
+    arrivalEstimate: {status: 'estimated', releaseAt},
+  });
+});
+
 it.each([
   {
-    change: 'a postponement',
+    change: 'a correction to an hour that it does not cover',
+    assignment: "release_at = release_at - interval '3 hours'",
+  },
+  {
+    change: 'a postponement by a day',
     assignment: "release_at = release_at + interval '1 day'",
   },
   {change: 'a new release point', assignment: 'release_lat = 38'},

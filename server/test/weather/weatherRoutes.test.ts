@@ -1,5 +1,5 @@
 import {beforeEach, describe, expect, it, vi} from 'vitest';
-import {evictForecasts} from '../../src/modules/weather/queries.js';
+import {evictForecasts} from '../../src/modules/weather/forecastQueries.js';
 import type {LineWeather} from '../../src/modules/weather/schemas.js';
 import {createEntry, createLineCoordinates} from '../factories/forecasts.js';
 import {startTestServer} from '../support/testServer.js';

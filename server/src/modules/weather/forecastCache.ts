@@ -6,7 +6,11 @@ import type {ForecastClient} from '../../clients/forecastClient.js';
 import {ProblemError} from '../../http/problem.js';
 import {createSharedLimiter} from '../../http/rateLimits.js';
 import type {GeoPoint} from '../geometry/greatCircle.js';
-import {findForecast, upsertForecast, type StoredForecast} from './queries.js';
+import {
+  findForecast,
+  upsertForecast,
+  type StoredForecast,
+} from './forecastQueries.js';
 
 /** About 1 km: neighbouring lofts share a forecast, and the source never learns an exact position. */
 const COORDINATE_DECIMAL_COUNT = 2;

@@ -1,5 +1,6 @@
 import type {Job} from '../../scheduler.js';
-import {evictForecasts, listReleasesWithoutForecast} from './queries.js';
+import {evictForecasts} from './forecastQueries.js';
+import {listReleasesWithoutForecast} from './raceForecastQueries.js';
 import {storeRaceForecast} from './raceWeather.js';
 
 const MAX_STORED_FORECAST_COUNT = 50_000;

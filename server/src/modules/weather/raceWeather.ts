@@ -14,7 +14,7 @@ import {
   findRaceForecast,
   upsertRaceForecast,
   type RaceRelease,
-} from './queries.js';
+} from './raceForecastQueries.js';
 import type {RaceWeather} from './schemas.js';
 
 /** The source reaches almost nine days ahead; the remainder covers the flight. */
@@ -45,13 +45,9 @@ export async function storeRaceForecast(
   {database, forecastCache}: WeatherSources,
   race: RaceRelease,
 ): Promise<void> {
-  const releaseAtMs = Date.parse(race.releaseAt);
   const forecast = await loadRaceForecast(forecastCache, race);
-  if (isHourCovered(forecast, releaseAtMs)) {
-    await upsertRaceForecast(database, race, {
-      weather: computeLineWeather(forecast, releaseAtMs, HOUR_COUNT),
-      arrivalEstimate: estimateArrival(forecast, releaseAtMs),
-    });
+  if (isHourCovered(forecast, Date.parse(race.releaseAt))) {
+    await upsertRaceForecast(database, race, forecast);
   }
 }
 
@@ -83,36 +79,42 @@ async function getUpcomingWeather(
   };
 }
 
-async function getLiveWeather(
-  {database, forecastCache}: WeatherSources,
-  race: Race,
-): Promise<RaceWeather> {
-  const stored = await findRaceForecast(database, race);
-  const storedWeather: RaceWeather = {
-    ...EMPTY_FIELDS,
-    ...stored,
-    status: 'current',
-  };
-  try {
-    const forecast = await loadRaceForecast(forecastCache, race);
-    return {
-      ...storedWeather,
-      weather: computeLineWeather(forecast, Date.now(), HOUR_COUNT),
-    };
-  } catch (error) {
-    if (stored && error instanceof ProblemError) {
-      return storedWeather;
-    }
-    throw error;
-  }
-}
-
+/** Computed on each read, so the estimate follows a corrected release time. */
 async function getStoredWeather(
   {database}: WeatherSources,
   race: Race,
 ): Promise<RaceWeather> {
-  const stored = await findRaceForecast(database, race);
-  return {...EMPTY_FIELDS, ...stored, status: stored ? 'stored' : 'notStored'};
+  const releaseAtMs = Date.parse(race.releaseAt);
+  const forecast = await findRaceForecast(database, race);
+  if (!forecast || !isHourCovered(forecast, releaseAtMs)) {
+    return {...EMPTY_FIELDS, status: 'notStored'};
+  }
+  return {
+    ...EMPTY_FIELDS,
+    status: 'stored',
+    weather: computeLineWeather(forecast, releaseAtMs, HOUR_COUNT),
+    arrivalEstimate: estimateArrival(forecast, releaseAtMs),
+  };
+}
+
+async function getLiveWeather(
+  sources: WeatherSources,
+  race: Race,
+): Promise<RaceWeather> {
+  const stored = await getStoredWeather(sources, race);
+  try {
+    const forecast = await loadRaceForecast(sources.forecastCache, race);
+    return {
+      ...stored,
+      status: 'current',
+      weather: computeLineWeather(forecast, Date.now(), HOUR_COUNT),
+    };
+  } catch (error) {
+    if (stored.weather && error instanceof ProblemError) {
+      return {...stored, status: 'current'};
+    }
+    throw error;
+  }
 }
 
 export function getRaceWeather(

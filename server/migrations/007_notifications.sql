@@ -30,16 +30,23 @@ CREATE INDEX pigeon_matches_notification ON pigeon_matches (notification_id)
   WHERE notification_id IS NOT NULL;
 
 -- A corrected ring invalidates the row's matches, so the pigeon's real arrival is still notified.
-CREATE FUNCTION delete_ring_matches() RETURNS trigger LANGUAGE plpgsql AS $$
+CREATE FUNCTION delete_result_matches() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN
-  DELETE FROM pigeon_matches WHERE pigeon_id = OLD.id OR result_id = OLD.id;
+  DELETE FROM pigeon_matches WHERE result_id = OLD.id;
   RETURN NULL;
 END
 $$;
 CREATE TRIGGER result_entries_delete_matches AFTER UPDATE OF ring_number ON result_entries
-  FOR EACH ROW WHEN (OLD.ring_key <> NEW.ring_key) EXECUTE FUNCTION delete_ring_matches();
+  FOR EACH ROW WHEN (OLD.ring_key <> NEW.ring_key) EXECUTE FUNCTION delete_result_matches();
+
+CREATE FUNCTION delete_pigeon_matches() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  DELETE FROM pigeon_matches WHERE pigeon_id = OLD.id;
+  RETURN NULL;
+END
+$$;
 CREATE TRIGGER pigeons_delete_matches AFTER UPDATE OF ring_number ON pigeons
-  FOR EACH ROW WHEN (OLD.ring_key <> NEW.ring_key) EXECUTE FUNCTION delete_ring_matches();
+  FOR EACH ROW WHEN (OLD.ring_key <> NEW.ring_key) EXECUTE FUNCTION delete_pigeon_matches();
 
 CREATE FUNCTION delete_unmatched_notification() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN

@@ -5,6 +5,7 @@ import {startDueRaces} from '../../src/modules/races/jobs.js';
 import {createPigeon} from '../factories/pigeons.js';
 import {createRaceDay, createRingNumber} from '../factories/raceDay.js';
 import {PAST_RELEASE_AT} from '../factories/races.js';
+import {createUser} from '../factories/users.js';
 import {connectSocket, waitForEvent} from '../support/sockets.js';
 import {startTestServer} from '../support/testServer.js';
 
@@ -82,6 +83,34 @@ it('withdraws the notification of a deleted result', async () => {
   await day.organizer.api.delete(`/results/${result.id}`);
 
   expect(await day.listNotifications()).toEqual([]);
+});
+
+it('withdraws the notification of a ring that a corrected basketing list lacks', async () => {
+  const day = await createRaceDay(server, {status: 'upcoming'});
+  await day.importEntries([day.ringNumber]);
+
+  await day.organizer.api
+    .post(`/races/${day.race.id}/entries/import?mode=replace`)
+    .attach(
+      'file',
+      Buffer.from(`ring,owner\n${createRingNumber()},Ma Jun`),
+      'entries.csv',
+    )
+    .expect(200);
+
+  expect(await day.listNotifications()).toEqual([]);
+});
+
+it("keeps a notification when another user edits a pigeon that has the result's id", async () => {
+  const day = await createRaceDay(server);
+  const result = await day.addResult(day.ringNumber);
+  const {api} = await createUser(server);
+  const path = `/me/pigeons/${result.id}`;
+  await api.put(path).send({ringNumber: createRingNumber()}).expect(200);
+
+  await api.put(path).send({ringNumber: createRingNumber()}).expect(200);
+
+  expect(await day.listNotifications()).toMatchObject([{kind: 'arrived'}]);
 });
 
 it("replaces the notification of a mistyped ring with that of the pigeon's real arrival", async () => {

@@ -19,6 +19,20 @@ export async function listEntryRows(
   return rows;
 }
 
+/** Deleting the rows' matches withdraws their pigeons from the notifications. */
+async function deleteEntryRows(
+  transaction: Database,
+  raceId: string,
+  ringKeys: string[],
+): Promise<void> {
+  await transaction.query(
+    `WITH deletion AS (DELETE FROM race_entries WHERE race_id = $1 AND ring_key = ANY ($2))
+     DELETE FROM pigeon_matches USING pigeons
+     WHERE race_id = $1 AND result_id IS NULL AND pigeons.id = pigeon_id AND ring_key = ANY ($2)`,
+    [raceId, ringKeys],
+  );
+}
+
 /**
  * Writes the rows with the race's entry count and the notifications. The caller holds the race's lock.
  * resultsVersion is incremented because it is what makes open apps read the race again.
@@ -31,10 +45,9 @@ export async function saveEntryChanges(
   if (savedRows.length === 0 && removedRows.length === 0) {
     return undefined;
   }
-  await transaction.query(
-    'DELETE FROM race_entries WHERE race_id = $1 AND ring_key = ANY ($2)',
-    [raceId, listRingKeys(removedRows)],
-  );
+  if (removedRows.length > 0) {
+    await deleteEntryRows(transaction, raceId, listRingKeys(removedRows));
+  }
   await transaction.query(
     `INSERT INTO race_entries (race_id, ring_number, owner_name)
      SELECT $1, * FROM unnest($2::text[], $3::text[])

@@ -1,6 +1,9 @@
 import {expect, it} from 'vitest';
 import {createNewsItem} from '../factories/news.js';
+import {createOrganizerInput} from '../factories/organizers.js';
+import {createPost} from '../factories/posts.js';
 import {createRace} from '../factories/races.js';
+import {createUpload} from '../factories/uploads.js';
 import {createOrganizerUser} from '../factories/users.js';
 import {runAdmin} from '../support/admin.js';
 import {startTestServer} from '../support/testServer.js';
@@ -125,6 +128,22 @@ it("withholds a suspended organizer's street address", async () => {
 
   const response = await server.api.get(`/organizers/${organizer.organizerId}`);
   expect(response.body).toMatchObject({status: 'suspended', addressText: ''});
+});
+
+it("withholds a suspended organizer's logo from its posts", async () => {
+  const organizer = await createOrganizerUser(server);
+  await organizer.api
+    .put('/me/organizer')
+    .send(createOrganizerInput({logoUrl: await createUpload(organizer)}))
+    .expect(200);
+  const post = await createPost(organizer, {
+    organizerId: organizer.organizerId,
+  });
+
+  await suspendOrganizer(organizer);
+
+  const response = await server.api.get(`/posts/${post.id}`);
+  expect(response.body.organizer.logoUrl).toBeNull();
 });
 
 it('keeps the reason for a suspension from visitors', async () => {

@@ -88,6 +88,17 @@ it('ends the follows in both directions', async () => {
   expect(responses.map(response => response.body.items)).toEqual([[], []]);
 });
 
+it("refuses a blocked user's follow of the blocker", async () => {
+  const {user, blockedUser} = await createBlock();
+
+  const response = await blockedUser.api.put(`/me/follows/user/${user.id}`);
+
+  expect(response.body).toMatchObject({
+    status: 403,
+    code: 'interactionRefused',
+  });
+});
+
 it('shows the posts again after an unblock', async () => {
   const {user, blockedUser, blockedPost} = await createBlock();
 

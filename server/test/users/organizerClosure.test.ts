@@ -33,6 +33,18 @@ it('removes the organizer from the directory', async () => {
   );
 });
 
+it('erases the street address', async () => {
+  const owner = await createOrganizerUser(server);
+
+  await owner.api.delete('/me').expect(204);
+
+  const {rows} = await server.database.query(
+    'SELECT address_text FROM organizers WHERE id = $1',
+    [owner.organizerId],
+  );
+  expect(rows).toEqual([{address_text: ''}]);
+});
+
 it('keeps the published results', async () => {
   const owner = await createOrganizerUser(server);
   const race = await createRace(server, owner, {status: 'finished'});

@@ -17,7 +17,7 @@ const POST_COLUMNS = `
   id, author_user_id AS "authorUserId", organizer_id AS "organizerId", text, pigeon_id AS "pigeonId",
   like_count AS "likeCount", comment_count AS "commentCount", created_at AS "createdAt",
   (SELECT ${USER_SUMMARY_OBJECT} FROM users WHERE users.id = posts.author_user_id) AS author,
-  (SELECT json_build_object('id', id, 'name', name, 'logoUrl', logo_url)
+  (SELECT json_build_object('id', id, 'name', name, 'logoUrl', CASE status WHEN 'approved' THEN logo_url END)
    FROM organizers WHERE organizers.id = posts.organizer_id) AS organizer,
   (SELECT json_build_object('id', id, 'ringNumber', ring_number, 'name', name)
    FROM pigeons WHERE pigeons.id = posts.pigeon_id) AS pigeon,

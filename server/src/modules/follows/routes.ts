@@ -1,6 +1,7 @@
 import {createPageSchema, pageQuerySchema} from '../../http/pagination.js';
 import {createFieldError, createNotFoundError} from '../../http/problem.js';
 import {defineRoute} from '../../http/route.js';
+import {assertNotBlocked} from '../moderation/blocks.js';
 import {
   deleteFollow,
   isTargetVisible,
@@ -29,7 +30,10 @@ const saveFollowRoute = defineRoute({
   access: 'user',
   params: followTargetSchema,
   response: followSchema,
-  problems: {404: 'The target does not exist or is not published.'},
+  problems: {
+    403: 'The caller is suspended, or blocked by the target.',
+    404: 'The target does not exist or is not published.',
+  },
   async handler({caller, params}, {database}) {
     if (params.targetId === caller.id) {
       throw createFieldError({
@@ -40,6 +44,9 @@ const saveFollowRoute = defineRoute({
     }
     if (!(await isTargetVisible(database, params))) {
       throw createNotFoundError(params.targetType, params.targetId);
+    }
+    if (params.targetType === 'user') {
+      await assertNotBlocked(database, params.targetId, caller.id);
     }
     return upsertFollow(database, caller.id, params);
   },

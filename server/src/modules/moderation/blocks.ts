@@ -52,21 +52,21 @@ export async function deleteBlock(
   );
 }
 
-/** Throws a 403 problem when `authorUserId` blocks `callerId`. */
+/** Throws a 403 problem when `userId` blocks `callerId`. */
 export async function assertNotBlocked(
   database: Database,
-  authorUserId: string,
+  userId: string,
   callerId: string,
 ): Promise<void> {
   const {rowCount} = await database.query(
     'SELECT 1 FROM blocks WHERE user_id = $1 AND blocked_user_id = $2',
-    [authorUserId, callerId],
+    [userId, callerId],
   );
   if (rowCount !== 0) {
     throw new ProblemError(
       403,
       'interactionRefused',
-      `user ${callerId} may not like or comment on posts by user ${authorUserId}`,
+      `user ${callerId} may not interact with user ${userId}`,
     );
   }
 }

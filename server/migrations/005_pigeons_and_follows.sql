@@ -22,19 +22,25 @@ CREATE TABLE follows (
 );
 CREATE INDEX follows_target ON follows (target_type, target_id);
 
--- A trigger keeps the count exact when an account deletion cascades to its follows.
+-- Triggers keep the count exact when an account deletion cascades to its follows.
+-- They run once a statement: updating one row many times in a transaction takes quadratic time.
 CREATE FUNCTION update_follower_count() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN
-  IF TG_OP = 'INSERT' AND NEW.target_type = 'organizer' THEN
-    UPDATE organizers SET follower_count = follower_count + 1 WHERE id = NEW.target_id;
-  ELSIF TG_OP = 'DELETE' AND OLD.target_type = 'organizer' THEN
-    UPDATE organizers SET follower_count = follower_count - 1 WHERE id = OLD.target_id;
-  END IF;
+  UPDATE organizers
+  SET follower_count = follower_count + CASE TG_OP WHEN 'INSERT' THEN row_count ELSE -row_count END
+  FROM (
+    SELECT target_id, count(*) AS row_count FROM changed_rows WHERE target_type = 'organizer' GROUP BY target_id
+  ) AS changes
+  WHERE id = target_id;
   RETURN NULL;
 END
 $$;
-CREATE TRIGGER follows_count AFTER INSERT OR DELETE ON follows
-  FOR EACH ROW EXECUTE FUNCTION update_follower_count();
+CREATE TRIGGER follows_count_insert AFTER INSERT ON follows
+  REFERENCING NEW TABLE AS changed_rows
+  FOR EACH STATEMENT EXECUTE FUNCTION update_follower_count();
+CREATE TRIGGER follows_count_delete AFTER DELETE ON follows
+  REFERENCING OLD TABLE AS changed_rows
+  FOR EACH STATEMENT EXECUTE FUNCTION update_follower_count();
 
 -- A claim exists only while its user has a pigeon with the result's ring. The next two triggers enforce that.
 CREATE FUNCTION release_pigeon_claims() RETURNS trigger LANGUAGE plpgsql AS $$

@@ -47,10 +47,11 @@ CREATE INDEX comments_post ON comments (post_id, created_at, id);
 CREATE INDEX comments_author ON comments (author_user_id);
 
 -- Triggers keep both counts exact when an account deletion cascades to its likes and comments.
+-- They skip a deleted post: updating one row many times in a transaction takes quadratic time.
 CREATE FUNCTION update_like_count() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN
   UPDATE posts SET like_count = like_count + CASE TG_OP WHEN 'INSERT' THEN 1 ELSE -1 END
-  WHERE id = coalesce(NEW.post_id, OLD.post_id);
+  WHERE id = coalesce(NEW.post_id, OLD.post_id) AND NOT posts.deleted;
   RETURN NULL;
 END
 $$;
@@ -61,7 +62,7 @@ CREATE FUNCTION update_comment_count() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN
   UPDATE posts
   SET comment_count = comment_count + (NEW.deleted IS FALSE)::integer - (OLD.deleted IS FALSE)::integer
-  WHERE id = coalesce(NEW.post_id, OLD.post_id);
+  WHERE id = coalesce(NEW.post_id, OLD.post_id) AND NOT posts.deleted;
   RETURN NULL;
 END
 $$;

@@ -85,6 +85,19 @@ it.each(['14:20:00', '14:20:01'])(
   },
 );
 
+it('refuses a release more than 14 days before the first arrival', async () => {
+  const race = await createRaceWithResult();
+
+  const response = await putRace(race.id, {
+    releaseAt: '2026-10-31T14:19:59+08:00',
+  });
+
+  expect(response.body).toMatchObject({
+    status: 422,
+    fieldErrors: [{field: 'releaseAt', code: 'releaseTooEarly'}],
+  });
+});
+
 it('refuses a future release for a finished race', async () => {
   const race = await createRace(server, organizer, {status: 'finished'});
 

@@ -1,7 +1,8 @@
 import {isDeepStrictEqual} from 'node:util';
-import {isBefore, isEqual, isFuture} from 'date-fns';
+import {isEqual, isFuture} from 'date-fns';
 import type {Database} from '../../database/pool.js';
 import {createFieldError} from '../../http/problem.js';
+import {findArrivalError, MAX_FLIGHT_DAY_COUNT} from '../arrivals/limits.js';
 import {recomputeRaceResults} from '../arrivals/recomputeRaceResults.js';
 import type {RaceTiming} from '../arrivals/speed.js';
 import {assertRaceStatus, getScheduledStatus} from './lifecycle.js';
@@ -10,11 +11,18 @@ import type {Race, RaceInput} from './schemas.js';
 import {updateRace, updateRaceStatus} from './writeQueries.js';
 
 function assertReleaseTime(race: Race, releaseAt: string): void {
-  if (race.firstArrivalAt && !isBefore(releaseAt, race.firstArrivalAt)) {
+  const {firstArrivalAt} = race;
+  const arrivalError =
+    firstArrivalAt &&
+    findArrivalError(Date.parse(firstArrivalAt), Date.parse(releaseAt));
+  if (arrivalError) {
     throw createFieldError({
       field: 'releaseAt',
-      code: 'releaseAfterArrival',
-      detail: `releaseAt must be before the first arrival at ${race.firstArrivalAt}, received ${releaseAt}`,
+      code:
+        arrivalError === 'arrivalBeforeRelease'
+          ? 'releaseAfterArrival'
+          : 'releaseTooEarly',
+      detail: `releaseAt must be within ${MAX_FLIGHT_DAY_COUNT} days before the first arrival at ${firstArrivalAt}, received ${releaseAt}`,
     });
   }
   if (race.status === 'finished' && isFuture(releaseAt)) {

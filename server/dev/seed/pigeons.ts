@@ -2,7 +2,7 @@ import {claimRaceResults} from '../../src/modules/claims/queries.js';
 import {upsertFollow} from '../../src/modules/follows/queries.js';
 import {
   notifyArrivals,
-  notifyBasketed,
+  notifyEntries,
   notifyFollowers,
 } from '../../src/modules/notifications/createNotifications.js';
 import {recordExistingMatches} from '../../src/modules/pigeons/matches.js';
@@ -71,8 +71,8 @@ function getSamplePigeonId(index: number): string {
 async function seedNotifications({database, now}: SeedContext): Promise<void> {
   await notifyArrivals(database, RACE_IDS.semiFinal);
   await notifyFollowers(database, [RACE_IDS.semiFinal], 'final');
-  await notifyBasketed(database, RACE_IDS.clubClassic);
-  await notifyBasketed(database, RACE_IDS.liveFinal);
+  await notifyEntries(database, RACE_IDS.clubClassic);
+  await notifyEntries(database, RACE_IDS.liveFinal);
   await notifyFollowers(database, [RACE_IDS.liveFinal], 'released');
   for (const ringNumber of FANCIER_RINGS) {
     await notifyArrivals(database, RACE_IDS.liveFinal, [

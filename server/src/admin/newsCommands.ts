@@ -4,11 +4,7 @@ import {Argument, type Command} from 'commander';
 import {z} from 'zod';
 import {runTransaction} from '../database/transaction.js';
 import {createNotFoundError} from '../http/problem.js';
-import {
-  idParamsSchema,
-  languageSchema,
-  type Language,
-} from '../http/schemas.js';
+import {languageSchema, type Language} from '../http/schemas.js';
 import {parseInput} from '../http/validation.js';
 import {
   deleteNewsItem,
@@ -25,6 +21,7 @@ import {
 import {deleteUnusedImages} from '../modules/uploads/cleanup.js';
 import {storeImage} from '../modules/uploads/imageFiles.js';
 import type {AdminContext} from './adminContext.js';
+import {parseId} from './parseId.js';
 
 interface TextOptions {
   title: string;
@@ -115,7 +112,7 @@ export function registerNewsCommands(
     .requiredOption('--title <text>', 'the headline')
     .requiredOption('--body-file <path>', 'a UTF-8 text file')
     .action(async (id: string, language: Language, options: TextOptions) => {
-      const newsId = parseInput(idParamsSchema, {id}).id;
+      const newsId = parseId(id);
       await upsertNewsTranslation(
         database,
         newsId,
@@ -129,7 +126,7 @@ export function registerNewsCommands(
     .command('remove <id>')
     .description("delete platform news, a guide or an organizer's news")
     .action(async (id: string) => {
-      const newsId = parseInput(idParamsSchema, {id}).id;
+      const newsId = parseId(id);
       const imageUrls = await deleteNewsItem(database, newsId);
       if (!imageUrls) {
         throw createNotFoundError('news item', newsId);

@@ -1,6 +1,6 @@
 import {Option, type Command} from 'commander';
 import {z} from 'zod';
-import {createTextSchema, idParamsSchema} from '../http/schemas.js';
+import {createTextSchema} from '../http/schemas.js';
 import {parseInput} from '../http/validation.js';
 import {
   listOrganizersForReview,
@@ -12,6 +12,7 @@ import {
   type OrganizerStatus,
 } from '../modules/organizers/schemas.js';
 import type {AdminContext} from './adminContext.js';
+import {parseId} from './parseId.js';
 
 const reasonOptionsSchema = z.object({reason: createTextSchema(1, 500)});
 
@@ -23,11 +24,7 @@ export function registerOrganizerCommands(
     id: string,
     decision: ReviewDecision,
   ): Promise<void> {
-    const name = await reviewOrganizer(
-      database,
-      parseInput(idParamsSchema, {id}).id,
-      decision,
-    );
+    const name = await reviewOrganizer(database, parseId(id), decision);
     printLine(`${name} is now ${decision.status}`);
   }
 

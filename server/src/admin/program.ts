@@ -5,11 +5,13 @@ import {createPool} from '../database/pool.js';
 import {createLogger} from '../logger.js';
 import type {AdminContext} from './adminContext.js';
 import {registerGuideCommands} from './guideCommands.js';
-import {registerModerationCommands} from './moderationCommands.js';
 import {registerNewsCommands} from './newsCommands.js';
 import {registerOrganizerCommands} from './organizerCommands.js';
 import {createAdminOutput, escapeControlCharacters} from './output.js';
+import {registerRemovalCommands} from './removalCommands.js';
+import {registerReportCommands} from './reportCommands.js';
 import {registerRoleCommands} from './roleCommands.js';
+import {registerTermCommands} from './termCommands.js';
 import {registerUserCommands} from './userCommands.js';
 
 export function createAdminProgram(context: AdminContext): Command {
@@ -20,7 +22,9 @@ export function createAdminProgram(context: AdminContext): Command {
   registerNewsCommands(program, context);
   registerGuideCommands(program, context);
   registerRoleCommands(program, context);
-  registerModerationCommands(program, context);
+  registerReportCommands(program, context);
+  registerRemovalCommands(program, context);
+  registerTermCommands(program, context);
   registerUserCommands(program, context);
   return program;
 }

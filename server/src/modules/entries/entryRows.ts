@@ -1,7 +1,7 @@
 import type {Database} from '../../database/pool.js';
 import {getOnlyRow} from '../../database/rows.js';
 import type {SavedChanges} from '../arrivals/resultChanges.js';
-import {notifyBasketed} from '../notifications/createNotifications.js';
+import {notifyEntries} from '../notifications/createNotifications.js';
 import {listRingKeys} from '../rings/compareByRing.js';
 import type {RaceEntry} from './schemas.js';
 
@@ -69,6 +69,6 @@ export async function saveEntryChanges(
   return {
     raceId,
     resultsVersion: getOnlyRow(result).resultsVersion,
-    recipientIds: await notifyBasketed(transaction, raceId),
+    recipientIds: await notifyEntries(transaction, raceId),
   };
 }

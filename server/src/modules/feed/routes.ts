@@ -3,18 +3,11 @@ import {createPageSchema} from '../../http/pagination.js';
 import {ProblemError} from '../../http/problem.js';
 import {defineRoute} from '../../http/route.js';
 import {idParamsSchema} from '../../http/schemas.js';
-import {assertNotBlocked} from '../moderation/blocks.js';
 import {assertPermittedText} from '../moderation/prohibitedTerms.js';
 import {commentRoutes} from './commentRoutes.js';
+import {likeRoutes} from './likeRoutes.js';
 import {getPost, listPosts} from './postReads.js';
-import {
-  deleteLike,
-  deletePost,
-  findPostAuthorId,
-  insertLike,
-  lockPost,
-  upsertPost,
-} from './postWrites.js';
+import {deletePost, findPostAuthorId, upsertPost} from './postWrites.js';
 import {postInputSchema, postQuerySchema, postSchema} from './schemas.js';
 
 const listPostsRoute = defineRoute({
@@ -106,50 +99,11 @@ const deletePostRoute = defineRoute({
   },
 });
 
-const likePostRoute = defineRoute({
-  method: 'put',
-  path: '/posts/:id/like',
-  operationId: 'likePost',
-  summary: 'Like a post',
-  access: 'user',
-  params: idParamsSchema,
-  response: postSchema,
-  problems: {
-    403: "The caller is suspended, or blocked by the post's author.",
-    404: 'The post does not exist or is deleted.',
-  },
-  handler: ({caller, params}, {database}) =>
-    runTransaction(database, async transaction => {
-      const {authorUserId} = await lockPost(transaction, params.id);
-      await assertNotBlocked(transaction, authorUserId, caller.id);
-      await insertLike(transaction, params.id, caller.id);
-      return getPost(transaction, caller.id, params.id);
-    }),
-});
-
-const unlikePostRoute = defineRoute({
-  method: 'delete',
-  path: '/posts/:id/like',
-  operationId: 'unlikePost',
-  summary: "Remove the caller's like",
-  access: 'user',
-  params: idParamsSchema,
-  response: postSchema,
-  problems: {404: 'The post does not exist or is deleted.'},
-  handler: ({caller, params}, {database}) =>
-    runTransaction(database, async transaction => {
-      await lockPost(transaction, params.id);
-      await deleteLike(transaction, params.id, caller.id);
-      return getPost(transaction, caller.id, params.id);
-    }),
-});
-
 export const feedRoutes = [
   listPostsRoute,
   getPostRoute,
   savePostRoute,
   deletePostRoute,
-  likePostRoute,
-  unlikePostRoute,
+  ...likeRoutes,
   ...commentRoutes,
 ];

@@ -5,8 +5,7 @@ import {runTransaction} from '../../database/transaction.js';
 import {createNotFoundError} from '../../http/problem.js';
 import {deleteComment, findCommentOwnership} from '../feed/commentQueries.js';
 import {deletePost, findPostAuthorId, lockPost} from '../feed/postWrites.js';
-import {deleteUnusedImages} from '../uploads/cleanup.js';
-import {getUser, updateProfile} from '../users/queries.js';
+import {updateProfile} from '../users/profile.js';
 import {resolveReports} from './reports.js';
 
 /** Throws a 404 problem unless `idOrEmail` names an account. */
@@ -104,8 +103,9 @@ export async function resetProfile(
   userId: string,
   displayName: string,
 ): Promise<void> {
-  const {avatarUrl} = await getUser(pool, userId);
-  await updateProfile(pool, userId, {displayName, avatarUrl: null});
-  await deleteUnusedImages(pool, imageStorage, [avatarUrl]);
+  await updateProfile(pool, imageStorage, userId, {
+    displayName,
+    avatarUrl: null,
+  });
   await resolveReports(pool, {targetType: 'user', targetId: userId});
 }

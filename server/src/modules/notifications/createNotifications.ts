@@ -18,7 +18,7 @@ interface Recipient {
  * Makes each user whose pigeon is new in the basketing list a follower and, unless the race has ended,
  * gives them one notification. Does nothing for a draft, so call it again when the race is published.
  */
-export async function notifyBasketed(
+export async function notifyEntries(
   transaction: Database,
   raceId: string,
 ): Promise<string[]> {

@@ -5,6 +5,7 @@ import {createPageSchema, pageQuerySchema} from '../../http/pagination.js';
 import {createNotFoundError} from '../../http/problem.js';
 import {defineRoute} from '../../http/route.js';
 import {createTextSchema, idParamsSchema} from '../../http/schemas.js';
+import {MAX_OWNER_NAME_LENGTH} from '../entries/ownerName.js';
 import {getVisibleRace} from '../races/queries.js';
 import {assertOwnUploads} from '../uploads/queries.js';
 import {recordExistingMatches} from './matches.js';
@@ -62,7 +63,7 @@ const addOwnerPigeonsRoute = defineRoute({
     "Add the rings of one owner name in a basketing list to the caller's pigeons",
   access: 'user',
   params: idParamsSchema,
-  body: z.object({ownerName: createTextSchema(1, 500)}),
+  body: z.object({ownerName: createTextSchema(1, MAX_OWNER_NAME_LENGTH)}),
   response: z.object({addedPigeons: z.array(pigeonSchema)}),
   problems: {404: 'The race does not exist or is a draft.'},
   handler: ({caller, params, body}, {database}) =>

@@ -5,7 +5,7 @@ import {runTransaction} from '../../database/transaction.js';
 import {getRaceRoom} from '../../realtime/rooms.js';
 import type {Realtime} from '../../realtime/types.js';
 import {
-  notifyBasketed,
+  notifyEntries,
   notifyFollowers,
   publishNotifications,
   type RaceNotificationKind,
@@ -45,7 +45,7 @@ async function notifyOfChange(
   const isPublication =
     previousRace.status === 'draft' && race.status !== 'draft';
   const ownerIds = isPublication
-    ? await notifyBasketed(transaction, race.id)
+    ? await notifyEntries(transaction, race.id)
     : [];
   const kind = getNotificationKind(previousRace, race);
   const followerIds = kind

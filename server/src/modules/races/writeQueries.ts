@@ -116,9 +116,5 @@ export async function deleteRace(
   transaction: Database,
   raceId: string,
 ): Promise<void> {
-  await transaction.query(
-    `WITH deleted_follows AS (DELETE FROM follows WHERE target_type = 'race' AND target_id = $1)
-     DELETE FROM races WHERE id = $1`,
-    [raceId],
-  );
+  await transaction.query('DELETE FROM races WHERE id = $1', [raceId]);
 }

@@ -32,7 +32,7 @@ async function createUnusedCondition(database: Database): Promise<string> {
 export async function deleteUnusedImages(
   pool: pg.Pool,
   imageStorage: ImageStorage,
-  urls: (string | null)[],
+  urls: string[],
 ): Promise<void> {
   const unusedCondition = await createUnusedCondition(pool);
   // The files are deleted before the commit, so a storage failure leaves the rows for the next run.

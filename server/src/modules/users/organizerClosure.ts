@@ -2,9 +2,11 @@ import type {Database} from '../../database/pool.js';
 import {notifyFollowers} from '../notifications/createNotifications.js';
 import type {Race} from '../races/schemas.js';
 
+type RaceStatusChange = Pick<Race, 'id' | 'status'>;
+
 /** What the caller emits after the commit. */
 export interface ClosureEvents {
-  closedRaces: Pick<Race, 'id' | 'status'>[];
+  closedRaces: RaceStatusChange[];
   recipientIds: string[];
 }
 
@@ -13,9 +15,7 @@ async function closeOpenRaces(
   transaction: Database,
   organizerId: string,
 ): Promise<ClosureEvents> {
-  const {rows: closedRaces} = await transaction.query<
-    Pick<Race, 'id' | 'status'>
-  >(
+  const {rows: closedRaces} = await transaction.query<RaceStatusChange>(
     `UPDATE races SET status = CASE WHEN arrival_count > 0 THEN 'finished' ELSE 'cancelled' END
      WHERE organizer_id = $1 AND status IN ('upcoming', 'live')
      RETURNING id, status`,

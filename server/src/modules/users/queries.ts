@@ -62,7 +62,7 @@ export async function findOrCreateUser(
 }
 
 /** A field that is absent from `update` keeps its value; null clears it. */
-export async function updateProfile(
+export async function updateUser(
   database: Database,
   userId: string,
   update: ProfileUpdate,

@@ -5,11 +5,11 @@ import {getUserRoom} from '../../realtime/rooms.js';
 import {assertPermittedText} from '../moderation/prohibitedTerms.js';
 import {publishNotifications} from '../notifications/createNotifications.js';
 import {emitRaceStatus} from '../races/raceChanges.js';
-import {deleteUnusedImages} from '../uploads/cleanup.js';
 import {assertOwnUploads} from '../uploads/queries.js';
 import {deleteAccount} from './accountDeletion.js';
 import {renderDeletionPage} from './deletionPage.js';
-import {getPublicProfile, getUser, updateProfile} from './queries.js';
+import {updateProfile} from './profile.js';
+import {getPublicProfile, getUser} from './queries.js';
 import {
   profileUpdateSchema,
   publicProfileSchema,
@@ -37,14 +37,7 @@ const updateMeRoute = defineRoute({
   async handler({caller, body}, {database, imageStorage}) {
     await assertOwnUploads(database, caller.id, 'avatarUrl', [body.avatarUrl]);
     await assertPermittedText(database, 'displayName', body.displayName ?? '');
-    const previousUser = await getUser(database, caller.id);
-    const user = await updateProfile(database, caller.id, body);
-    if (previousUser.avatarUrl !== user.avatarUrl) {
-      await deleteUnusedImages(database, imageStorage, [
-        previousUser.avatarUrl,
-      ]);
-    }
-    return user;
+    return updateProfile(database, imageStorage, caller.id, body);
   },
 });
 

@@ -5,6 +5,7 @@ import {
   longitudeSchema,
   timestampSchema,
 } from '../../http/schemas.js';
+import {organizerStatusSchema} from '../organizers/schemas.js';
 import {uploadUrlSchema} from '../uploads/schemas.js';
 
 export const userSchema = z
@@ -17,9 +18,7 @@ export const userSchema = z
     loftLng: z.number().nullable(),
     role: z.enum(['fancier', 'organizer', 'admin']),
     organizerId: z.uuid().nullable(),
-    organizerStatus: z
-      .enum(['pending', 'approved', 'rejected', 'suspended'])
-      .nullable(),
+    organizerStatus: organizerStatusSchema.nullable(),
     createdAt: timestampSchema,
   })
   .meta({

@@ -1,13 +1,14 @@
 import type {AppContext} from '../src/context.js';
 import {addManualResults} from '../src/modules/arrivals/manualResults.js';
 import type {Job} from '../src/scheduler.js';
-import {FANCIER_RINGS, RACE_IDS} from './seed/races.js';
+import {RACE_IDS} from './seed/races.js';
 import type {SampleEntry} from './seed/sampleEntries.js';
+import {FANCIER_RINGS} from './seed/sampleRaces.js';
 import {TEST_ORGANIZER_ID} from './testAccounts.js';
 
 const ARRIVAL_INTERVAL_MS = 8000;
 
-/** Clocks one basketed bird of the seeded live race. The test fancier's birds are left for manual entry. */
+/** Adds a result for one pending entry of the seeded live race. FANCIER_RINGS are left for manual entry. */
 async function addSimulatedArrival(context: AppContext): Promise<void> {
   const raceId = RACE_IDS.liveFinal;
   // An arrival more than 14 days after the release is refused.

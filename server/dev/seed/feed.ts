@@ -8,8 +8,8 @@ import {TEST_ACCOUNTS} from '../testAccounts.js';
 import {seedImage} from './images.js';
 import {SAMPLE_ORGANIZERS} from './organizers.js';
 import {SAMPLE_POSTS, type SamplePost} from './samplePosts.js';
+import {createSeedId} from './seedId.js';
 import type {SeedContext} from './seedStep.js';
-import {createSeedId} from './users.js';
 
 async function getUserIdByName(
   database: Database,

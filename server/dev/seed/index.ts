@@ -7,16 +7,20 @@ import {seedLines} from './lines.js';
 import {seedNews} from './news.js';
 import {seedOrganizers} from './organizers.js';
 import {seedPigeons} from './pigeons.js';
+import {seedRaceForecasts} from './raceForecasts.js';
 import {seedRaces} from './races.js';
 import type {SeedStep} from './seedStep.js';
+import {seedTrainingReleases} from './trainingReleases.js';
 import {seedUsers} from './users.js';
 
 const SEED_STEPS: SeedStep[] = [
   seedUsers,
   seedOrganizers,
   seedRaces,
+  seedRaceForecasts,
   seedPigeons,
   seedLines,
+  seedTrainingReleases,
   seedNews,
   seedFeed,
 ];

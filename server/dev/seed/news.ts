@@ -3,8 +3,8 @@ import {publishGuides} from '../../src/modules/news/guides/publishGuides.js';
 import {upsertNewsItem} from '../../src/modules/news/publishing.js';
 import {seedImage, type SampleImageName} from './images.js';
 import {SAMPLE_ORGANIZERS, type SampleOrganizer} from './organizers.js';
+import {createSeedId} from './seedId.js';
 import type {SeedContext} from './seedStep.js';
-import {createSeedId} from './users.js';
 
 interface SampleNews {
   organizer: SampleOrganizer;

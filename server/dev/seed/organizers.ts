@@ -2,8 +2,8 @@ import {readFile} from 'node:fs/promises';
 import {storeImage} from '../../src/modules/uploads/imageFiles.js';
 import {TEST_ACCOUNTS, TEST_ORGANIZER_ID} from '../testAccounts.js';
 import {ORGANIZER_PROFILES} from './organizerProfiles.js';
+import {createSeedId} from './seedId.js';
 import type {SeedContext} from './seedStep.js';
-import {createSeedId} from './users.js';
 
 type OrganizerKey = keyof typeof ORGANIZER_PROFILES;
 

@@ -11,9 +11,10 @@ import type {PigeonInput} from '../../src/modules/pigeons/schemas.js';
 import {getRingKey} from '../../src/modules/rings/ringNumber.js';
 import {TEST_ACCOUNTS} from '../testAccounts.js';
 import {seedImage, type SampleImageName} from './images.js';
-import {FANCIER_RINGS, RACE_IDS, UNCLAIMED_RING} from './races.js';
+import {RACE_IDS} from './races.js';
+import {FANCIER_RINGS, UNCLAIMED_RING} from './sampleRaces.js';
+import {createSeedId} from './seedId.js';
 import type {SeedContext} from './seedStep.js';
-import {createSeedId} from './users.js';
 
 const FANCIER_ID = TEST_ACCOUNTS.fancier.id;
 

@@ -1,47 +1,21 @@
-import {TZDate} from '@date-fns/tz';
-import {addDays} from 'date-fns/addDays';
+import {roundToNearestMinutes} from 'date-fns';
 import {millisecondsInMinute} from 'date-fns/constants';
-import {format} from 'date-fns/format';
-import {roundToNearestMinutes} from 'date-fns/roundToNearestMinutes';
 import type {Database} from '../../src/database/pool.js';
-import {
-  createFlightCalculator,
-  type RaceTiming,
-} from '../../src/modules/arrivals/speed.js';
 import {computeDistanceM} from '../../src/modules/geometry/greatCircle.js';
-import type {ResultEntry} from '../../src/modules/results/schemas.js';
-import {
-  computePseudoRandom,
-  createSampleEntries,
-  type SampleEntry,
-} from './sampleEntries.js';
+import {createLocalTime, TIME_ZONE} from './localTime.js';
+import {createSampleEntries} from './sampleEntries.js';
 import {SAMPLE_RACES, type SampleRace} from './sampleRaces.js';
+import {createSampleResults, type SampleResult} from './sampleResults.js';
+import {createSeedId} from './seedId.js';
 import type {SeedContext} from './seedStep.js';
-import {createSeedId} from './users.js';
-
-export {FANCIER_RINGS, UNCLAIMED_RING} from './sampleRaces.js';
 
 type RaceKey = keyof typeof SAMPLE_RACES;
-type SampleResult = SampleEntry &
-  Pick<ResultEntry, 'rank' | 'arrivalAt' | 'distanceM' | 'speedMpm'>;
 
-const TIME_ZONE = 'Asia/Shanghai';
-const UTC_OFFSET = '+08:00';
-/** In a club race, each loft is up to this much nearer than the race's loft point. */
-const LOFT_SPREAD_M = 18_000;
 const RACE_KEYS = Object.keys(SAMPLE_RACES) as RaceKey[];
 
 export const RACE_IDS = Object.fromEntries(
   RACE_KEYS.map((key, index) => [key, createSeedId(201 + index)]),
 ) as Record<RaceKey, string>;
-
-function createLocalTime(date: Date, dayOffset: number, time: string): Date {
-  const day = format(
-    addDays(new TZDate(date, TIME_ZONE), dayOffset),
-    'yyyy-MM-dd',
-  );
-  return new Date(`${day}T${time}${UTC_OFFSET}`);
-}
 
 function computeReleaseTime(
   {release, results}: SampleRace,
@@ -56,73 +30,6 @@ function computeReleaseTime(
     : 0;
   return roundToNearestMinutes(now.getTime() - lastFlightTimeMs, {
     roundingMethod: 'floor',
-  });
-}
-
-/** Maps a share of the arrivals to a share of their time span: a slow start, a peak and, once finished, a long tail. */
-function computeTimeFraction(
-  {status}: SampleRace,
-  arrivalFraction: number,
-): number {
-  const fraction = arrivalFraction ** 0.55;
-  return status === 'live'
-    ? fraction
-    : 0.35 * fraction + 0.65 * arrivalFraction ** 7;
-}
-
-function createSampleResults(
-  race: SampleRace,
-  timing: RaceTiming,
-  entries: SampleEntry[],
-): SampleResult[] {
-  if (!race.results) {
-    return [];
-  }
-  const {count, firstSpeedMpm, lastSpeedMpm} = race.results;
-  const computeFlight = createFlightCalculator(timing);
-  const releaseAt = new Date(timing.releaseAt);
-  const night = timing.neutralization && {
-    startMs: createLocalTime(
-      releaseAt,
-      0,
-      timing.neutralization.startTime,
-    ).getTime(),
-    endMs: createLocalTime(
-      releaseAt,
-      1,
-      timing.neutralization.endTime,
-    ).getTime(),
-  };
-  return entries.slice(0, count).map((entry, index) => {
-    const ownerSerial = Number(entry.ringNumber.slice(-7, -2));
-    const distanceM =
-      race.organizer.type === 'oneLoft'
-        ? null
-        : timing.distanceM -
-          Math.round(computePseudoRandom(ownerSerial, 1) * LOFT_SPREAD_M);
-    const timeFraction = computeTimeFraction(
-      race,
-      (index + 0.9 * computePseudoRandom(index, 0)) / count,
-    );
-    const minutesPerMeter =
-      (1 - timeFraction) / firstSpeedMpm + timeFraction / lastSpeedMpm;
-    let arrivalMs =
-      releaseAt.getTime() +
-      Math.round(
-        (distanceM ?? timing.distanceM) *
-          minutesPerMeter *
-          millisecondsInMinute,
-      );
-    if (night && arrivalMs > night.startMs) {
-      arrivalMs += night.endMs - night.startMs;
-    }
-    return {
-      ...entry,
-      rank: index + 1,
-      arrivalAt: new Date(arrivalMs).toISOString(),
-      distanceM,
-      speedMpm: computeFlight(arrivalMs, distanceM).speedMpm,
-    };
   });
 }
 

@@ -1,10 +1,8 @@
 import {TEST_ACCOUNTS} from '../testAccounts.js';
+import {createSeedId} from './seedId.js';
 import type {SeedContext} from './seedStep.js';
 
-/** Returns a fixed UUID, so that tests and screenshots can link to a seeded row. */
-export function createSeedId(serial: number): string {
-  return `00000000-0000-4000-8000-${String(serial).padStart(12, '0')}`;
-}
+export const FANCIER_LOFT = {lat: 39.68, lng: 116.4};
 
 const SAMPLE_FANCIERS = [
   'Wang Xiulan',
@@ -39,7 +37,7 @@ export async function seedUsers({database, now}: SeedContext): Promise<void> {
     );
   }
   await database.query(
-    'UPDATE users SET loft_lat = 39.68, loft_lng = 116.4 WHERE id = $1',
-    [TEST_ACCOUNTS.fancier.id],
+    'UPDATE users SET loft_lat = $2, loft_lng = $3 WHERE id = $1',
+    [TEST_ACCOUNTS.fancier.id, FANCIER_LOFT.lat, FANCIER_LOFT.lng],
   );
 }

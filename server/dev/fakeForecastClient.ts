@@ -40,7 +40,10 @@ function selectSymbol(cloudFraction: number, isDaylight: boolean): string {
 }
 
 /** Models a mild south-westerly flow, with a cloudy front that turns the wind north every few days. */
-function createEntry({lat, lng}: GeoPoint, timeMs: number): ForecastEntry {
+function createForecastEntry(
+  {lat, lng}: GeoPoint,
+  timeMs: number,
+): ForecastEntry {
   const solarDays = timeMs / millisecondsInDay + lng / 360;
   const afternoonWave = computeWave(solarDays - 14 / 24);
   const localWave = computeWave(lat / 2.3 + lng / 3.1 + solarDays * 1.3);
@@ -73,7 +76,7 @@ export function createFakeEntries(
 ): ForecastEntry[] {
   return listHourStartsMs(fromMs, HOUR_COUNT)
     .filter((_, index) => index <= LAST_HOURLY_INDEX || index % 6 === 0)
-    .map(timeMs => createEntry(point, timeMs));
+    .map(timeMs => createForecastEntry(point, timeMs));
 }
 
 export function createFakeForecastClient(): FakeForecastClient {

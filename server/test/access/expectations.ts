@@ -1,5 +1,5 @@
 import {createOrganizerInput} from '../factories/organizers.js';
-import {PAST_RELEASE_AT} from '../factories/races.js';
+import {createRaceInput, PAST_RELEASE_AT} from '../factories/races.js';
 import {createImage} from '../factories/uploads.js';
 import {LINE_BODY, RELEASE_BODY} from './fixture.js';
 
@@ -17,14 +17,7 @@ const PRIVATE_ROW: Statuses = [401, 404, 404, 404];
 const OWNER_ONLY: Statuses = [401, 403, 403, 403];
 const ANY_ORGANIZER: Statuses = [401, 403, 200, 403];
 
-const RACE_BODY = {
-  name: 'Final',
-  releaseLat: 35.75,
-  releaseLng: 114.3,
-  endLat: 39.8,
-  endLng: 116.8,
-  releaseAt: PAST_RELEASE_AT,
-};
+const RACE_BODY = createRaceInput({releaseAt: PAST_RELEASE_AT});
 const RESULT_BODY = {
   ringNumber: '2024-10-0123456',
   ownerName: 'Li Wei',

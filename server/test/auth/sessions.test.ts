@@ -1,11 +1,12 @@
 import {expect, it} from 'vitest';
+import {authJobs} from '../../src/modules/auth/jobs.js';
 import {createUser} from '../factories/users.js';
 import {connectSocket, waitForEvent} from '../support/sockets.js';
 import {startTestServer} from '../support/testServer.js';
 
 const server = await startTestServer();
 
-function ageSession(userId: string, dayCount: number) {
+function backdateSession(userId: string, dayCount: number) {
   return server.database.query(
     'UPDATE sessions SET last_used_at = last_used_at - make_interval(days => $2) WHERE user_id = $1',
     [userId, dayCount],
@@ -41,7 +42,7 @@ it("disconnects the session's socket at sign-out", async () => {
 
 it('expires a token 180 days after its last use', async () => {
   const user = await createUser(server);
-  await ageSession(user.id, 180);
+  await backdateSession(user.id, 180);
 
   const response = await user.api.get('/me');
 
@@ -50,23 +51,41 @@ it('expires a token 180 days after its last use', async () => {
 
 it('extends the lifetime of a token at each use', async () => {
   const user = await createUser(server);
-  await ageSession(user.id, 179);
+  await backdateSession(user.id, 179);
   await user.api.get('/me');
-  await ageSession(user.id, 179);
+  await backdateSession(user.id, 179);
 
   const response = await user.api.get('/me');
 
   expect(response.status).toBe(200);
 });
 
-it('refuses a write by a suspended user', async () => {
+it('stores a token as its hash', async () => {
   const user = await createUser(server);
-  await server.database.query(
-    'UPDATE users SET suspended_at = now() WHERE id = $1',
-    [user.id],
+
+  const {rows} = await server.database.query(
+    'SELECT user_id FROM sessions WHERE token_hash = sha256($1)',
+    [user.token],
   );
 
-  const response = await user.api.patch('/me').send({displayName: 'New name'});
-
-  expect(response.body).toMatchObject({status: 403, code: 'accountSuspended'});
+  expect(rows).toEqual([{user_id: user.id}]);
 });
+
+it.each([
+  {dayCount: 179, expectedCount: 1},
+  {dayCount: 180, expectedCount: 0},
+])(
+  'keeps $expectedCount sessions in the cleanup after $dayCount idle days',
+  async ({dayCount, expectedCount}) => {
+    const user = await createUser(server);
+    await backdateSession(user.id, dayCount);
+
+    await Promise.all(authJobs.map(job => job.execute(server.context)));
+
+    const {rows} = await server.database.query(
+      'SELECT id FROM sessions WHERE user_id = $1',
+      [user.id],
+    );
+    expect(rows).toHaveLength(expectedCount);
+  },
+);

@@ -1,5 +1,6 @@
-import {expect, it} from 'vitest';
-import {createEmail} from '../factories/users.js';
+import {createHmac} from 'node:crypto';
+import {expect, it, vi} from 'vitest';
+import {createEmail, createUser} from '../factories/users.js';
 import {startTestServer} from '../support/testServer.js';
 
 const server = await startTestServer();
@@ -117,4 +118,38 @@ it('refuses an email that contains a header line', async () => {
   expect(response.body.fieldErrors).toMatchObject([
     {field: 'email', code: 'invalid'},
   ]);
+});
+
+it('signs a returning user in to the same account', async () => {
+  const user = await createUser(server);
+
+  const response = await verifyCode(user.email, await requestCode(user.email));
+
+  expect(response.body.user.id).toBe(user.id);
+});
+
+it('stores a code as a keyed hash', async () => {
+  const email = createEmail();
+
+  const code = await requestCode(email);
+
+  const {rows} = await server.database.query(
+    'SELECT code_hash FROM sign_in_codes WHERE email = $1',
+    [email],
+  );
+  expect(rows[0].code_hash).toEqual(
+    createHmac('sha256', 'test-secret').update(`${email}:${code}`).digest(),
+  );
+});
+
+it('writes the email in the requested language', async () => {
+  const sendMail = vi.spyOn(server.mailer, 'sendMail');
+
+  await server.api
+    .post('/auth/request')
+    .send({email: createEmail(), language: 'zh-Hans'});
+
+  expect(sendMail.mock.lastCall?.[0].subject).toMatch(
+    /^\d{6} 是您的 Loftline 登录验证码$/,
+  );
 });

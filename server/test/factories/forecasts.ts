@@ -23,7 +23,7 @@ export function createLineCoordinates(distanceM: number, lng = 0) {
 }
 
 /** Defaults to a clear sky and still air. */
-export function createEntry(
+export function createForecastEntry(
   time: string | number,
   fields: Partial<ForecastEntry> = {},
 ): ForecastEntry {
@@ -48,7 +48,7 @@ export function createLineForecast(
   const fetchedAt = '2026-03-20T00:00:00.000Z';
   const line = createNorthboundLine(distanceM);
   const entries = listHourStartsMs(Date.parse(fetchedAt), 24).map(
-    (timeMs, hour) => createEntry(timeMs, getHourFields(hour)),
+    (timeMs, hour) => createForecastEntry(timeMs, getHourFields(hour)),
   );
   return {
     line,

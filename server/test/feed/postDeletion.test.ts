@@ -109,15 +109,6 @@ it('accepts a repeated deletion', async () => {
   expect(response.status).toBe(204);
 });
 
-it("refuses a fancier's deletion of another user's post", async () => {
-  const post = await createPost(await createUser(server));
-  const otherUser = await createUser(server);
-
-  const response = await otherUser.api.delete(`/posts/${post.id}`);
-
-  expect(response.status).toBe(403);
-});
-
 it('lets an administrator delete any post', async () => {
   const post = await createPost(await createUser(server));
   const admin = await createUser(server, {role: 'admin'});

@@ -173,22 +173,3 @@ it('keeps the time and likes of a post that is sent again', async () => {
 
   expect(response.body).toMatchObject({createdAt, likeCount: 1});
 });
-
-it("returns 404 for a PUT on another user's post", async () => {
-  const post = await createPost(await createUser(server));
-  const otherUser = await createUser(server);
-
-  const response = await otherUser.api
-    .put(`/posts/${post.id}`)
-    .send({text: 'Replaced'});
-
-  expect(response.status).toBe(404);
-});
-
-it('returns 401 for a post by a visitor', async () => {
-  const response = await server.api
-    .put(`/posts/${randomUUID()}`)
-    .send({text: 'Hello'});
-
-  expect(response.status).toBe(401);
-});

@@ -50,3 +50,11 @@ it('returns 404 for a draft race', async () => {
 
   expect(response.status).toBe(404);
 });
+
+it('refuses to follow the caller', async () => {
+  const user = await createUser(server);
+
+  const response = await user.api.put(`/me/follows/user/${user.id}`);
+
+  expect(response.body.fieldErrors).toMatchObject([{field: 'targetId'}]);
+});

@@ -74,14 +74,6 @@ it("omits another user's lines", async () => {
   expect((await otherUser.api.get('/me/lines')).body.items).toEqual([]);
 });
 
-it("returns 404 for replacing another user's line", async () => {
-  const {id} = (await saveLine(await createUser(server))).body;
-
-  const response = await saveLine(await createUser(server), {id});
-
-  expect(response.status).toBe(404);
-});
-
 it('continues the list at the cursor', async () => {
   const user = await createUser(server);
   await saveLine(user, {

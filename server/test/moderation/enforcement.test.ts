@@ -19,6 +19,16 @@ it("refuses a suspended user's post", async () => {
   expect(response.body.code).toBe('accountSuspended');
 });
 
+it('lets a suspended user delete their post', async () => {
+  const user = await createUser(server);
+  const post = await createPost(user);
+  await runAdmin(server, 'users', 'suspend', user.id);
+
+  const response = await user.api.delete(`/posts/${post.id}`);
+
+  expect(response.status).toBe(204);
+});
+
 it('lets a user post again after reinstatement by email address', async () => {
   const user = await createUser(server);
   await runAdmin(server, 'users', 'suspend', user.id);

@@ -175,11 +175,3 @@ it("lists the user's results and pending entries in one race", async () => {
     pendingEntries: [{pigeonName: 'Comet'}],
   });
 });
-
-it('returns 404 for the pigeons in a draft', async () => {
-  const day = await createRaceDay(server, {status: 'draft'});
-
-  const response = await day.user.api.get(`/me/races/${day.race.id}`);
-
-  expect(response.status).toBe(404);
-});

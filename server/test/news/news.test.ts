@@ -131,20 +131,6 @@ it.each(['pending', 'suspended'])(
   },
 );
 
-it.each(['put', 'delete'] as const)(
-  "refuses to %s another organizer's item",
-  async method => {
-    const item = await createNewsItem(await createOrganizerUser(server));
-    const otherOrganizer = await createOrganizerUser(server);
-
-    const response = await otherOrganizer.api[method](`/news/${item.id}`).send(
-      TEXT,
-    );
-
-    expect(response.status).toBe(403);
-  },
-);
-
 it('deletes an item with its cover and images', async () => {
   const organizer = await createOrganizerUser(server);
   const coverUrl = await createUpload(organizer);

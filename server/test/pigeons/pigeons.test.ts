@@ -40,20 +40,6 @@ it('returns 409 when the user has another pigeon with the ring', async () => {
   expect(response.body).toMatchObject({status: 409, code: 'duplicatePigeon'});
 });
 
-it.each(['put', 'delete'] as const)(
-  "returns 404 for %s on another user's pigeon",
-  async method => {
-    const pigeon = await createPigeon(await createUser(server));
-    const otherUser = await createUser(server);
-
-    const response = await otherUser.api[method](
-      `/me/pigeons/${pigeon.id}`,
-    ).send({ringNumber: '2024-10-0000001'});
-
-    expect(response.status).toBe(404);
-  },
-);
-
 it("refuses another user's upload as the photo", async () => {
   const photoUrl = await createUpload(await createUser(server));
   const user = await createUser(server);

@@ -11,9 +11,8 @@ function postRace(fields: object) {
 }
 
 it('creates a draft with the default rules', async () => {
-  const response = await postRace({});
+  const response = await postRace({}).expect(201);
 
-  expect(response.status).toBe(201);
   expect(response.body).toMatchObject({
     organizerId: organizer.organizerId,
     status: 'draft',

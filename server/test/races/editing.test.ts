@@ -61,6 +61,19 @@ it.each([
   },
 );
 
+it('keeps a published speed after a change of the distance', async () => {
+  const race = await createRaceWithResult();
+  await server.database.query(
+    'UPDATE result_entries SET is_speed_published = true WHERE race_id = $1',
+    [race.id],
+  );
+
+  await putRace(race.id, {officialDistanceM: 550_000}).expect(200);
+
+  const response = await server.api.get(`/races/${race.id}/results`);
+  expect(response.body.items).toMatchObject([{speedMpm: 1000}]);
+});
+
 it('keeps resultsVersion when no speed depends on the change', async () => {
   const race = await createRaceWithResult();
 

@@ -94,3 +94,24 @@ it("emits notifications:changed to a follower's socket", async () => {
 
   await expect(event).resolves.toBeUndefined();
 });
+
+it("sends none of a race's events after race:leave", async () => {
+  const leftRace = await createRace(server, organizer);
+  const joinedRace = await createRace(server, organizer);
+  const socket = await joinRace(joinedRace.id);
+  await socket.emitWithAck('race:join', leftRace.id);
+  await socket.emitWithAck('race:leave', leftRace.id);
+  const firstEvent = waitForEvent(socket, 'race:status');
+
+  for (const {id} of [leftRace, joinedRace]) {
+    await organizer.api.put(`/races/${id}/status`).send({status: 'finished'});
+  }
+
+  expect(await firstEvent).toMatchObject({id: joinedRace.id});
+});
+
+it('refuses race:join for a value that is not a UUID', async () => {
+  const socket = await connectSocket(secondServer.url);
+
+  expect(await socket.emitWithAck('race:join', {id: 42})).toBe(false);
+});

@@ -1,8 +1,8 @@
-import {randomUUID} from 'node:crypto';
 import {expect, it} from 'vitest';
 import {runTransaction} from '../../src/database/transaction.js';
 import {deleteUnusedImages} from '../../src/modules/uploads/cleanup.js';
 import {uploadJobs} from '../../src/modules/uploads/jobs.js';
+import {createNewsItem} from '../factories/news.js';
 import {createPigeon} from '../factories/pigeons.js';
 import {createPost} from '../factories/posts.js';
 import {createUpload} from '../factories/uploads.js';
@@ -15,13 +15,6 @@ import {startTestServer} from '../support/testServer.js';
 
 const server = await startTestServer();
 
-function saveNews(owner: TestOrganizerUser, fields: object) {
-  return owner.api
-    .put(`/news/${randomUUID()}`)
-    .send({title: 'Title', body: 'Body', ...fields})
-    .expect(200);
-}
-
 const REFERENCE_CREATORS: Record<
   string,
   (owner: TestOrganizerUser, url: string) => Promise<unknown>
@@ -29,8 +22,8 @@ const REFERENCE_CREATORS: Record<
   'an avatar': (owner, avatarUrl) => owner.api.patch('/me').send({avatarUrl}),
   'a pigeon': (owner, photoUrl) => createPigeon(owner, {photoUrl}),
   'a post': (owner, url) => createPost(owner, {photoUrls: [url]}),
-  'a news cover': (owner, coverUrl) => saveNews(owner, {coverUrl}),
-  'a news image': (owner, url) => saveNews(owner, {imageUrls: [url]}),
+  'a news cover': (owner, coverUrl) => createNewsItem(owner, {coverUrl}),
+  'a news image': (owner, url) => createNewsItem(owner, {imageUrls: [url]}),
   'a logo': (owner, url) =>
     server.database.query('UPDATE organizers SET logo_url = $1 WHERE id = $2', [
       url,

@@ -1,5 +1,5 @@
-import {randomUUID} from 'node:crypto';
 import {expect, it} from 'vitest';
+import {createNewsItem} from '../factories/news.js';
 import {createRace} from '../factories/races.js';
 import {createResult} from '../factories/results.js';
 import {createUpload} from '../factories/uploads.js';
@@ -128,10 +128,7 @@ it("deletes the images of the organizer's logo and news", async () => {
     'UPDATE organizers SET logo_url = $1 WHERE id = $2',
     [url, owner.organizerId],
   );
-  await owner.api
-    .put(`/news/${randomUUID()}`)
-    .send({title: 'Title', body: 'Body', coverUrl: url, imageUrls: [url]})
-    .expect(200);
+  await createNewsItem(owner, {coverUrl: url, imageUrls: [url]});
 
   await owner.api.delete('/me').expect(204);
 

@@ -4,7 +4,7 @@ import type {LineForecast} from '../../src/modules/weather/lineForecast.js';
 import {computeLineWeather} from '../../src/modules/weather/lineWeather.js';
 import {createLineForecast} from '../factories/forecasts.js';
 
-function estimateAt(forecast: LineForecast, time: string) {
+function estimateArrivalAt(forecast: LineForecast, time: string) {
   return estimateArrival(forecast, Date.parse(`2026-03-20T${time}Z`));
 }
 
@@ -17,7 +17,9 @@ function listBestTimes(forecast: LineForecast) {
 describe('arrival window', () => {
   it('takes 244 to 275 minutes for 300 km in still air', () => {
     // 300,000 m at 1,230 and at 1,090 m/min.
-    expect(estimateAt(createLineForecast(300_000), '08:00').window).toEqual({
+    expect(
+      estimateArrivalAt(createLineForecast(300_000), '08:00').window,
+    ).toEqual({
       earliestAt: '2026-03-20T12:04:00.000Z',
       latestAt: '2026-03-20T12:35:00.000Z',
     });
@@ -30,7 +32,7 @@ describe('arrival window', () => {
     }));
 
     // 300,000 m at 1,530 and at 1,390 m/min.
-    expect(estimateAt(forecast, '08:00').window).toEqual({
+    expect(estimateArrivalAt(forecast, '08:00').window).toEqual({
       earliestAt: '2026-03-20T11:16:00.000Z',
       latestAt: '2026-03-20T11:36:00.000Z',
     });
@@ -42,7 +44,7 @@ describe('arrival window', () => {
     );
 
     // 50 km at 1,230 m/min take 41 minutes, and 50 km at 630 m/min take 79.
-    expect(estimateAt(forecast, '08:30').window?.earliestAt).toBe(
+    expect(estimateArrivalAt(forecast, '08:30').window?.earliestAt).toBe(
       '2026-03-20T10:30:00.000Z',
     );
   });
@@ -53,14 +55,16 @@ describe('arrival window', () => {
       windFromDeg: 90,
     }));
 
-    expect(estimateAt(forecast, '08:00')).toMatchObject({
+    expect(estimateArrivalAt(forecast, '08:00')).toMatchObject({
       status: 'windTooStrong',
       window: null,
     });
   });
 
   it('is absent when the flight outlasts the forecast', () => {
-    expect(estimateAt(createLineForecast(300_000), '22:00')).toMatchObject({
+    expect(
+      estimateArrivalAt(createLineForecast(300_000), '22:00'),
+    ).toMatchObject({
       status: 'beyondForecast',
       window: null,
     });
@@ -79,13 +83,13 @@ describe('hazards', () => {
   ])('are $expected under $symbol', ({symbol, expected}) => {
     const forecast = createLineForecast(100_000, () => ({symbol}));
 
-    expect(estimateAt(forecast, '08:00').hazards).toEqual(expected);
+    expect(estimateArrivalAt(forecast, '08:00').hazards).toEqual(expected);
   });
 
   it('include darkness when the birds arrive after sunset', () => {
-    expect(estimateAt(createLineForecast(300_000), '15:00').hazards).toEqual([
-      'darkness',
-    ]);
+    expect(
+      estimateArrivalAt(createLineForecast(300_000), '15:00').hazards,
+    ).toEqual(['darkness']);
   });
 });
 

@@ -1,10 +1,10 @@
 import {expect, it} from 'vitest';
 import {findHourlyEntry} from '../../src/modules/weather/hourlyForecast.js';
-import {createEntry} from '../factories/forecasts.js';
+import {createForecastEntry} from '../factories/forecasts.js';
 
 const ENTRIES = [
-  createEntry('2026-03-20T06:00Z', {tempC: 6, symbol: 'rain'}),
-  createEntry('2026-03-20T12:00Z', {tempC: 18, symbol: 'cloudy'}),
+  createForecastEntry('2026-03-20T06:00Z', {tempC: 6, symbol: 'rain'}),
+  createForecastEntry('2026-03-20T12:00Z', {tempC: 18, symbol: 'cloudy'}),
 ];
 
 it('returns the entry of the hour that contains the time', () => {

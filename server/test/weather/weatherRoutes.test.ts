@@ -1,7 +1,10 @@
 import {beforeEach, describe, expect, it, vi} from 'vitest';
 import {evictForecasts} from '../../src/modules/weather/forecastQueries.js';
 import type {LineWeather} from '../../src/modules/weather/schemas.js';
-import {createEntry, createLineCoordinates} from '../factories/forecasts.js';
+import {
+  createForecastEntry,
+  createLineCoordinates,
+} from '../factories/forecasts.js';
 import {startTestServer} from '../support/testServer.js';
 
 const server = await startTestServer({rateLimitMultiplier: 1});
@@ -9,8 +12,12 @@ const fetchForecast = vi.spyOn(server.forecastClient, 'fetchForecast');
 const FROM = '2026-03-20T06:00:00.000Z';
 const SOURCE_RESPONSE = {
   entries: [
-    createEntry(FROM, {tempC: 6, windMs: 5, windFromDeg: 270}),
-    createEntry('2026-03-20T12:00Z', {tempC: 18, windMs: 5, windFromDeg: 270}),
+    createForecastEntry(FROM, {tempC: 6, windMs: 5, windFromDeg: 270}),
+    createForecastEntry('2026-03-20T12:00Z', {
+      tempC: 18,
+      windMs: 5,
+      windFromDeg: 270,
+    }),
   ],
   lastModified: 'Fri, 20 Mar 2026 05:20:44 GMT',
   expiresAt: '2199-01-01T00:00:00.000Z',

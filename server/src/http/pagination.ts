@@ -1,6 +1,6 @@
 import {z} from 'zod';
 import {createFieldError} from './problem.js';
-import {createQueryNumberSchema} from './schemas.js';
+import {createQueryNumberSchema, timestampSchema} from './schemas.js';
 
 export interface Page<Item> {
   items: Item[];
@@ -8,6 +8,9 @@ export interface Page<Item> {
 }
 
 type SortKey = (string | number)[];
+
+/** The sort key of a list that is ordered by a time, then by id. */
+export const timeSortKeySchema = z.tuple([timestampSchema, z.uuid()]);
 
 export const pageQuerySchema = z.object({
   limit: createQueryNumberSchema(z.int().min(1).max(200)).default(50),

@@ -4,8 +4,10 @@ export const idParamsSchema = z.object({id: z.uuid().toLowerCase()});
 export const latitudeSchema = z.number().min(-90).max(90);
 export const longitudeSchema = z.number().min(-180).max(180);
 
+/** Outputs UTC with milliseconds, because PostgreSQL refuses offsets past 15:59 and rounds finer fractions. */
 export const timestampSchema = z.iso
-  .datetime({offset: true})
+  .datetime({offset: true, abort: true})
+  .overwrite(text => new Date(text).toISOString())
   .refine(
     text => text >= '1900' && text < '2200',
     'year must be between 1900 and 2199',

@@ -42,6 +42,15 @@ it('stores every optional field', async () => {
   expect(response.body).toMatchObject(fields);
 });
 
+it.each([
+  ['2026-11-14T06:00:00+23:00', '2026-11-13T07:00:00.000Z'],
+  ['2026-11-14T06:00:00.9996Z', '2026-11-14T06:00:00.999Z'],
+])('stores the release time %s as %s', async (releaseAt, expected) => {
+  const response = await postRace({releaseAt});
+
+  expect(response.body.releaseAt).toBe(expected);
+});
+
 it('uses the haversine distance without an official distance', async () => {
   const response = await postRace({
     releaseLat: 38.8,

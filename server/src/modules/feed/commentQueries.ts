@@ -3,12 +3,13 @@ import {getOnlyRow} from '../../database/rows.js';
 import {
   createPage,
   decodeCursor,
+  timeSortKeySchema,
   type Page,
   type PageQuery,
 } from '../../http/pagination.js';
 import {createNotFoundError, ProblemError} from '../../http/problem.js';
 import {USER_SUMMARY_OBJECT} from '../users/queries.js';
-import {feedCursorSchema, type Comment} from './schemas.js';
+import type {Comment} from './schemas.js';
 
 type CommentOwnership = Pick<Comment, 'postId' | 'authorUserId'>;
 
@@ -24,7 +25,7 @@ export async function listComments(
   {cursor, limit}: PageQuery,
 ): Promise<Page<Comment>> {
   const [beforeCreatedAt, beforeId] =
-    decodeCursor(cursor, feedCursorSchema) ?? [];
+    decodeCursor(cursor, timeSortKeySchema) ?? [];
   const {rows} = await database.query<Comment>(
     `SELECT ${COMMENT_COLUMNS} FROM comments
      WHERE post_id = $2 AND NOT deleted

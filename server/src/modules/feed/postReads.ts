@@ -1,5 +1,10 @@
 import type {Database} from '../../database/pool.js';
-import {createPage, decodeCursor, type Page} from '../../http/pagination.js';
+import {
+  createPage,
+  decodeCursor,
+  timeSortKeySchema,
+  type Page,
+} from '../../http/pagination.js';
 import {createNotFoundError} from '../../http/problem.js';
 import {USER_SUMMARY_OBJECT} from '../users/queries.js';
 import {
@@ -7,7 +12,7 @@ import {
   FOLLOWED_POST_IDS,
   PUBLISHER_POST_IDS,
 } from './postIdQueries.js';
-import {feedCursorSchema, type Post, type PostQuery} from './schemas.js';
+import type {Post, PostQuery} from './schemas.js';
 
 /** Sorts after every post. */
 const FIRST_PAGE_KEY = ['infinity', 'ffffffff-ffff-ffff-ffff-ffffffffffff'];
@@ -45,7 +50,7 @@ export async function listPosts(
   query: PostQuery,
 ): Promise<Page<Post>> {
   const sortKey =
-    decodeCursor(query.cursor, feedCursorSchema) ?? FIRST_PAGE_KEY;
+    decodeCursor(query.cursor, timeSortKeySchema) ?? FIRST_PAGE_KEY;
   const idQuery = createIdQuery(query);
   const {rows} = await database.query<Post>(
     `SELECT ${POST_COLUMNS} FROM posts

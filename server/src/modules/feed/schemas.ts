@@ -97,9 +97,6 @@ export const commentCountSchema = z.object({
   commentCount: z.int().describe("The post's count after the change."),
 });
 
-/** The sort key of posts and comments: createdAt, then id. */
-export const feedCursorSchema = z.tuple([timestampSchema, z.uuid()]);
-
 export type Post = z.infer<typeof postSchema>;
 export type PostInput = z.infer<typeof postInputSchema>;
 export type PostQuery = z.infer<typeof postQuerySchema>;

@@ -1,12 +1,11 @@
-import {z} from 'zod';
 import type {Database} from '../../database/pool.js';
 import {
   createPage,
   decodeCursor,
+  timeSortKeySchema,
   type Page,
   type PageQuery,
 } from '../../http/pagination.js';
-import {timestampSchema} from '../../http/schemas.js';
 import type {SavedLine} from './schemas.js';
 
 const LINE_COLUMNS = `
@@ -21,7 +20,7 @@ export async function listLines(
   {cursor, limit}: PageQuery,
 ): Promise<Page<SavedLine>> {
   const [cursorCreatedAt, cursorId] =
-    decodeCursor(cursor, z.tuple([timestampSchema, z.uuid()])) ?? [];
+    decodeCursor(cursor, timeSortKeySchema) ?? [];
   const {rows} = await database.query<SavedLine>(
     `SELECT ${LINE_COLUMNS} FROM saved_lines
      WHERE user_id = $1 AND ($2::timestamptz IS NULL OR (created_at, id) < ($2, $3::uuid))

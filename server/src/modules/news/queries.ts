@@ -1,8 +1,12 @@
-import {z} from 'zod';
 import type {Database} from '../../database/pool.js';
-import {createPage, decodeCursor, type Page} from '../../http/pagination.js';
+import {
+  createPage,
+  decodeCursor,
+  timeSortKeySchema,
+  type Page,
+} from '../../http/pagination.js';
 import {createNotFoundError} from '../../http/problem.js';
-import {timestampSchema, type Language} from '../../http/schemas.js';
+import type {Language} from '../../http/schemas.js';
 import type {NewsItem, NewsListQuery, NewsSummary} from './schemas.js';
 
 const SUMMARY_COLUMNS = `
@@ -23,7 +27,7 @@ export async function listNews(
   {language, kind, organizerId, cursor, limit}: NewsListQuery,
 ): Promise<Page<NewsSummary>> {
   const [cursorPublishedAt, cursorId] =
-    decodeCursor(cursor, z.tuple([timestampSchema, z.uuid()])) ?? [];
+    decodeCursor(cursor, timeSortKeySchema) ?? [];
   const {rows} = await database.query<NewsSummary>(
     `SELECT ${SUMMARY_COLUMNS}
      ${FROM_VISIBLE_NEWS}

@@ -1,13 +1,12 @@
-import {z} from 'zod';
 import type {Database} from '../../database/pool.js';
 import {getOnlyRow} from '../../database/rows.js';
 import {
   createPage,
   decodeCursor,
+  timeSortKeySchema,
   type Page,
   type PageQuery,
 } from '../../http/pagination.js';
-import {timestampSchema} from '../../http/schemas.js';
 import {NAMED_PIGEON_COUNT, type Notification} from './schemas.js';
 
 /** Lists newest first. Pigeons and ranks are read from the current rows, so a corrected result shows here too. */
@@ -17,7 +16,7 @@ export async function listNotifications(
   {cursor, limit}: PageQuery,
 ): Promise<Page<Notification>> {
   const [cursorCreatedAt, cursorId] =
-    decodeCursor(cursor, z.tuple([timestampSchema, z.uuid()])) ?? [];
+    decodeCursor(cursor, timeSortKeySchema) ?? [];
   const {rows} = await database.query<Notification>(
     `SELECT notifications.id, notifications.kind, races.id AS "raceId", races.name AS "raceName",
        notifications.release_at AS "releaseAt",

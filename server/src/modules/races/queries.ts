@@ -1,8 +1,11 @@
-import {z} from 'zod';
 import type {Database} from '../../database/pool.js';
-import {createPage, decodeCursor, type Page} from '../../http/pagination.js';
+import {
+  createPage,
+  decodeCursor,
+  timeSortKeySchema,
+  type Page,
+} from '../../http/pagination.js';
 import {createNotFoundError, ProblemError} from '../../http/problem.js';
-import {timestampSchema} from '../../http/schemas.js';
 import type {Race, RaceListQuery} from './schemas.js';
 
 /** Selects a Race from `races JOIN organizers ON organizers.id = races.organizer_id`. */
@@ -35,7 +38,7 @@ export async function listRaces(
   {status, organizerId, cursor, limit}: RaceListQuery,
 ): Promise<Page<Race>> {
   const [cursorReleaseAt, cursorId] =
-    decodeCursor(cursor, z.tuple([timestampSchema, z.uuid()])) ?? [];
+    decodeCursor(cursor, timeSortKeySchema) ?? [];
   const [comparison, direction] =
     status === 'upcoming' ? ['>', 'ASC'] : ['<', 'DESC'];
   const {rows} = await database.query<Race>(

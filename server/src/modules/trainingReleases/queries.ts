@@ -1,12 +1,11 @@
-import {z} from 'zod';
 import type {Database} from '../../database/pool.js';
 import {
   createPage,
   decodeCursor,
+  timeSortKeySchema,
   type Page,
   type PageQuery,
 } from '../../http/pagination.js';
-import {timestampSchema} from '../../http/schemas.js';
 import {computeDistanceM, type GeoPoint} from '../geometry/greatCircle.js';
 import type {TrainingRelease, TrainingReleaseInput} from './schemas.js';
 
@@ -24,7 +23,7 @@ export async function listTrainingReleases(
   {cursor, limit}: PageQuery,
 ): Promise<Page<TrainingRelease>> {
   const [cursorReleasedAt, cursorId] =
-    decodeCursor(cursor, z.tuple([timestampSchema, z.uuid()])) ?? [];
+    decodeCursor(cursor, timeSortKeySchema) ?? [];
   const {rows} = await database.query<TrainingRelease>(
     `SELECT ${RELEASE_COLUMNS} FROM training_releases
      WHERE user_id = $1 AND ($2::timestamptz IS NULL OR (released_at, id) < ($2, $3::uuid))
@@ -78,9 +77,9 @@ export async function upsertTrainingRelease(
       input.releaseLng,
       loft.lat,
       loft.lng,
-      new Date(input.releasedAt),
+      input.releasedAt,
       input.birdCount,
-      input.firstArrivalAt && new Date(input.firstArrivalAt),
+      input.firstArrivalAt,
       distanceM,
       input.note,
     ],

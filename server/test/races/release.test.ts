@@ -1,7 +1,6 @@
 import {expect, it} from 'vitest';
-import {runTransaction} from '../../src/database/transaction.js';
 import {raceJobs, startDueRaces} from '../../src/modules/races/jobs.js';
-import {lockOwnRace} from '../../src/modules/races/queries.js';
+import {runRaceTransaction} from '../../src/modules/races/raceTransaction.js';
 import {startJobs} from '../../src/scheduler.js';
 import {
   createRace,
@@ -51,10 +50,11 @@ it('starts a due race while another is locked', async () => {
   const lockedRace = await createDueRace();
   const race = await createDueRace();
 
-  await runTransaction(server.database, async transaction => {
-    await lockOwnRace(transaction, lockedRace.id, organizer.organizerId);
-    await startDueRaces(server.context);
-  });
+  await runRaceTransaction(
+    server.database,
+    {raceId: lockedRace.id, organizerId: organizer.organizerId},
+    () => startDueRaces(server.context),
+  );
 
   expect(await fetchStatus(race.id)).toBe('live');
 });

@@ -2,6 +2,7 @@ import {runTransaction} from '../../database/transaction.js';
 import {defineRoute} from '../../http/route.js';
 import {idParamsSchema} from '../../http/schemas.js';
 import {getVisibleRace} from '../races/queries.js';
+import {limitRaceConnections} from '../races/raceTransaction.js';
 import {claimRaceResults, claimResult, releaseClaim} from './queries.js';
 
 const claimResultRoute = defineRoute({
@@ -32,8 +33,10 @@ const claimRaceResultsRoute = defineRoute({
   problems: {404: 'The race does not exist or is a draft.'},
   async handler({caller, params}, {database}) {
     const race = await getVisibleRace(database, params.id);
-    await runTransaction(database, transaction =>
-      claimRaceResults(transaction, caller.id, race.id),
+    await limitRaceConnections(race.id, () =>
+      runTransaction(database, transaction =>
+        claimRaceResults(transaction, caller.id, race.id),
+      ),
     );
   },
 });

@@ -98,21 +98,3 @@ export async function getOwnRace(
   }
   return race;
 }
-
-/** Locks the race until `transaction` ends, which serializes every write to it, its entries and its results. */
-export async function lockOwnRace(
-  transaction: Database,
-  raceId: string,
-  organizerId: string,
-): Promise<Race> {
-  const {rows} = await transaction.query<Race>({
-    name: 'lockOwnRace',
-    text: `SELECT ${RACE_COLUMNS}
-     FROM races JOIN organizers ON organizers.id = races.organizer_id
-     WHERE races.id = $1 AND races.organizer_id = $2
-     FOR NO KEY UPDATE OF races`,
-    values: [raceId, organizerId],
-  });
-  // Without a row, getOwnRace throws the 403 or 404 problem that applies.
-  return rows[0] ?? getOwnRace(transaction, raceId, organizerId);
-}

@@ -1,7 +1,6 @@
 import {isAfter} from 'date-fns';
 import type {AppContext} from '../../context.js';
 import type {Database} from '../../database/pool.js';
-import {runTransaction} from '../../database/transaction.js';
 import {getRaceRoom} from '../../realtime/rooms.js';
 import type {Realtime} from '../../realtime/types.js';
 import {
@@ -10,7 +9,7 @@ import {
   publishNotifications,
   type RaceNotificationKind,
 } from '../notifications/createNotifications.js';
-import {lockOwnRace} from './queries.js';
+import {runRaceTransaction} from './raceTransaction.js';
 import type {Race, RaceStatus} from './schemas.js';
 
 const NOTIFICATION_KINDS_BY_STATUS: Partial<
@@ -69,10 +68,10 @@ export async function changeOwnRace(
   organizerId: string,
   applyChange: (transaction: Database, race: Race) => Promise<Race>,
 ): Promise<Race> {
-  const {race, hasChangedResults, recipientIds} = await runTransaction(
+  const {race, hasChangedResults, recipientIds} = await runRaceTransaction(
     database,
-    async transaction => {
-      const previousRace = await lockOwnRace(transaction, raceId, organizerId);
+    {raceId, organizerId},
+    async (transaction, previousRace) => {
       const changedRace = await applyChange(transaction, previousRace);
       return {
         race: changedRace,

@@ -1,14 +1,14 @@
 import {z} from 'zod';
-import {runTransaction} from '../../database/transaction.js';
 import {createPageSchema} from '../../http/pagination.js';
 import {defineRoute} from '../../http/route.js';
 import {idParamsSchema} from '../../http/schemas.js';
 import {deleteDraft, postponeRace, transitionRace} from './lifecycle.js';
-import {getVisibleRace, listRaces, lockOwnRace} from './queries.js';
+import {getVisibleRace, listRaces} from './queries.js';
 import {changeOwnRace} from './raceChanges.js';
 import {computeRaceDefaults} from './raceDefaults.js';
 import {editRace} from './raceEdit.js';
 import {resolveRaceFields} from './raceFields.js';
+import {runRaceTransaction} from './raceTransaction.js';
 import {
   postponementSchema,
   raceDefaultsQuerySchema,
@@ -131,14 +131,11 @@ const deleteRaceRoute = defineRoute({
   params: idParamsSchema,
   problems: {404: NOT_FOUND_DESCRIPTION, 409: 'The race is published.'},
   handler: ({caller, params}, {database}) =>
-    runTransaction(database, async transaction => {
-      const race = await lockOwnRace(
-        transaction,
-        params.id,
-        caller.organizerId,
-      );
-      await deleteDraft(transaction, race);
-    }),
+    runRaceTransaction(
+      database,
+      {raceId: params.id, organizerId: caller.organizerId},
+      deleteDraft,
+    ),
 });
 
 const getRaceDefaultsRoute = defineRoute({

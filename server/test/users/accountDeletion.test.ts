@@ -178,3 +178,11 @@ it("names the operator's contact on the deletion web page", async () => {
 
   expect(response.text).toContain('<a href="mailto:operator@example.com">');
 });
+
+it("allows the deletion web page's own style", async () => {
+  const {headers} = await server.api.get('/account-deletion');
+
+  expect(headers['content-security-policy']).toContain(
+    "style-src 'unsafe-inline'",
+  );
+});

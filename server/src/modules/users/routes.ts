@@ -79,7 +79,14 @@ const getDeletionPageRoute = defineRoute({
   access: 'public',
   contentType: 'text/html',
   response: z.string(),
-  handler: (_input, {operatorContact}) => renderDeletionPage(operatorContact),
+  handler({response}, {operatorContact}) {
+    // The API's policy would block the page's style element.
+    response.setHeader(
+      'Content-Security-Policy',
+      "default-src 'none'; style-src 'unsafe-inline'; frame-ancestors 'none'",
+    );
+    return renderDeletionPage(operatorContact);
+  },
 });
 
 export const userRoutes = [

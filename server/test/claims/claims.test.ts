@@ -1,7 +1,8 @@
-import {expect, it} from 'vitest';
+import {expect, it, vi} from 'vitest';
 import {createPigeon} from '../factories/pigeons.js';
 import {createRaceDay, createRingNumber} from '../factories/raceDay.js';
-import {createOrganizerUser, createUser} from '../factories/users.js';
+import {createUser} from '../factories/users.js';
+import {lockTable} from '../support/tableLock.js';
 import {startTestServer} from '../support/testServer.js';
 
 const server = await startTestServer();
@@ -128,4 +129,24 @@ it('releases the claim of a result whose ring is corrected', async () => {
   await day.correctResult(day.result, {ringNumber: createRingNumber()});
 
   expect(await getClaimantId(day.result)).toBeNull();
+});
+
+it('serves other requests while more claims wait for an import than the pool has connections', async () => {
+  const day = await createUnclaimedResult();
+  const lock = await lockTable(server.database, 'pigeon_matches');
+  const upload = day.importResults([createRingNumber()]);
+  await lock.waitForBlockedStatement();
+  const consumeRateLimit = vi.spyOn(server.context, 'consumeRateLimit');
+  const claims = Promise.all(
+    Array.from({length: 20}, () =>
+      day.user.api.put(`/me/races/${day.race.id}/claims`).expect(204),
+    ),
+  );
+  await expect.poll(() => consumeRateLimit).toHaveResolvedTimes(20);
+
+  const response = await server.api.get('/races');
+
+  await lock.releaseLock();
+  await Promise.all([upload, claims]);
+  expect(response.status).toBe(200);
 });

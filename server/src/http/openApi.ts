@@ -57,7 +57,7 @@ function listProblems(route: Route): NonNullable<Route['problems']> {
     problems[403] =
       'The caller is not the approved organizer of this resource.';
   }
-  if (route.params ?? route.query ?? route.body) {
+  if (route.params ?? route.query ?? route.body ?? route.acceptsFile) {
     problems[422] = 'A field is invalid.';
   }
   return {...problems, ...route.problems};

@@ -1,7 +1,7 @@
 import type {RequestHandler} from 'express';
 import helmet from 'helmet';
 
-/** The server sends no HTML, so the headers that apply only to documents would waste bytes in every response. */
+/** The only HTML page is static, so the headers that protect interactive pages would waste bytes in every response. */
 export const setSecurityHeaders: RequestHandler = helmet({
   contentSecurityPolicy: {
     useDefaults: false,

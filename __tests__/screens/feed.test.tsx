@@ -1,8 +1,9 @@
 import {screen, waitFor} from '@testing-library/react-native';
 import {createUser} from '../../dev/api/accountApi';
 import {createComment, createPost, OTHER_FANCIER} from '../../dev/api/feedApi';
+import {createProblemResponse, handleOperation} from '../../dev/api/handler';
 import type {Post} from '../../src/services/api/generated';
-import {api, requestLog, storeSession} from '../support/environment';
+import {api, apiServer, requestLog, storeSession} from '../support/environment';
 import {
   fillField,
   pressControl,
@@ -50,6 +51,20 @@ it("lets an administrator delete another user's post", async () => {
   await waitFor(() => expect(api.feed.records.posts).toEqual([]));
 });
 
+it('treats the malformed id of a truncated link as a missing post', async () => {
+  apiServer.use(
+    handleOperation('get', '/posts/{id}', () =>
+      createProblemResponse(422, 'invalid', 'id'),
+    ),
+  );
+
+  await renderApp('posts/00000000-00');
+
+  expect(
+    await screen.findByText('This post is not available'),
+  ).toBeOnTheScreen();
+});
+
 describe('signed in', () => {
   beforeEach(() => storeSession());
 
@@ -73,6 +88,18 @@ describe('signed in', () => {
     await pressControl(POST_MENU);
     await setDeviceState({isOnline: false});
 
+    await pressControl('Delete post');
+    await pressControl('Delete');
+
+    expect(await screen.findByText('No posts yet')).toBeOnTheScreen();
+  });
+
+  it('returns to the list after a post is deleted on its own screen', async () => {
+    storePost({author: createUser()});
+    await renderApp('circle');
+    await pressControl('0 comments');
+
+    await pressControl(POST_MENU);
     await pressControl('Delete post');
     await pressControl('Delete');
 

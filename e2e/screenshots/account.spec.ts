@@ -28,6 +28,13 @@ test('sign-in', async ({page}) => {
   await saveScreenshot(page, 'sign-in-name');
 });
 
+test('links without a screen to show', async ({page}) => {
+  await openApp(page, 'unknown');
+  await saveScreenshot(page, 'not-found');
+  await openApp(page, 'pigeons');
+  await saveScreenshot(page, 'sign-in-required');
+});
+
 test('me', async ({page}) => {
   await openApp(page, 'me', await createSession(TEST_EMAILS.fancier));
   await saveScreenshot(page, 'me');

@@ -1,3 +1,4 @@
+import {useNavigation, useRoute} from '@react-navigation/native';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useDispatchAction} from '../../hooks/actionQueue/useDispatchAction';
@@ -9,6 +10,8 @@ import {ContentMenu} from './ContentMenu';
 
 export function PostMenu({post}: {post: Post}): ReactNode {
   const {t} = useTranslation();
+  const navigation = useNavigation();
+  const route = useRoute();
   const dispatchAction = useDispatchAction();
   const canDelete = useCanDelete(post.authorUserId);
 
@@ -19,11 +22,15 @@ export function PostMenu({post}: {post: Post}): ReactNode {
       confirmLabel: t('common.delete'),
       isDestructive: true,
     });
-    if (isConfirmed) {
-      dispatchAction({
-        type: 'deletePost',
-        payload: {postId: post.id, text: post.text},
-      });
+    if (!isConfirmed) {
+      return;
+    }
+    dispatchAction({
+      type: 'deletePost',
+      payload: {postId: post.id, text: post.text},
+    });
+    if (route.name === 'PostDetail') {
+      navigation.goBack();
     }
   }
 

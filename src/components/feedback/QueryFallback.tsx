@@ -3,7 +3,7 @@ import Danger from 'iconsax-react-nativejs/dist/esm/Danger';
 import Refresh from 'iconsax-react-nativejs/dist/esm/Refresh';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {getProblem} from '../../services/api/problem';
+import {getPermanentProblem, isNotFoundError} from '../../services/api/problem';
 import {describeError} from '../../services/errorMessages';
 import {OfflineGlyph, SearchGlyph} from '../icons/glyphs';
 import {CompactState, EmptyState} from './EmptyState';
@@ -41,7 +41,7 @@ export function QueryFallback({
   if (!query.error || query.fetchStatus === 'fetching') {
     return skeleton;
   }
-  if (getProblem(query.error)?.status === 404) {
+  if (isNotFoundError(query.error)) {
     return (
       <State
         icon={SearchGlyph}
@@ -50,17 +50,18 @@ export function QueryFallback({
       />
     );
   }
+  const retryAction = {
+    label: t('common.tryAgain'),
+    icon: Refresh,
+    onPress: () => void query.refetch(),
+  };
   return (
     <State
       icon={Danger}
       tone="danger"
       title={t('states.loadFailedTitle')}
       message={describeError(query.error)}
-      action={{
-        label: t('common.tryAgain'),
-        icon: Refresh,
-        onPress: () => void query.refetch(),
-      }}
+      action={getPermanentProblem(query.error) ? undefined : retryAction}
     />
   );
 }

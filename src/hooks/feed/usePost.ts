@@ -1,7 +1,7 @@
 import {useQuery, type UseQueryResult} from '@tanstack/react-query';
 import type {Post} from '../../services/api/generated';
 import {getPostOptions} from '../../services/api/generated/@tanstack/react-query.gen';
-import {getProblem} from '../../services/api/problem';
+import {isNotFoundError} from '../../services/api/problem';
 import {findCachedPost} from '../../services/feedCache';
 import {usePendingActions} from '../actionQueue/useQueuedActions';
 import {useBlockedUsers} from '../moderation/useBlockedUsers';
@@ -24,7 +24,7 @@ export function usePost(postId: string): PostState {
   });
   const changes = usePendingActions(...POST_CHANGE_TYPES);
   const {blockedUserIds} = useBlockedUsers();
-  const isAbsent = getProblem(query.error)?.status === 404;
+  const isAbsent = isNotFoundError(query.error);
   if (!query.data) {
     return {post: undefined, isHidden: isAbsent, query};
   }

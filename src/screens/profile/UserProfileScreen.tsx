@@ -10,7 +10,7 @@ import {StackHeader} from '../../components/layout/StackHeader';
 import {useUserId} from '../../hooks/account/useUserId';
 import {useUserProfile} from '../../hooks/feed/useUserProfile';
 import {useBlockedUsers} from '../../hooks/moderation/useBlockedUsers';
-import {getProblem} from '../../services/api/problem';
+import {isNotFoundError} from '../../services/api/problem';
 import type {ScreenProps} from '../screenProps';
 import {ProfilePosts} from './components/ProfilePosts';
 
@@ -23,8 +23,7 @@ export function UserProfileScreen({
   const isOwnProfile = useUserId() === userId;
   const isBlocked = useBlockedUsers().blockedUserIds.has(userId);
   // The cache can still hold the profile of a deleted account.
-  const profile =
-    getProblem(query.error)?.status === 404 ? undefined : query.data;
+  const profile = isNotFoundError(query.error) ? undefined : query.data;
   const menu = profile && !isOwnProfile && (
     <View className="h-11 w-11 items-center justify-center rounded-full border border-borderControl">
       <ContentMenu

@@ -31,3 +31,9 @@ export function getPermanentProblem(error: unknown): Problem | undefined {
     ? problem
     : undefined;
 }
+
+/** True for a 404, and for the malformed id of a truncated link, which names no record either. */
+export function isNotFoundError(error: unknown): boolean {
+  const problem = getProblem(error);
+  return problem?.status === 404 || problem?.fieldErrors?.[0]?.field === 'id';
+}

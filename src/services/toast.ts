@@ -4,7 +4,7 @@ import {describeError} from './errorMessages';
 
 export interface ToastOptions {
   message: string;
-  tone?: 'success' | 'error';
+  tone?: 'success' | 'error' | 'notification';
   action?: {label: string; onPress: () => void};
 }
 

@@ -1,4 +1,5 @@
 import Danger from 'iconsax-react-nativejs/dist/esm/Danger';
+import Notification from 'iconsax-react-nativejs/dist/esm/Notification';
 import TickCircle from 'iconsax-react-nativejs/dist/esm/TickCircle';
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
@@ -21,23 +22,23 @@ import {Icon} from '../icons/Icon';
 
 const BOTTOM_GAP = 12;
 const SLIDE_DURATION_MS = 220;
+const ICONS_BY_TONE = {
+  success: {icon: TickCircle, color: 'primary'},
+  error: {icon: Danger, color: 'textDanger'},
+  notification: {icon: Notification, color: 'textAccent'},
+} as const;
 
 function ToastMessage({
   message,
   tone = 'success',
   action,
 }: ToastOptions): ReactNode {
-  const isError = tone === 'error';
   return (
     <ThemeScope colorScheme="dark" className="w-full px-4">
       <View
         style={SHADOWS.tabBar}
         className="min-h-[52px] flex-row items-center gap-3 rounded-large border border-overlayBorder bg-overlay px-4">
-        <Icon
-          icon={isError ? Danger : TickCircle}
-          variant="Bold"
-          color={isError ? 'textDanger' : 'primary'}
-        />
+        <Icon {...ICONS_BY_TONE[tone]} variant="Bold" />
         <AppText variant="bodyMedium" className="flex-1 py-3">
           {message}
         </AppText>

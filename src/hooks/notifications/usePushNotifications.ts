@@ -24,6 +24,7 @@ export function usePushNotifications(): void {
       const [firstLine = ''] = body.split('\n');
       showToast({
         message: `${title}\n${firstLine}`,
+        tone: 'notification',
         action: {label: t('inbox.open'), onPress: () => linkTo(`/${linkPath}`)},
       });
     } else {

@@ -3,7 +3,7 @@ import {View} from 'react-native';
 import {ChevronRightGlyph} from '../icons/glyphs';
 import {Icon, type IconComponent} from '../icons/Icon';
 import {IconCircle} from '../icons/IconCircle';
-import {AppText} from './AppText';
+import {AppText, COMPACT_FONT_SCALE} from './AppText';
 import {Card} from './Card';
 import {Divider} from './Divider';
 import type {Tone} from './tones';
@@ -40,6 +40,7 @@ export function ListRow({
             <AppText
               variant="bodyMedium"
               color="textSecondary"
+              maxFontSizeMultiplier={COMPACT_FONT_SCALE}
               className="shrink">
               {value}
             </AppText>

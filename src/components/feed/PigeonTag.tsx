@@ -6,6 +6,7 @@ import {AppText} from '../base/AppText';
 import {Touchable} from '../base/Touchable';
 import {ChevronRightGlyph, PigeonGlyph} from '../icons/glyphs';
 import {Icon} from '../icons/Icon';
+import {RingText} from '../pigeons/RingText';
 
 /** Links to the race record of a post's pigeon. */
 export function PigeonTag({pigeon}: {pigeon: TaggedPigeon}): ReactNode {
@@ -26,9 +27,12 @@ export function PigeonTag({pigeon}: {pigeon: TaggedPigeon}): ReactNode {
           {name ?? ringNumber}
         </AppText>
         {name !== null && (
-          <AppText variant="label" color="textSecondary">
+          <RingText
+            variant="label"
+            color="textSecondary"
+            className="max-w-full">
             {ringNumber}
-          </AppText>
+          </RingText>
         )}
       </View>
       <Icon icon={ChevronRightGlyph} size={16} color="textSecondary" />

@@ -13,6 +13,8 @@ import {PostHeader} from './PostHeader';
 import {QueuedPostStatus} from './QueuedPostStatus';
 
 const PREVIEW_LINE_COUNT = 6;
+/** Extends one line of text to a 44-point target. */
+const TEXT_HIT_SLOP = {top: 4, bottom: 10};
 
 function PostAttachments({post}: {post: FeedPost}): ReactNode {
   const navigation = useNavigation();
@@ -81,6 +83,7 @@ export function PostCard({post}: {post: FeedPost}): ReactNode {
           role="link"
           disabled={post.queuedAction !== undefined}
           onPress={openDetail}
+          hitSlop={TEXT_HIT_SLOP}
           className="pt-2">
           <AppText numberOfLines={PREVIEW_LINE_COUNT}>{post.text}</AppText>
         </Touchable>

@@ -43,7 +43,7 @@ export function QueuedActionRow({action}: {action: QueuedAction}): ReactNode {
         <IconCircle icon={icon} tone={action.failure ? 'danger' : 'warning'} />
         <View className="flex-1">
           <AppText variant="bodyStrong">{title}</AppText>
-          <AppText variant="label" color="textSecondary" numberOfLines={1}>
+          <AppText variant="label" color="textSecondary" numberOfLines={2}>
             {subject}
           </AppText>
         </View>

@@ -12,14 +12,24 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 import {useHardwareBack} from '../../hooks/device/useHardwareBack';
 import {useKeyboardHeight} from '../../hooks/device/useKeyboardHeight';
+import {RadialGradients, type Gradient} from '../artwork/RadialGradients';
 import {AppText} from '../base/AppText';
-import {ScreenBackground} from '../layout/ScreenBackground';
 
 const TOP_GAP = 24;
 const BOTTOM_GAP = 16;
 const ANIMATION = {duration: 220};
 const BACKGROUND_CLASS_NAME =
   'pointer-events-none overflow-hidden rounded-t-extraLarge bg-surfaceSheet';
+const DANGER_GRADIENTS: Gradient[] = [
+  {
+    color: 'danger',
+    cx: '50%',
+    cy: 20,
+    rx: 230,
+    ry: 150,
+    opacity: {light: 0.16, dark: 0.3},
+  },
+];
 
 interface ModalSheetProps {
   isOpen: boolean;
@@ -53,7 +63,7 @@ function SheetBackground({style}: BottomSheetBackgroundProps): ReactNode {
 function DangerSheetBackground({style}: BottomSheetBackgroundProps): ReactNode {
   return (
     <View style={style} className={BACKGROUND_CLASS_NAME}>
-      <ScreenBackground tone="danger" />
+      <RadialGradients gradients={DANGER_GRADIENTS} />
     </View>
   );
 }

@@ -67,10 +67,18 @@ function CommentAuthor({comment, postAuthorId}: CommentProps): ReactNode {
       onPress={() => navigation.navigate('UserProfile', {userId: author.id})}
       className="min-h-11 flex-1 flex-row items-center gap-2.5">
       <Avatar name={author.displayName} photo={author.avatarUrl} size={38} />
-      <View className="shrink">
-        <AppText variant="bodyStrong" numberOfLines={1}>
-          {author.displayName}
-        </AppText>
+      <View className="flex-1">
+        <View className="flex-row flex-wrap items-center gap-x-2">
+          <AppText
+            variant="bodyStrong"
+            numberOfLines={1}
+            className="max-w-full">
+            {author.displayName}
+          </AppText>
+          {author.id === postAuthorId && (
+            <Badge label={t('comments.author')} tone="positive" />
+          )}
+        </View>
         {comment.isQueued ? (
           <QueuedLabel />
         ) : (
@@ -79,9 +87,6 @@ function CommentAuthor({comment, postAuthorId}: CommentProps): ReactNode {
           </AppText>
         )}
       </View>
-      {author.id === postAuthorId && (
-        <Badge label={t('comments.author')} tone="positive" />
-      )}
     </Touchable>
   );
 }

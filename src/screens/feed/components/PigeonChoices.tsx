@@ -11,6 +11,7 @@ import {SearchField} from '../../../components/forms/SearchField';
 import {CheckGlyph, PigeonGlyph} from '../../../components/icons/glyphs';
 import {IconCircle} from '../../../components/icons/IconCircle';
 import {PigeonPhoto} from '../../../components/pigeons/PigeonPhoto';
+import {RingText} from '../../../components/pigeons/RingText';
 import {useMyPigeons, type MyPigeon} from '../../../hooks/pigeons/useMyPigeons';
 import {filterPigeons} from '../../../utils/pigeonSearch';
 
@@ -40,9 +41,9 @@ function PigeonChoice({
           {pigeon.name ?? pigeon.ringNumber}
         </AppText>
         {pigeon.name !== null && (
-          <AppText variant="label" color="textSecondary">
+          <RingText variant="label" color="textSecondary">
             {pigeon.ringNumber}
-          </AppText>
+          </RingText>
         )}
       </View>
       {isSelected && <IconCircle icon={CheckGlyph} tone="primary" size={28} />}

@@ -4,7 +4,11 @@ import LocationAdd from 'iconsax-react-nativejs/dist/esm/LocationAdd';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {AppText} from '../../../components/base/AppText';
+import {
+  RadialGradients,
+  type Gradient,
+} from '../../../components/artwork/RadialGradients';
+import {AppText, COMPACT_FONT_SCALE} from '../../../components/base/AppText';
 import {Card} from '../../../components/base/Card';
 import {Divider} from '../../../components/base/Divider';
 import {Touchable} from '../../../components/base/Touchable';
@@ -15,28 +19,37 @@ import {LoftThumbnail} from '../../../components/map/LoftThumbnail';
 import {Avatar} from '../../../components/media/Avatar';
 import {useChooseLoft} from '../../../hooks/account/useChooseLoft';
 import type {Profile} from '../../../hooks/account/useProfile';
-import {useIsNarrowScreen} from '../../../hooks/device/useIsNarrowScreen';
 import {formatInstant} from '../../../services/timeFormat';
 import {formatPoint} from '../../../utils/coordinates';
+
+const GRADIENTS: Gradient[] = [
+  {
+    color: 'primary',
+    cx: '78%',
+    cy: '105%',
+    rx: 170,
+    ry: 80,
+    opacity: {light: 0.55, dark: 0.18},
+  },
+];
 
 export function ProfileCard({profile}: {profile: Profile}): ReactNode {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const chooseLoft = useChooseLoft();
-  const isNarrowScreen = useIsNarrowScreen();
   return (
     <Card className="gap-3 p-3.5">
+      <RadialGradients gradients={GRADIENTS} className="rounded-large" />
       <View className="flex-row items-center gap-3">
-        <Avatar
-          name={profile.displayName}
-          photo={profile.avatar}
-          size={isNarrowScreen ? 48 : 64}
-        />
+        <Avatar name={profile.displayName} photo={profile.avatar} size={64} />
         <View className="flex-1">
-          <AppText variant="titleMedium" numberOfLines={2}>
+          <AppText variant="titleMedium" numberOfLines={3}>
             {profile.displayName}
           </AppText>
-          <AppText variant="label" color="textSecondary">
+          <AppText
+            variant="label"
+            color="textSecondary"
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
             {t('me.roleAndYear', {
               role: t(`me.roles.${profile.role}`),
               year: formatInstant(profile.createdAt, 'year'),
@@ -64,7 +77,10 @@ export function ProfileCard({profile}: {profile: Profile}): ReactNode {
           <AppText variant="bodyStrong">
             {t('pointPicker.purpose.myLoft')}
           </AppText>
-          <AppText variant="label" color="textSecondary">
+          <AppText
+            variant="label"
+            color="textSecondary"
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
             {profile.loft ? formatPoint(profile.loft) : t('me.setLoft')}
           </AppText>
         </View>

@@ -5,7 +5,7 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {StandingPigeon} from '../../../components/artwork/StandingPigeon';
-import {AppText} from '../../../components/base/AppText';
+import {AppText, COMPACT_FONT_SCALE} from '../../../components/base/AppText';
 import {TouchableCard} from '../../../components/base/Card';
 import {Touchable} from '../../../components/base/Touchable';
 import {Icon, type IconComponent} from '../../../components/icons/Icon';
@@ -35,7 +35,9 @@ function RecordTile({
         <AppText variant="titleMedium">{recordCount ?? '–'}</AppText>
         <Icon icon={icon} variant="Bold" color="textAccent" />
       </View>
-      <AppText variant="bodyMedium">{label}</AppText>
+      <AppText variant="bodyMedium" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
+        {label}
+      </AppText>
     </TouchableCard>
   );
 }
@@ -58,7 +60,11 @@ export function RecordTiles(): ReactNode {
         <AppText variant="titleMedium">
           {pigeonQuery.data ? pigeons.length : '–'}
         </AppText>
-        <AppText variant="bodyMedium">{t('pigeons.title')}</AppText>
+        <AppText
+          variant="bodyMedium"
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
+          {t('pigeons.title')}
+        </AppText>
       </Touchable>
       <View className="flex-1 gap-2.5">
         <RecordTile

@@ -59,7 +59,7 @@ export function CodeStep({
         message={t('signIn.codeMessage')}
       />
       <View className="-mt-4 flex-row flex-wrap items-center justify-center">
-        <AppText variant="headline" className="shrink py-2.5 text-center">
+        <AppText variant="headline" className="max-w-full py-2.5 text-center">
           {email}
         </AppText>
         <Button

@@ -1,14 +1,8 @@
 import {expect, type Page} from '@playwright/test';
 import {TEST_EMAILS} from '../../dev/testAccounts';
 import {createSession} from '../support/api';
-import {
-  getButton,
-  getField,
-  getVisibleText,
-  openApp,
-  test,
-  typePoint,
-} from '../support/app';
+import {getButton, getVisibleText, openApp, test} from '../support/app';
+import {saveDraftRace} from '../support/raceForm';
 
 function getStepper(page: Page, status: string) {
   return page.getByRole('img', {name: `Race status: ${status}`});
@@ -23,15 +17,7 @@ test('an organizer creates, publishes, postpones and cancels a race', async ({
   await openApp(page, 'console', await createSession(TEST_EMAILS.organizer));
 
   await test.step('create a draft', async () => {
-    await getButton(page, 'New race').click();
-    await getField(page, 'Race name').fill('Hebi Centenary Race');
-    await getButton(page, /^Release point/).click();
-    await typePoint(page, '35.75', '114.3');
-    await getButton(page, /^Release time, Date/).click();
-    await getField(page, 'date picker').fill('2099-11-14');
-    await getButton(page, 'Done').click();
-    await getButton(page, 'Use our venue').click();
-    await getButton(page, 'Save draft').click();
+    await saveDraftRace(page, 'Hebi Centenary Race', '2099-11-14');
 
     await expect(getStepper(page, 'Draft')).toBeVisible();
     await expect(

@@ -12,6 +12,7 @@ import {
   typePoint,
 } from '../support/app';
 import {chooseFile} from '../support/files';
+import {saveDraftRace} from '../support/raceForm';
 import {createPublishedRace, importCsv} from '../support/races';
 
 function createResultsCsv(secondArrival: string) {
@@ -32,15 +33,7 @@ async function sendApplication(page: Page) {
 }
 
 async function publishPastRace(page: Page) {
-  await getButton(page, 'New race').first().click();
-  await getField(page, 'Race name').fill('Chaobai Autumn Cup');
-  await getButton(page, /^Release point/).click();
-  await typePoint(page, '35.75', '114.3');
-  await getButton(page, /^Release time, Date/).click();
-  await getField(page, 'date picker').fill('2025-11-15');
-  await getButton(page, 'Done').click();
-  await getButton(page, 'Use our venue').click();
-  await getButton(page, 'Save draft').click();
+  await saveDraftRace(page, 'Chaobai Autumn Cup', '2025-11-15');
   await getButton(page, 'Publish').click();
   await getButton(page, 'Yes, publish').click();
 }

@@ -1,4 +1,5 @@
 import type {Page} from '@playwright/test';
+import {subDays} from 'date-fns/subDays';
 import {TEST_EMAILS} from '../../dev/testAccounts';
 import {createSession} from '../support/api';
 import {
@@ -68,6 +69,7 @@ test('released, then cancelled race', async ({page}) => {
   const race = await createPublishedRace(session, {
     name: 'Hebi Spring Open',
     entryCount: 1240,
+    releaseAt: subDays(Date.now(), 1).toISOString(),
   });
   await openApp(page, `console/races/${race.id}`, session);
   await saveScreenshot(page, 'console-race-released');

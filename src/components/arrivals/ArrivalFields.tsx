@@ -6,6 +6,7 @@ import type {ArrivalForm} from '../../hooks/arrivals/arrivalForm';
 import {useIsNarrowScreen} from '../../hooks/device/useIsNarrowScreen';
 import type {Race, RaceEntry} from '../../services/api/generated';
 import {FormTextField} from '../forms/FormTextField';
+import {RING_INPUT_PROPS} from '../pigeons/ringInputProps';
 import {ArrivalTimeField} from './ArrivalTimeField';
 import {EntrySuggestions} from './EntrySuggestions';
 
@@ -65,9 +66,13 @@ export function ArrivalFields({
             ? t('arrivals.ringPlaceholder')
             : EXAMPLE_RING_NUMBER
         }
-        autoCapitalize="characters"
-        autoCorrect={false}
-        keyboardType="numbers-and-punctuation"
+        {...RING_INPUT_PROPS}
+        // Digits are enough to find any ring in a basketing list.
+        keyboardType={
+          race.hasEntryList
+            ? 'numbers-and-punctuation'
+            : RING_INPUT_PROPS.keyboardType
+        }
         enterKeyHint="next"
         submitBehavior="submit"
         onFocus={onScrollRequest}

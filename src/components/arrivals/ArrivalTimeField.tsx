@@ -3,9 +3,10 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import type {ArrivalForm} from '../../hooks/arrivals/arrivalForm';
+import {useCurrentTimeMs} from '../../hooks/device/useCurrentTimeMs';
 import {getPlatform} from '../../platform/appPlatform';
 import type {Race} from '../../services/api/generated';
-import {splitInstant} from '../../services/arrivalTime';
+import {listArrivalDays, splitInstant} from '../../services/arrivalTime';
 import {formatClockTimeInput} from '../../utils/clockTimeInput';
 import {IconButton} from '../buttons/IconButton';
 import {FormTextField} from '../forms/FormTextField';
@@ -24,6 +25,10 @@ export function ArrivalTimeField({
   onSubmit,
 }: ArrivalTimeFieldProps): ReactNode {
   const {t} = useTranslation();
+  const nowMs = useCurrentTimeMs();
+  const canArriveToday = listArrivalDays(race, nowMs).includes(
+    splitInstant(nowMs, race).day,
+  );
 
   function setTime(text: string): void {
     form.setValue('time', formatClockTimeInput(text), {shouldDirty: true});
@@ -51,14 +56,16 @@ export function ArrivalTimeField({
       onChangeText={setTime}
       onSubmitEditing={onSubmit}
       trailing={
-        <View className="-ml-3 -mr-3">
-          <IconButton
-            icon={Clock}
-            label={t('arrivals.useCurrentTime')}
-            variant="plain"
-            onPress={setCurrentTime}
-          />
-        </View>
+        canArriveToday && (
+          <View className="-ml-3 -mr-3">
+            <IconButton
+              icon={Clock}
+              label={t('arrivals.useCurrentTime')}
+              variant="plain"
+              onPress={setCurrentTime}
+            />
+          </View>
+        )
       }
     />
   );

@@ -6,6 +6,7 @@ import type {RaceEntry} from '../../services/api/generated';
 import {AppText} from '../base/AppText';
 import {Badge} from '../base/Badge';
 import {Touchable} from '../base/Touchable';
+import {RingText} from '../pigeons/RingText';
 
 interface EntrySuggestionsProps {
   raceId: string;
@@ -39,7 +40,7 @@ export function EntrySuggestions({
             className="min-h-12 flex-row items-center gap-2 py-1.5"
             onPress={() => onSelect(entry)}>
             <View className="flex-1 flex-row flex-wrap items-center gap-x-2.5">
-              <AppText variant="bodyStrong">{entry.ringNumber}</AppText>
+              <RingText>{entry.ringNumber}</RingText>
               <AppText
                 variant="label"
                 color="textSecondary"

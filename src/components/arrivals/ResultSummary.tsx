@@ -1,10 +1,11 @@
 import type {ReactNode} from 'react';
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import type {ImportRow, Race} from '../../services/api/generated';
 import {formatArrivalTime} from '../../services/arrivalFormat';
-import {formatKilometers, formatSpeed} from '../../utils/numberFormat';
-import {AppText} from '../base/AppText';
+import {formatDistance} from '../../services/distanceFormat';
+import {formatSpeed} from '../../utils/numberFormat';
+import {AppText, COMPACT_FONT_SCALE} from '../base/AppText';
+import {RingText} from '../pigeons/RingText';
 import {RankBadge} from '../results/RankBadge';
 
 interface ResultSummaryProps extends ImportRow {
@@ -22,33 +23,39 @@ export function ResultSummary({
   isProvisional,
   badge,
 }: ResultSummaryProps): ReactNode {
-  const {t} = useTranslation();
   const distanceText = result?.distanceM
-    ? `${formatKilometers(result.distanceM, 3)} ${t('units.km')} · `
+    ? `${formatDistance(result.distanceM, 3)} · `
     : '';
   return (
     <View className="min-h-14 grow flex-row items-center gap-2 py-2">
       {result && <RankBadge rank={result.rank} isProvisional={isProvisional} />}
       <View className="flex-1">
         <View className="flex-row flex-wrap items-baseline justify-end gap-x-2">
-          <AppText variant="bodyStrong" className="grow">
+          <RingText maxFontSizeMultiplier={COMPACT_FONT_SCALE} className="grow">
             {ringNumber}
-          </AppText>
+          </RingText>
           {result && (
-            <AppText variant="bodyStrong">
+            <AppText
+              maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+              variant="bodyStrong">
               {formatSpeed(result.speedMpm, race.speedDecimalCount)}
             </AppText>
           )}
         </View>
         <View className="flex-row flex-wrap items-baseline gap-x-2">
           <View className="grow basis-24 flex-row flex-wrap items-center gap-x-2">
-            <AppText variant="label" color="textSecondary" className="shrink">
+            <AppText
+              maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+              variant="label"
+              color="textSecondary"
+              className="shrink">
               {ownerName}
             </AppText>
             {badge}
           </View>
           {result && (
             <AppText
+              maxFontSizeMultiplier={COMPACT_FONT_SCALE}
               variant="labelSmall"
               color="textSecondary"
               className="ml-auto">

@@ -3,7 +3,7 @@ import type {ReactNode} from 'react';
 import {View} from 'react-native';
 import type {NewsSummary} from '../../services/api/generated';
 import {formatDay} from '../../services/timeFormat';
-import {AppText} from '../base/AppText';
+import {AppText, COMPACT_FONT_SCALE} from '../base/AppText';
 import {Card, TouchableCard} from '../base/Card';
 import {Skeleton, SkeletonBlock} from '../feedback/Skeleton';
 import {NewsCover} from './NewsCover';
@@ -32,20 +32,24 @@ export function NewsCard({
       onPress={onPress ?? openArticle}>
       <NewsCover cover={item.coverUrl} />
       <View className="flex-1 gap-1">
-        <AppText variant="headline" numberOfLines={3}>
+        <AppText variant="headline" numberOfLines={4}>
           {item.title}
         </AppText>
         <View className="flex-row flex-wrap gap-x-2">
           {!isSourceHidden && (
             <AppText
               variant="labelSmall"
+              maxFontSizeMultiplier={COMPACT_FONT_SCALE}
               color="textAccent"
               numberOfLines={1}
               className="shrink">
               {formatNewsSource(item)}
             </AppText>
           )}
-          <AppText variant="labelSmall" color="textSecondary">
+          <AppText
+            variant="labelSmall"
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+            color="textSecondary">
             {formatDay(item.publishedAt)}
           </AppText>
         </View>

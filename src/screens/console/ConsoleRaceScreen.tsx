@@ -10,6 +10,7 @@ import {StackHeader} from '../../components/layout/StackHeader';
 import {useApprovedOrganizerId} from '../../hooks/account/useUserId';
 import {useLiveRace} from '../../hooks/races/useLiveRace';
 import type {Race} from '../../services/api/generated';
+import {isRaceReleased} from '../../services/raceState';
 import {NotFoundScreen} from '../notFound/NotFoundScreen';
 import type {ScreenProps} from '../screenProps';
 import {ImportCard} from './components/ImportCard';
@@ -29,7 +30,7 @@ function RaceCards({
   race: Race;
   onPostpone: () => void;
 }): ReactNode {
-  if (race.status === 'live' || race.status === 'finished') {
+  if (isRaceReleased(race)) {
     return (
       <>
         <RaceStatusCard race={race} />

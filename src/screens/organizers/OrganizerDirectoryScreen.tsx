@@ -3,7 +3,6 @@ import type {FlashListRef} from '@shopify/flash-list';
 import {useEffect, useRef, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {EmptyState} from '../../components/feedback/EmptyState';
-import {RowSkeleton} from '../../components/feedback/Skeleton';
 import {SearchField} from '../../components/forms/SearchField';
 import {SearchGlyph} from '../../components/icons/glyphs';
 import {QueryList} from '../../components/layout/QueryList';
@@ -17,6 +16,7 @@ import {useSearchText} from '../../hooks/results/useSearchText';
 import type {Organizer} from '../../services/api/generated';
 import {zListOrganizersQuery} from '../../services/api/generated/zod.gen';
 import {DirectoryFilters} from './components/DirectoryFilters';
+import {DirectorySkeleton} from './components/DirectorySkeleton';
 import {OrganizerListRow} from './components/OrganizerListRow';
 
 const MAX_SEARCH_LENGTH =
@@ -92,7 +92,7 @@ export function OrganizerDirectoryScreen(): ReactNode {
             isLast={item === organizers?.at(-1)}
           />
         )}
-        skeleton={<RowSkeleton />}
+        skeleton={<DirectorySkeleton />}
         emptyState={emptyState}
       />
     </Screen>

@@ -105,12 +105,13 @@ function PostponeForm({race, onClose}: PostponeFormProps): ReactNode {
         {presets.length > 0 && (
           <View role="radiogroup" className="flex-row flex-wrap gap-2">
             {presets.map(({delayHours, releaseAt}) => (
-              <FilterChip
-                key={delayHours}
-                label={t(`console.postpone.delays.${delayHours}`)}
-                isSelected={releaseAt === field.value}
-                onPress={() => field.onChange(releaseAt)}
-              />
+              <View key={delayHours} className="grow">
+                <FilterChip
+                  label={t(`console.postpone.delays.${delayHours}`)}
+                  isSelected={releaseAt === field.value}
+                  onPress={() => field.onChange(releaseAt)}
+                />
+              </View>
             ))}
           </View>
         )}

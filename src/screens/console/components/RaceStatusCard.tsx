@@ -7,6 +7,7 @@ import {StatGroup, type Stat} from '../../../components/base/StatGroup';
 import {Skeleton, SkeletonBlock} from '../../../components/feedback/Skeleton';
 import {useCurrentTimeMs} from '../../../hooks/device/useCurrentTimeMs';
 import type {Race} from '../../../services/api/generated';
+import {isRaceReleased} from '../../../services/raceState';
 import {formatDuration} from '../../../services/timeFormat';
 import {formatCount, formatKilometers} from '../../../utils/numberFormat';
 import {StatusStepper} from './StatusStepper';
@@ -52,7 +53,6 @@ function listPlanStats(
 
 export function RaceStatusCard({race}: {race: Race}): ReactNode {
   const nowMs = useCurrentTimeMs();
-  const isReleased = race.status === 'live' || race.status === 'finished';
   return (
     <Card className="gap-3 px-4 pb-3.5 pt-2.5">
       <StatusStepper status={race.status} />
@@ -63,7 +63,9 @@ export function RaceStatusCard({race}: {race: Race}): ReactNode {
             label: t('console.stats.entries'),
             value: formatCount(race.entryCount),
           },
-          ...(isReleased ? listArrivalStats(race) : listPlanStats(race, nowMs)),
+          ...(isRaceReleased(race)
+            ? listArrivalStats(race)
+            : listPlanStats(race, nowMs)),
         ]}
       />
     </Card>

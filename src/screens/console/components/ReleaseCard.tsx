@@ -6,10 +6,11 @@ import {Card} from '../../../components/base/Card';
 import {Divider} from '../../../components/base/Divider';
 import {LineThumbnail} from '../../../components/races/LineThumbnail';
 import type {Race} from '../../../services/api/generated';
+import {formatDistance} from '../../../services/distanceFormat';
 import {formatDayAndTime} from '../../../services/timeFormat';
 import {formatPoint} from '../../../utils/coordinates';
 import {getRaceLine} from '../../../utils/greatCircle';
-import {formatCount, formatKilometers} from '../../../utils/numberFormat';
+import {formatCount} from '../../../utils/numberFormat';
 
 /** Renders nothing for a null `value`. */
 function DetailRow({
@@ -78,7 +79,7 @@ export function ReleaseCard({race}: {race: Race}): ReactNode {
               ? 'console.mapDistance'
               : 'console.officialDistance',
           )}
-          value={`${formatKilometers(race.distanceM, 3)} ${t('units.km')}`}
+          value={formatDistance(race.distanceM, 3)}
         />
         <DetailRow
           label={t('raceForm.neutralization')}

@@ -2,10 +2,11 @@ import {useNavigation} from '@react-navigation/native';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {AppText} from '../../../components/base/AppText';
+import {AppText, COMPACT_FONT_SCALE} from '../../../components/base/AppText';
 import {TouchableCard} from '../../../components/base/Card';
 import {ChevronRightGlyph} from '../../../components/icons/glyphs';
 import {Icon} from '../../../components/icons/Icon';
+import {RingText} from '../../../components/pigeons/RingText';
 import {useManagedResult} from '../../../hooks/arrivals/useManagedResults';
 import type {Race, ResultEntry} from '../../../services/api/generated';
 import {getProblem} from '../../../services/api/problem';
@@ -33,12 +34,21 @@ export function LastArrivalCard({
         navigation.navigate('ConsoleResult', {raceId: race.id, resultId: id})
       }>
       <View className="min-w-[140px] flex-1">
-        <AppText aria-live="polite" variant="labelSmall" color="textSecondary">
+        <AppText
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+          aria-live="polite"
+          variant="labelSmall"
+          color="textSecondary">
           {t('arrivals.lastAdded', {rank})}
         </AppText>
-        <AppText variant="bodyStrong">{ringNumber}</AppText>
+        <RingText maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
+          {ringNumber}
+        </RingText>
       </View>
-      <AppText variant="bodyMedium" className="shrink text-right">
+      <AppText
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+        variant="bodyMedium"
+        className="shrink text-right">
         {formatArrivalTime(arrivalAt, race)}
       </AppText>
       <Icon icon={ChevronRightGlyph} size={18} color="textSecondary" />

@@ -9,6 +9,7 @@ import {
   type ArrivalForm,
 } from '../../../hooks/arrivals/arrivalForm';
 import {useArrivalPreview} from '../../../hooks/arrivals/useArrivalPreview';
+import {useIsNarrowScreen} from '../../../hooks/device/useIsNarrowScreen';
 import type {Race} from '../../../services/api/generated';
 import {formatSpeed} from '../../../utils/numberFormat';
 
@@ -27,6 +28,7 @@ export function SpeedPreview({
   button,
 }: SpeedPreviewProps): ReactNode {
   const {t} = useTranslation();
+  const isNarrowScreen = useIsNarrowScreen();
   const [time, distanceM, rank] = useWatch({
     control: form.control,
     name: ['time', 'distanceM', 'rank'],
@@ -41,7 +43,9 @@ export function SpeedPreview({
         <Banner message={t('arrivals.speedTooHigh')} />
       )}
       <View className="flex-row flex-wrap items-center gap-2">
-        <View accessible className="grow basis-[128px]">
+        <View
+          accessible
+          className={isNarrowScreen ? 'w-full' : 'min-w-[128px] grow'}>
           <AppText variant="labelSmall" color="textSecondary">
             {preview
               ? t('arrivals.rankNumber', {rank: rank || preview.rank})

@@ -10,6 +10,7 @@ import {ResultTableSkeleton} from '../../../components/results/ResultTableSkelet
 import {useManagedResults} from '../../../hooks/arrivals/useManagedResults';
 import {useSearchText} from '../../../hooks/results/useSearchText';
 import type {Race} from '../../../services/api/generated';
+import {isRaceReleased} from '../../../services/raceState';
 import {formatCount} from '../../../utils/numberFormat';
 import {ManagedResultRow} from './ManagedResultRow';
 
@@ -36,11 +37,7 @@ function NoResults({race, search}: {race: Race; search: string}): ReactNode {
     <EmptyState
       title={t('consoleResults.emptyTitle')}
       message={t('consoleResults.emptyMessage')}
-      action={
-        race.status === 'live' || race.status === 'finished'
-          ? importAction
-          : undefined
-      }
+      action={isRaceReleased(race) ? importAction : undefined}
     />
   );
 }

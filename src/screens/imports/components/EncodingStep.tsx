@@ -8,6 +8,7 @@ import {Banner} from '../../../components/feedback/Banner';
 import {IconCircle} from '../../../components/icons/IconCircle';
 import {ScreenFooter} from '../../../components/layout/ScreenFooter';
 import {ScrollContent} from '../../../components/layout/ScrollContent';
+import {preventHyphenBreaks} from '../../../utils/lineBreaks';
 import {listEncodingOptions} from './encodingOptions';
 import {StepIntro} from './StepIntro';
 import type {StepProps} from './stepProps';
@@ -24,7 +25,7 @@ export function EncodingStep({flow, selection}: StepProps): ReactNode {
           icon={<IconCircle icon={Translate} tone="primary" size={64} />}
           title={t('imports.encodingTitle')}
           message={t('imports.encodingMessage', {
-            fileName: selection.file.name,
+            fileName: preventHyphenBreaks(selection.file.name),
           })}
         />
         {selection.encoding !== 'utf-8' && (

@@ -12,20 +12,22 @@ export function FileHeading({
   detail?: string;
 }): ReactNode {
   return (
-    <View className="min-h-12 flex-row items-center gap-2">
+    <View className="min-h-12 flex-row items-center gap-2 py-2">
       <Icon icon={DocumentText} size={20} color="textSecondary" />
-      <AppText
-        variant="bodyStrong"
-        numberOfLines={1}
-        ellipsizeMode="middle"
-        className="flex-1">
-        {name}
-      </AppText>
-      {detail !== undefined && (
-        <AppText variant="label" color="textSecondary">
-          {detail}
+      <View className="flex-1 flex-row flex-wrap items-center gap-x-2">
+        <AppText
+          variant="bodyStrong"
+          numberOfLines={1}
+          ellipsizeMode="middle"
+          className="shrink grow">
+          {name}
         </AppText>
-      )}
+        {detail !== undefined && (
+          <AppText variant="label" color="textSecondary">
+            {detail}
+          </AppText>
+        )}
+      </View>
     </View>
   );
 }

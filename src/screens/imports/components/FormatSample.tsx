@@ -9,8 +9,12 @@ import {IconCircle} from '../../../components/icons/IconCircle';
 import {useIsNarrowScreen} from '../../../hooks/device/useIsNarrowScreen';
 import type {ImportColumn} from '../../../services/api/generated';
 import {splitInstant} from '../../../services/arrivalTime';
+import {preventHyphenBreaks} from '../../../utils/lineBreaks';
 import {shiftDay} from '../../../utils/localDateTime';
 import type {StepProps} from './stepProps';
+
+/** The largest scale at which the four columns fit a 390-point screen. */
+const TABLE_FONT_SCALE = 1.2;
 
 function SampleColumn({
   column,
@@ -28,6 +32,7 @@ function SampleColumn({
       className={clsx('grow', !isFirst && 'border-l border-divider')}>
       <AppText
         variant="badge"
+        maxFontSizeMultiplier={TABLE_FONT_SCALE}
         color="textAccent"
         className="bg-secondarySubtle px-1 py-2 text-center">
         {t(`imports.columns.${column}`)}
@@ -36,7 +41,11 @@ function SampleColumn({
         <View
           key={value}
           className="items-center border-t border-divider px-1 py-2">
-          <AppText variant="labelSmall">{value}</AppText>
+          <AppText
+            variant="labelSmall"
+            maxFontSizeMultiplier={TABLE_FONT_SCALE}>
+            {value}
+          </AppText>
         </View>
       ))}
     </View>
@@ -54,7 +63,7 @@ export function FormatSample({
   const notes = isResults
     ? [
         t('imports.notes.layout'),
-        t('imports.notes.arrival', {nextDay}),
+        t('imports.notes.arrival', {nextDay: preventHyphenBreaks(nextDay)}),
         t('imports.notes.optionalColumns'),
       ]
     : [t('imports.notes.layout'), t('imports.notes.basketing')];

@@ -2,7 +2,7 @@ import {clsx} from 'clsx';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {AppText} from '../../../components/base/AppText';
+import {AppText, COMPACT_FONT_SCALE} from '../../../components/base/AppText';
 import {TONES} from '../../../components/base/tones';
 import type {
   ImportError,
@@ -10,6 +10,7 @@ import type {
   Race,
 } from '../../../services/api/generated';
 import {formatInstant} from '../../../services/timeFormat';
+import {preventHyphenBreaks} from '../../../utils/lineBreaks';
 import {formatKilometers} from '../../../utils/numberFormat';
 
 interface IssueRowProps {
@@ -41,10 +42,16 @@ export function IssueRow({issue, tone, race}: IssueRowProps): ReactNode {
           'min-h-[46px] min-w-[50px] items-center justify-center rounded-[14px] px-1.5',
           className,
         )}>
-        <AppText variant="labelSmall" color={color}>
+        <AppText
+          variant="labelSmall"
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+          color={color}>
           {t('imports.line')}
         </AppText>
-        <AppText variant="headline" color={color}>
+        <AppText
+          variant="headline"
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+          color={color}>
           {lineNumber}
         </AppText>
       </View>
@@ -58,7 +65,7 @@ export function IssueRow({issue, tone, race}: IssueRowProps): ReactNode {
               {`${value} `}
             </AppText>
           )}
-          {t(`imports.issues.${code}.detail`, values)}
+          {preventHyphenBreaks(t(`imports.issues.${code}.detail`, values))}
         </AppText>
       </View>
     </View>

@@ -2,7 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {AppText} from '../../../components/base/AppText';
+import {AppText, COMPACT_FONT_SCALE} from '../../../components/base/AppText';
 import {ProgressBar} from '../../../components/base/ProgressBar';
 import {Button} from '../../../components/buttons/Button';
 import {FilterChip} from '../../../components/buttons/FilterChip';
@@ -55,7 +55,10 @@ export function PreviewFooter({
     <ScreenFooter>
       {absentCount > 0 && (
         <View role="radiogroup" className="flex-row items-center gap-2">
-          <AppText variant="labelStrong" className="flex-1 pl-1">
+          <AppText
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+            variant="labelStrong"
+            className="flex-1 pl-1">
             {t('imports.absentChoice', {
               count: absentCount,
               total: formatCount(absentCount),

@@ -27,10 +27,8 @@ export function RefusalIntro({
   return (
     <StepIntro
       icon={
-        <View className="rounded-full bg-dangerSubtle p-1.5">
-          <View className="h-14 w-14 items-center justify-center rounded-full bg-danger">
-            <Icon icon={Danger} variant="Bold" size={28} color="onDanger" />
-          </View>
+        <View className="h-14 w-14 items-center justify-center rounded-full bg-danger">
+          <Icon icon={Danger} variant="Bold" size={28} color="onDanger" />
         </View>
       }
       title={t('imports.refusedTitle')}

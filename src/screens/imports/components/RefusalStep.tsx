@@ -42,7 +42,10 @@ export function RefusalStep({
         <EncodingButton flow={flow} selection={selection} />
       </ScrollContent>
       {!isSheetOpen && <ScreenFooter>{pickButton}</ScreenFooter>}
-      <ModalSheet isOpen={isSheetOpen} onClose={() => setIsSheetOpen(false)}>
+      <ModalSheet
+        tone="danger"
+        isOpen={isSheetOpen}
+        onClose={() => setIsSheetOpen(false)}>
         <RefusalIntro problem={problem} />
         {card}
         {pickButton}

@@ -1,7 +1,7 @@
 import LampCharge from 'iconsax-react-nativejs/dist/esm/LampCharge';
 import type {ReactNode} from 'react';
-import {View} from 'react-native';
-import {AppText} from '../../../components/base/AppText';
+import {useWindowDimensions, View} from 'react-native';
+import {AppText, MAX_FONT_SCALE} from '../../../components/base/AppText';
 import {Icon} from '../../../components/icons/Icon';
 import {parseArticleBody, type ArticleBlock} from '../../../utils/articleText';
 
@@ -16,26 +16,49 @@ function ProseText({text}: {text: string}): ReactNode {
   );
 }
 
+/** Centres the marker `children` beside the first line of `text`. */
+function MarkedText({
+  text,
+  children,
+}: {
+  text: string;
+  children: ReactNode;
+}): ReactNode {
+  const {fontScale} = useWindowDimensions();
+  const height = PROSE_STYLE.lineHeight * Math.min(fontScale, MAX_FONT_SCALE);
+  return (
+    <View className="flex-row gap-2.5">
+      <View className="w-7 items-center justify-center" style={{height}}>
+        {children}
+      </View>
+      <ProseText text={text} />
+    </View>
+  );
+}
+
 function ArticleBlockView({block}: {block: ArticleBlock}): ReactNode {
   switch (block.kind) {
     case 'paragraph':
       return <ProseText text={block.text} />;
     case 'heading':
       return (
-        <AppText role="heading" variant="titleMedium" className="mt-4">
+        <AppText
+          role="heading"
+          variant="titleMedium"
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          className="mt-4">
           {block.text}
         </AppText>
       );
     case 'bulletItem':
       return (
-        <View className="flex-row gap-3">
-          <View className="mx-2 mt-2.5 h-2 w-2 rounded-full bg-secondary" />
-          <ProseText text={block.text} />
-        </View>
+        <MarkedText text={block.text}>
+          <View className="h-2 w-2 rounded-full bg-secondary" />
+        </MarkedText>
       );
     case 'numberedItem':
       return (
-        <View className="flex-row gap-2.5">
+        <MarkedText text={block.text}>
           <View className="h-7 w-7 items-center justify-center rounded-full bg-secondarySubtle">
             <AppText
               variant="labelStrong"
@@ -44,19 +67,19 @@ function ArticleBlockView({block}: {block: ArticleBlock}): ReactNode {
               {block.ordinal}
             </AppText>
           </View>
-          <ProseText text={block.text} />
-        </View>
+        </MarkedText>
       );
     case 'callout':
       return (
-        <View className="my-1 flex-row gap-3 rounded-large bg-primarySubtle p-4">
-          <Icon
-            icon={LampCharge}
-            variant="Bold"
-            size={26}
-            color="textPositive"
-          />
-          <ProseText text={block.text} />
+        <View className="my-1 rounded-large bg-primarySubtle p-4">
+          <MarkedText text={block.text}>
+            <Icon
+              icon={LampCharge}
+              variant="Bold"
+              size={26}
+              color="textPositive"
+            />
+          </MarkedText>
         </View>
       );
   }

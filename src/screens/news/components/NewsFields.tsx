@@ -8,7 +8,8 @@ import {NewsCover} from '../../../components/news/NewsCover';
 import type {NewsDraft} from '../../../hooks/news/useSaveNewsItem';
 import {NewsImagesField} from './NewsImagesField';
 
-const BODY_INPUT_STYLE = {minHeight: 240};
+// An input of fixed height scrolls to its caret; one that grew with the article would extend behind the keyboard.
+const BODY_INPUT_STYLE = {height: 240};
 
 export function NewsFields({
   form,

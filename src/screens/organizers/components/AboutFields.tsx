@@ -45,12 +45,13 @@ export function AboutFields({
           render={({field}) => (
             <View role="radiogroup" className="flex-row flex-wrap gap-2">
               {zOrganizerType.options.map(type => (
-                <FilterChip
-                  key={type}
-                  label={t(`organizers.types.${type}`)}
-                  isSelected={type === field.value}
-                  onPress={() => field.onChange(type)}
-                />
+                <View key={type} className="grow">
+                  <FilterChip
+                    label={t(`organizers.types.${type}`)}
+                    isSelected={type === field.value}
+                    onPress={() => field.onChange(type)}
+                  />
+                </View>
               ))}
             </View>
           )}

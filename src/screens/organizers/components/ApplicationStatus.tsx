@@ -18,12 +18,12 @@ import {ScreenFooter} from '../../../components/layout/ScreenFooter';
 import {ScrollContent} from '../../../components/layout/ScrollContent';
 import {OrganizerLogo} from '../../../components/organizers/OrganizerLogo';
 import {useApprovedOrganizerId} from '../../../hooks/account/useUserId';
-import {useOperator} from '../../../hooks/moderation/useOperator';
 import type {
   OrganizerStatus,
   OwnOrganizer,
 } from '../../../services/api/generated';
 import {formatCityAndProvince} from '../../../services/provinceNames';
+import {OperatorContact} from '../../legal/components/OperatorContact';
 import {StatusReason} from './StatusReason';
 
 const STATUS_APPEARANCES: Record<
@@ -66,21 +66,6 @@ function ApplicationSummary({organizer}: {organizer: OwnOrganizer}): ReactNode {
   );
 }
 
-function AppealContact(): ReactNode {
-  const {t} = useTranslation();
-  const {data: operator} = useOperator();
-  return (
-    operator && (
-      <AppText
-        selectable
-        color="textSecondary"
-        className="px-4 py-2 text-center">
-        {t('organizerApplication.appeal', {email: operator.contactEmail})}
-      </AppText>
-    )
-  );
-}
-
 export function ApplicationStatus({
   organizer,
   onRefresh,
@@ -100,32 +85,36 @@ export function ApplicationStatus({
         />
         <StatusReason reason={organizer.statusReason} />
         <ApplicationSummary organizer={organizer} />
-        {status === 'suspended' && <AppealContact />}
+        {status === 'suspended' && <OperatorContact />}
       </ScrollContent>
-      <ScreenFooter>
-        {status === 'pending' && (
-          <Button
-            label={t('organizerApplication.edit')}
-            icon={Edit2}
-            variant="outline"
-            onPress={onEdit}
-          />
-        )}
-        {status === 'rejected' && (
-          <Button
-            label={t('organizerApplication.editAndResend')}
-            icon={Edit2}
-            onPress={onEdit}
-          />
-        )}
-        {status === 'approved' && (
-          <Button
-            label={t('organizerApplication.openConsole')}
-            isLoading={!hasConsole}
-            onPress={() => navigation.dispatch(StackActions.replace('Console'))}
-          />
-        )}
-      </ScreenFooter>
+      {status !== 'suspended' && (
+        <ScreenFooter>
+          {status === 'pending' && (
+            <Button
+              label={t('organizerApplication.edit')}
+              icon={Edit2}
+              variant="outline"
+              onPress={onEdit}
+            />
+          )}
+          {status === 'rejected' && (
+            <Button
+              label={t('organizerApplication.editAndResend')}
+              icon={Edit2}
+              onPress={onEdit}
+            />
+          )}
+          {status === 'approved' && (
+            <Button
+              label={t('organizerApplication.openConsole')}
+              isLoading={!hasConsole}
+              onPress={() =>
+                navigation.dispatch(StackActions.replace('Console'))
+              }
+            />
+          )}
+        </ScreenFooter>
+      )}
     </>
   );
 }

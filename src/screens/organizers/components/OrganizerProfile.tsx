@@ -24,19 +24,22 @@ function OrganizerIdentity({organizer}: {organizer: Organizer}): ReactNode {
     <View className="flex-row items-center gap-3 px-1">
       <OrganizerLogo name={organizer.name} logo={organizer.logoUrl} size={56} />
       <View className="flex-1 gap-0.5">
-        <View className="flex-row items-center gap-1.5">
-          <AppText role="heading" variant="titleMedium" className="shrink">
-            {organizer.name}
-          </AppText>
+        <AppText role="heading" variant="titleMedium">
+          {organizer.name}
           {organizer.status === 'approved' && (
-            <View accessible role="img" aria-label={t('organizers.approved')}>
+            <View
+              accessible
+              role="img"
+              aria-label={t('organizers.approved')}
+              className="h-[18px] w-[26px] pl-1.5">
               <Icon icon={Verify} variant="Bold" size={20} color="secondary" />
             </View>
           )}
-        </View>
+        </AppText>
         <AppText variant="label" color="textSecondary">
           {t(`organizers.types.${organizer.type}`)} ·{' '}
-          <AppText variant="labelStrong">{formatCount(followerCount)}</AppText>{' '}
+          <AppText variant="labelStrong">{formatCount(followerCount)}</AppText>
+          {'\u00a0'}
           {t('organizers.followerUnit', {count: followerCount})}
         </AppText>
       </View>

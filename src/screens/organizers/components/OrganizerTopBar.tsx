@@ -2,9 +2,10 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {AppText} from '../../../components/base/AppText';
+import {AppText, COMPACT_FONT_SCALE} from '../../../components/base/AppText';
 import {ShareButton} from '../../../components/buttons/ShareButton';
 import {BackButton} from '../../../components/layout/BackButton';
+import {ScreenBackground} from '../../../components/layout/ScreenBackground';
 import type {Organizer} from '../../../services/api/generated';
 import {formatCityAndProvince} from '../../../services/provinceNames';
 
@@ -24,22 +25,22 @@ export function OrganizerTopBar({
     organizer.name,
     `${t(`organizers.types.${organizer.type}`)} · ${formatCityAndProvince(organizer.city, organizer.province)}`,
     organizer.addressText,
-  ]
-    .filter(Boolean)
-    .join('\n');
+  ].join('\n');
   return (
     <View
       className="absolute inset-x-0 top-0 z-10"
       style={{paddingTop: insets.top}}>
       {isOpaque && (
-        <View className="absolute inset-0 border-b border-divider bg-background" />
+        <View className="absolute inset-0 overflow-hidden border-b border-divider bg-background">
+          <ScreenBackground />
+        </View>
       )}
       <View className="h-14 flex-row items-center gap-2 px-4">
         <BackButton variant="raised" />
         <AppText
           variant="titleSmall"
           numberOfLines={1}
-          maxFontSizeMultiplier={1.3}
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
           className="flex-1 text-center">
           {isOpaque && organizer.name}
         </AppText>

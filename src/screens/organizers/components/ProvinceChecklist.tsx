@@ -2,7 +2,7 @@ import {clsx} from 'clsx';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {AppText} from '../../../components/base/AppText';
+import {AppText, COMPACT_FONT_SCALE} from '../../../components/base/AppText';
 import {Touchable} from '../../../components/base/Touchable';
 import {BUTTON_VARIANTS} from '../../../components/buttons/buttonVariants';
 import {CheckGlyph, PlusGlyph} from '../../../components/icons/glyphs';
@@ -25,13 +25,16 @@ export function ProvinceChecklist({
   const {t} = useTranslation();
   if (provinceCounts.length === 0) {
     return (
-      <AppText color="textSecondary" className="text-center">
+      <AppText
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+        color="textSecondary"
+        className="text-center">
         {t('organizers.provinceFilter.empty')}
       </AppText>
     );
   }
   return (
-    <View className="my-1.5 flex-row flex-wrap justify-center gap-2">
+    <View className="my-1.5 flex-row flex-wrap gap-2">
       {provinceCounts.map(({province, organizerCount}) => {
         const isChecked = value.includes(province);
         const {className, color, style} =
@@ -43,7 +46,7 @@ export function ProvinceChecklist({
             aria-checked={isChecked}
             style={style}
             className={clsx(
-              'min-h-11 max-w-full flex-row items-center gap-1.5 rounded-full pl-3 pr-4',
+              'min-h-11 max-w-full grow flex-row items-center justify-center gap-1.5 rounded-full pl-3 pr-4',
               className,
             )}
             onPress={() =>
@@ -58,10 +61,17 @@ export function ProvinceChecklist({
               size={16}
               color={color}
             />
-            <AppText variant="bodyMedium" color={color} className="shrink">
+            <AppText
+              maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+              variant="bodyMedium"
+              color={color}
+              className="shrink">
               {formatProvince(province)}
             </AppText>
-            <AppText variant="labelSmall" color="textSecondary">
+            <AppText
+              maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+              variant="labelSmall"
+              color="textSecondary">
               {formatCount(organizerCount)}
             </AppText>
           </Touchable>

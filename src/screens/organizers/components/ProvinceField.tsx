@@ -73,16 +73,15 @@ export function ProvinceField({
         isOpen={isSheetOpen}
         onClose={() => setIsSheetOpen(false)}
         title={t('organizerForm.provinceOrRegion')}>
-        <View
-          role="radiogroup"
-          className="flex-row flex-wrap justify-center gap-1.5">
+        <View role="radiogroup" className="flex-row flex-wrap gap-1.5">
           {[...provinceNames].map(([province, name]) => (
-            <FilterChip
-              key={province}
-              label={name}
-              isSelected={!isOtherRegion && province === value}
-              onPress={() => selectProvince(province)}
-            />
+            <View key={province} className="min-w-[22%] grow">
+              <FilterChip
+                label={name}
+                isSelected={!isOtherRegion && province === value}
+                onPress={() => selectProvince(province)}
+              />
+            </View>
           ))}
         </View>
         <Button

@@ -2,7 +2,7 @@ import {clsx} from 'clsx';
 import Location from 'iconsax-react-nativejs/dist/esm/Location';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {AppText} from '../../../components/base/AppText';
+import {AppText, COMPACT_FONT_SCALE} from '../../../components/base/AppText';
 import {Touchable} from '../../../components/base/Touchable';
 import {Button} from '../../../components/buttons/Button';
 import {BUTTON_VARIANTS} from '../../../components/buttons/buttonVariants';
@@ -52,6 +52,7 @@ export function ProvinceFilter({
         onPress={() => setIsSheetOpen(true)}>
         <Icon icon={Location} size={18} color={color} />
         <AppText
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
           variant="bodyStrong"
           color={color}
           numberOfLines={1}

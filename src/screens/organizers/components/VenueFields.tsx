@@ -16,7 +16,7 @@ export function VenueFields({
   const {t} = useTranslation();
   return (
     <Card className="gap-3 p-4">
-      <AppText role="heading" variant="titleSmall">
+      <AppText role="heading" variant="headline">
         {t('organizerForm.venue')}
       </AppText>
       <Controller

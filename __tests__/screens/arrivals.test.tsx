@@ -123,6 +123,16 @@ it('completes the owner from the basketing list', async () => {
   expect(screen.getByLabelText('Owner')).toHaveDisplayValue('Zhao Guiying');
 });
 
+it('warns of a ring that is not in the basketing list', async () => {
+  await renderApp(storeRace({hasEntryList: true}));
+
+  await fillField('Ring number', '415');
+
+  expect(
+    await screen.findByText('No ring on the basketing list matches.'),
+  ).toBeOnTheScreen();
+});
+
 it('shows why the server refused the time', async () => {
   refuseArrival(422, 'arrivalBeforeRelease', 'rows.0.arrivalAt');
   await typeArrival();

@@ -100,6 +100,24 @@ describe('a race in the console', () => {
     expect(await screen.findByText(/goes live at once/)).toBeOnTheScreen();
   });
 
+  it('returns from live to upcoming when it is postponed', async () => {
+    await openRace({status: 'live', arrivalCount: 0});
+
+    await pressControl('Postpone');
+    await pressControl('Postpone release');
+
+    expect(
+      await screen.findByLabelText('Race status: Upcoming'),
+    ).toBeOnTheScreen();
+  });
+
+  it('offers no result corrections once it is cancelled', async () => {
+    await openRace({status: 'cancelled', arrivalCount: 1});
+
+    await screen.findByText('Public race page');
+    expect(screen.queryByText('Manage results')).not.toBeOnTheScreen();
+  });
+
   it('cannot be postponed after the first result', async () => {
     await openRace({status: 'live', arrivalCount: 1});
 

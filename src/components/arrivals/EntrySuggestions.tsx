@@ -23,8 +23,15 @@ export function EntrySuggestions({
 }: EntrySuggestionsProps): ReactNode {
   const {t} = useTranslation();
   const entries = useEntrySuggestions(raceId, search);
-  if (entries.length === 0) {
+  if (!entries) {
     return null;
+  }
+  if (entries.length === 0) {
+    return (
+      <AppText aria-live="polite" variant="label" color="textWarning">
+        {t('arrivals.noSuggestion')}
+      </AppText>
+    );
   }
   return (
     <View

@@ -6,8 +6,11 @@ import {listRaceEntriesOptions} from '../../services/api/generated/@tanstack/rea
 const DEBOUNCE_MS = 150;
 const MAX_SUGGESTION_COUNT = 4;
 
-/** Returns the first rows of the basketing list that match `text`. */
-export function useEntrySuggestions(raceId: string, text: string): RaceEntry[] {
+/** Returns the first rows of the basketing list that match `text`, or undefined until they have loaded. */
+export function useEntrySuggestions(
+  raceId: string,
+  text: string,
+): RaceEntry[] | undefined {
   const [search] = useDebounce(text, DEBOUNCE_MS);
   const {data} = useQuery({
     ...listRaceEntriesOptions({
@@ -17,5 +20,5 @@ export function useEntrySuggestions(raceId: string, text: string): RaceEntry[] {
     placeholderData: keepPreviousData,
     gcTime: 0,
   });
-  return data?.items ?? [];
+  return data?.items;
 }

@@ -34,11 +34,11 @@ function RaceCards({
     return (
       <>
         <RaceStatusCard race={race} />
+        <ImportCard race={race} target="results" />
+        <ManualArrivalCard race={race} />
         {race.status === 'live' && race.arrivalCount === 0 && (
           <PostponeCard onPostpone={onPostpone} />
         )}
-        <ImportCard race={race} target="results" />
-        <ManualArrivalCard race={race} />
         <RaceLinks race={race} />
         <ImportCard race={race} target="entries" />
         <ReleaseCard race={race} />

@@ -6,6 +6,7 @@ import {useTranslation} from 'react-i18next';
 import {ListGroup, ListRow} from '../../../components/base/ListRow';
 import {PigeonGlyph} from '../../../components/icons/glyphs';
 import type {Race} from '../../../services/api/generated';
+import {isRaceReleased} from '../../../services/raceState';
 import {formatCount} from '../../../utils/numberFormat';
 
 export function RaceLinks({race}: {race: Race}): ReactNode {
@@ -14,7 +15,7 @@ export function RaceLinks({race}: {race: Race}): ReactNode {
   const params = {raceId: race.id};
   return (
     <ListGroup>
-      {race.arrivalCount > 0 && (
+      {isRaceReleased(race) && race.arrivalCount > 0 && (
         <ListRow
           icon={Ranking}
           label={t('console.manageResults')}

@@ -31,7 +31,7 @@ function OrganizerIdentity({organizer}: {organizer: Organizer}): ReactNode {
               accessible
               role="img"
               aria-label={t('organizers.approved')}
-              className="h-[18px] w-[26px] pl-1.5">
+              className="top-1 h-5 w-[26px] pl-1.5">
               <Icon icon={Verify} variant="Bold" size={20} color="secondary" />
             </View>
           )}

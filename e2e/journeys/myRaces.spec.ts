@@ -9,7 +9,7 @@ import {
   test,
 } from '../support/app';
 import {createPublishedRace, importCsv} from '../support/races';
-import {startLeftSwipe} from '../support/swipe';
+import {dragTouch} from '../support/touchDrag';
 
 test('acceptance check 1: a visitor sees the empty My Races, and Follow asks them to sign in', async ({
   page,
@@ -38,8 +38,7 @@ test('acceptance check 2: a followed race appears as Upcoming, and a swipe remov
   const raceCard = getButton(page, /Haihe Gold Cup.*Your entries/);
   await expect(raceCard).toContainText('Upcoming');
 
-  const endSwipe = await startLeftSwipe(raceCard, 220);
-  await endSwipe();
+  await dragTouch(raceCard, {deltaX: -180});
 
   await expect(
     getVisibleText(page, 'Follow a race to track it here.'),

@@ -21,7 +21,7 @@ async function createLiveRace() {
         'results',
         [CSV_HEADER, ...lines].join('\n'),
       ),
-    /** The bird with serial N arrives N seconds after 13:00. */
+    /** The pigeon with serial N arrives N seconds after 13:00. */
     addArrivals: (serials: number[]) =>
       organizer.api.post(`/races/${race.id}/results`, {
         data: {

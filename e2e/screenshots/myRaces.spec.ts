@@ -11,13 +11,13 @@ import {
 } from '../support/app';
 import {createPublishedRace, importCsv, setRaceStatus} from '../support/races';
 import {saveScreenshot, translateKey} from '../support/screenshots';
-import {startLeftSwipe} from '../support/swipe';
+import {startTouchDrag} from '../support/touchDrag';
 
 test('my races', async ({page}) => {
   await openApp(page, 'my-races', await createSession(TEST_EMAILS.fancier));
   await getVisibleText(page, 'Daxing Club Classic').waitFor();
   await saveScreenshot(page, 'my-races');
-  await startLeftSwipe(getButton(page, /^Daxing Club Classic/), 128);
+  await startTouchDrag(getButton(page, /^Daxing Club Classic/), {deltaX: -128});
   await saveScreenshot(page, 'my-races-swipe');
 });
 

@@ -1,3 +1,4 @@
+import {millisecondsInMinute, minutesInDay} from 'date-fns/constants';
 import {differenceInCalendarDays} from 'date-fns/differenceInCalendarDays';
 import {format} from 'date-fns/format';
 import {enGB} from 'date-fns/locale/en-GB';
@@ -21,6 +22,8 @@ type PatternName =
   | 'date'
   | 'yearMonth'
   | 'year';
+
+const DAYS_PER_HALF_YEAR = 183;
 
 export function formatInstant(
   instant: Instant,
@@ -60,7 +63,7 @@ export function formatDay(instant: Instant, utcOffset?: UtcOffset): string {
     default:
       return formatInstant(
         instant,
-        Math.abs(dayOffset) > 183 ? 'date' : 'weekdayMonthDay',
+        Math.abs(dayOffset) > DAYS_PER_HALF_YEAR ? 'date' : 'weekdayMonthDay',
         utcOffset,
       );
   }
@@ -89,8 +92,11 @@ export function formatDayAndTime(
 
 /** Returns the two largest units of `durationMs`, such as "18 h 6 min". */
 export function formatDuration(durationMs: number): string {
-  const totalMinutes = Math.max(0, Math.round(durationMs / 60_000));
-  const days = Math.floor(totalMinutes / 1440);
+  const totalMinutes = Math.max(
+    0,
+    Math.round(durationMs / millisecondsInMinute),
+  );
+  const days = Math.floor(totalMinutes / minutesInDay);
   const hours = Math.floor(totalMinutes / 60) % 24;
   const minutes = totalMinutes % 60;
   if (days > 0) {
@@ -103,14 +109,16 @@ export function formatDuration(durationMs: number): string {
 
 /** Returns "Just now", "20 min ago", "2 h ago" or, after a day, the result of `formatDay`. */
 export function formatAge(instant: Instant, nowMs: number): string {
-  const minutes = Math.floor((nowMs - new Date(instant).getTime()) / 60_000);
+  const minutes = Math.floor(
+    (nowMs - new Date(instant).getTime()) / millisecondsInMinute,
+  );
   if (minutes < 1) {
     return t('time.justNow');
   }
   if (minutes < 60) {
     return t('time.minutesAgo', {minutes});
   }
-  return minutes < 1440
+  return minutes < minutesInDay
     ? t('time.hoursAgo', {hours: Math.floor(minutes / 60)})
     : formatDay(instant);
 }

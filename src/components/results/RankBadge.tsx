@@ -1,7 +1,7 @@
 import {clsx} from 'clsx';
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
-import {AppText} from '../base/AppText';
+import {AppText, COMPACT_FONT_SCALE} from '../base/AppText';
 import {PigeonGlyph} from '../icons/glyphs';
 import {Icon} from '../icons/Icon';
 
@@ -36,7 +36,7 @@ export function RankBadge({
           <AppText
             variant={rank >= MIN_LONG_RANK ? 'badge' : 'bodyStrong'}
             color={medalClassName ? 'onPrimary' : 'textPrimary'}
-            maxFontSizeMultiplier={1.3}>
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
             {rank}
           </AppText>
         )}

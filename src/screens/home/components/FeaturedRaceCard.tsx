@@ -79,7 +79,9 @@ export function FeaturedRaceCard({myRace}: {myRace: MyRace}): ReactNode {
                     : formatDayAndTime(race.releaseAt, race.utcOffset)}
                 </AppText>
               </View>
-              <AppText variant="titleMedium" numberOfLines={3}>
+              <AppText
+                variant={isNarrowScreen ? 'titleSmall' : 'titleMedium'}
+                numberOfLines={3}>
                 {race.name}
               </AppText>
             </View>

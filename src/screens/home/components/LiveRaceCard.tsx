@@ -7,8 +7,8 @@ import {
 } from '../../../components/feedback/QueryFallback';
 import {Skeleton, SkeletonBlock} from '../../../components/feedback/Skeleton';
 import {useIsSignedIn} from '../../../hooks/account/useUserId';
-import {useLatestLiveRace} from '../../../hooks/myRaces/useLatestLiveRace';
 import {useMyRaces} from '../../../hooks/myRaces/useMyRaces';
+import {useLatestLiveRace} from '../../../hooks/races/useLatestLiveRace';
 import type {MyRace} from '../../../services/api/generated';
 import {createEmptyMyRace} from '../../../services/myRaceChanges';
 import {FeaturedRaceCard} from './FeaturedRaceCard';

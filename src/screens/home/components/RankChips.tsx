@@ -1,6 +1,6 @@
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
-import {AppText} from '../../../components/base/AppText';
+import {AppText, COMPACT_FONT_SCALE} from '../../../components/base/AppText';
 import {PigeonGlyph} from '../../../components/icons/glyphs';
 import {Icon} from '../../../components/icons/Icon';
 import type {MyRace} from '../../../services/api/generated';
@@ -16,7 +16,7 @@ export function RankChips({myRace}: {myRace: MyRace}): ReactNode {
           <AppText
             variant="labelStrong"
             color="textPositive"
-            maxFontSizeMultiplier={1.3}>
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
             #{rank}
           </AppText>
         </View>

@@ -6,6 +6,7 @@ import {LineChart} from '../../../components/charts/LineChart';
 import type {CareerRace} from '../../../services/api/generated';
 import {formatInstant} from '../../../services/timeFormat';
 
+const MIN_POINT_COUNT = 2;
 const MAX_POINT_COUNT = 12;
 /** The percentage points between the lowest result and the bottom of the chart. */
 const Y_DOMAIN_MARGIN = 10;
@@ -15,7 +16,7 @@ function formatPercentile(percentile: number): string {
   return `${percentile >= 99 ? Math.floor(percentile * 10) / 10 : Math.floor(percentile)}%`;
 }
 
-/** `races` is ordered latest first. Nothing is rendered without a ranked result. */
+/** `races` is ordered latest first. Nothing is rendered until two results make a line. */
 export function PercentileCard({races}: {races: CareerRace[]}): ReactNode {
   const {t} = useTranslation();
   const points = races
@@ -31,7 +32,7 @@ export function PercentileCard({races}: {races: CareerRace[]}): ReactNode {
     .slice(0, MAX_POINT_COUNT)
     .reverse()
     .map((point, x) => ({...point, x}));
-  if (points.length === 0) {
+  if (points.length < MIN_POINT_COUNT) {
     return null;
   }
   return (

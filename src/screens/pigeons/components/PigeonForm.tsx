@@ -120,6 +120,9 @@ export function PigeonForm({
             label={t('pigeons.ringNumber')}
             hint={t('pigeons.ringHint')}
             {...RING_INPUT_PROPS}
+            enterKeyHint="next"
+            submitBehavior="submit"
+            onSubmitEditing={() => form.setFocus('name')}
           />
           <FormTextField
             control={control}
@@ -127,6 +130,9 @@ export function PigeonForm({
             label={t('pigeons.name')}
             placeholder={t('form.optional')}
             autoCapitalize="words"
+            enterKeyHint="next"
+            submitBehavior="submit"
+            onSubmitEditing={() => form.setFocus('color')}
           />
           <FieldFrame label={t('pigeons.sex')}>
             <Controller

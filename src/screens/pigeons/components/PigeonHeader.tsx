@@ -6,9 +6,12 @@ import {AppText} from '../../../components/base/AppText';
 import {QueuedLabel} from '../../../components/feedback/QueuedLabel';
 import {PhotoImage} from '../../../components/media/PhotoImage';
 import {RingText} from '../../../components/pigeons/RingText';
+import {useIsNarrowScreen} from '../../../hooks/device/useIsNarrowScreen';
 import {useLayoutSize} from '../../../hooks/device/useLayoutSize';
 import type {MyPigeon} from '../../../hooks/pigeons/useMyPigeons';
 import {formatPigeonTraits} from '../pigeonTraits';
+
+const MAX_LARGE_NAME_LENGTH = 20;
 
 const styles = StyleSheet.create({mirrored: {transform: [{scaleX: -1}]}});
 
@@ -37,16 +40,17 @@ export function PigeonHeader({
   ownerName,
 }: PigeonHeaderProps): ReactNode {
   const {t} = useTranslation();
+  const name = pigeon?.name ?? t('career.unnamed');
+  const isCompact = useIsNarrowScreen() || name.length > MAX_LARGE_NAME_LENGTH;
   const subtitle = pigeon ? formatPigeonTraits(pigeon, t) : (ownerName ?? '');
   return (
     <View className="flex-row gap-1">
       <View className="flex-1 items-start justify-center gap-0.5 pb-5 pl-1">
         <AppText
           role="heading"
-          variant="titleLarge"
-          numberOfLines={3}
+          variant={isCompact ? 'titleMedium' : 'titleLarge'}
           className="self-stretch">
-          {pigeon?.name ?? t('career.unnamed')}
+          {name}
         </AppText>
         {subtitle !== '' && (
           <AppText

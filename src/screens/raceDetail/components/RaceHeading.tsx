@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
-import {AppText} from '../../../components/base/AppText';
+import {AppText, COMPACT_FONT_SCALE} from '../../../components/base/AppText';
 import {Touchable} from '../../../components/base/Touchable';
 import {ChevronRightGlyph} from '../../../components/icons/glyphs';
 import {Icon} from '../../../components/icons/Icon';
@@ -19,7 +19,11 @@ function OrganizerLink({race}: {race: Race}): ReactNode {
         navigation.navigate('OrganizerDetail', {organizerId: race.organizerId})
       }
       className="min-h-11 shrink flex-row items-center gap-0.5 py-2">
-      <AppText variant="bodyMedium" color="textAccent" className="shrink">
+      <AppText
+        variant="bodyMedium"
+        color="textAccent"
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+        className="shrink">
         {race.organizerName}
       </AppText>
       <Icon icon={ChevronRightGlyph} size={14} color="textAccent" />

@@ -1,7 +1,7 @@
 import {useMemo, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {AppText} from '../../../components/base/AppText';
+import {AppText, COMPACT_FONT_SCALE} from '../../../components/base/AppText';
 import {Button} from '../../../components/buttons/Button';
 import {IconButton} from '../../../components/buttons/IconButton';
 import {
@@ -145,7 +145,7 @@ export function RaceMap({races, onLoadMore}: RaceMapProps): ReactNode {
             <AppText
               variant="labelStrong"
               color="onOverlay"
-              maxFontSizeMultiplier={1.3}>
+              maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
               {selectedIndex + 1} / {races.length}
             </AppText>
             <IconButton

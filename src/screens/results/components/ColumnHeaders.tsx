@@ -1,6 +1,6 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {AppText} from '../../../components/base/AppText';
+import {AppText, COMPACT_FONT_SCALE} from '../../../components/base/AppText';
 import {CardSegment} from '../../../components/base/Card';
 import type {Race} from '../../../services/api/generated';
 import {formatForeignOffset} from '../../../services/timeFormat';
@@ -11,7 +11,7 @@ export function ColumnHeaders({race}: {race: Race}): ReactNode {
   const textProps = {
     variant: 'labelSmall',
     color: 'textSecondary',
-    maxFontSizeMultiplier: 1.3,
+    maxFontSizeMultiplier: COMPACT_FONT_SCALE,
   } as const;
   return (
     <CardSegment

@@ -3,6 +3,7 @@ import {View} from 'react-native';
 import {AppText} from '../../../components/base/AppText';
 import {RingText} from '../../../components/pigeons/RingText';
 import {RankBadge} from '../../../components/results/RankBadge';
+import {useIsNarrowScreen} from '../../../hooks/device/useIsNarrowScreen';
 import type {PendingEntry, Race} from '../../../services/api/generated';
 import {formatPendingStatus} from '../../../services/arrivalFormat';
 
@@ -13,6 +14,7 @@ export function PendingRow({
   entry: PendingEntry;
   raceStatus: Race['status'];
 }): ReactNode {
+  const isNarrowScreen = useIsNarrowScreen();
   return (
     <View
       accessible
@@ -20,7 +22,9 @@ export function PendingRow({
       <RankBadge rank={null} />
       <View className="flex-1">
         <View className="flex-row flex-wrap items-center justify-between gap-x-1">
-          <RingText>{entry.ringNumber}</RingText>
+          <RingText variant={isNarrowScreen ? 'labelStrong' : 'bodyStrong'}>
+            {entry.ringNumber}
+          </RingText>
           <AppText variant="label" color="textAccent">
             {formatPendingStatus(raceStatus)}
           </AppText>

@@ -1,11 +1,15 @@
+import {clsx} from 'clsx';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+import {COMPACT_FONT_SCALE} from '../../../components/base/AppText';
 import {SegmentedControl} from '../../../components/buttons/SegmentedControl';
 import {SearchField} from '../../../components/forms/SearchField';
 import type {ResultFilter} from '../resultItems';
 
 const FILTERS: ResultFilter[] = ['all', 'mine'];
+/** A ring's serial fits beside the filter; a whole ring needs the full width. */
+const MAX_INLINE_TEXT_LENGTH = 7;
 
 interface ResultControlsProps {
   searchText: string;
@@ -21,15 +25,16 @@ export function ResultControls({
   onFilterChange,
 }: ResultControlsProps): ReactNode {
   const {t} = useTranslation();
+  const isInline = searchText.length <= MAX_INLINE_TEXT_LENGTH;
   return (
-    <View className="flex-row items-center gap-2">
+    <View className={clsx('gap-2', isInline && 'flex-row items-center')}>
       <SearchField
         placeholder={t('results.search')}
         maxLength={100}
-        maxFontSizeMultiplier={1.3}
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
         value={searchText}
         onChangeText={onSearchTextChange}
-        className="flex-1"
+        className={isInline ? 'flex-1' : 'w-full'}
       />
       <SegmentedControl
         options={FILTERS.map(value => ({
@@ -38,7 +43,7 @@ export function ResultControls({
         }))}
         value={filter}
         onChange={onFilterChange}
-        className="w-[38%]"
+        className={isInline ? 'w-[38%]' : 'w-full'}
       />
     </View>
   );

@@ -46,7 +46,7 @@ export function SpeedBreakdown({
   const {t} = useTranslation();
   const distanceM = entry.distanceM ?? race.distanceM;
   const elapsedMs = Date.parse(entry.arrivalAt) - Date.parse(race.releaseAt);
-  // A computed speed is unrounded, so it gives back the server's flight time without repeating the night rules.
+  // A computed speed is unrounded, so it gives back the server's flight time without repeating the neutralization rules.
   const flightTimeMs = entry.isSpeedPublished
     ? elapsedMs
     : Math.round((distanceM / entry.speedMpm) * millisecondsInMinute);

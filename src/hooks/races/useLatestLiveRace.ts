@@ -1,7 +1,7 @@
 import {useQuery, type UseQueryResult} from '@tanstack/react-query';
 import type {Race} from '../../services/api/generated';
 import {listRacesOptions} from '../../services/api/generated/@tanstack/react-query.gen';
-import {useLiveRefetch} from '../races/useLiveRefetch';
+import {useLiveRefetch} from './useLiveRefetch';
 
 /** For a visitor; a signed-in user gets this race through `useMyRaces`. */
 export function useLatestLiveRace(): {

@@ -32,11 +32,15 @@ beforeEach(async () => {
   await storeSession();
 });
 
-async function writePostWithPhoto(text: string) {
-  await fillField('Text', text);
+async function addPhoto() {
   platform.pickers.setNextSelection([createPickedFile()]);
   await pressControl('Add photos');
   await screen.findByRole('button', {name: 'Remove photo 1'});
+}
+
+async function writePostWithPhoto(text: string) {
+  await fillField('Text', text);
+  await addPhoto();
 }
 
 it('refuses a post with neither text nor a photo', async () => {
@@ -47,6 +51,18 @@ it('refuses a post with neither text nor a photo', async () => {
   expect(
     await screen.findByText('Write something or add a photo.'),
   ).toBeOnTheScreen();
+});
+
+it("removes an empty post's error when a photo is added", async () => {
+  await renderApp('compose');
+  await pressControl('Post');
+  await screen.findByText('Write something or add a photo.');
+
+  await addPhoto();
+
+  expect(
+    screen.queryByText('Write something or add a photo.'),
+  ).not.toBeOnTheScreen();
 });
 
 it('counts the text in code points', async () => {

@@ -22,7 +22,12 @@ export function PostPhotosField({
   isDraft,
 }: PostPhotosFieldProps): ReactNode {
   const {t} = useTranslation();
-  const {field} = useController({control: form.control, name: 'photos'});
+  const {field} = useController({
+    control: form.control,
+    name: 'photos',
+    // A photo also resolves the text's error for an empty post.
+    rules: {deps: ['text']},
+  });
   const [errorMessage, setErrorMessage] = useState<string>();
   const photos = field.value;
   const remainingCount = MAX_PHOTO_COUNT - photos.length;

@@ -1,3 +1,4 @@
+import {clsx} from 'clsx';
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
@@ -5,8 +6,17 @@ import {useKeyboardHeight} from '../../hooks/device/useKeyboardHeight';
 
 const MIN_BOTTOM_PADDING = 12;
 
+interface ScreenFooterProps {
+  /** Pass false when no content scrolls under the footer. */
+  hasDivider?: boolean;
+  children: ReactNode;
+}
+
 /** Holds a screen's main buttons above the home indicator or the keyboard. */
-export function ScreenFooter({children}: {children: ReactNode}): ReactNode {
+export function ScreenFooter({
+  hasDivider = true,
+  children,
+}: ScreenFooterProps): ReactNode {
   const insets = useSafeAreaInsets();
   const paddingBottom = Math.max(
     MIN_BOTTOM_PADDING,
@@ -14,7 +24,10 @@ export function ScreenFooter({children}: {children: ReactNode}): ReactNode {
   );
   return (
     <View
-      className="gap-2 border-t border-divider px-4 pt-2.5"
+      className={clsx(
+        'gap-2 px-4 pt-2.5',
+        hasDivider && 'border-t border-divider',
+      )}
       style={{paddingBottom}}>
       {children}
     </View>

@@ -11,6 +11,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {ThemeScope} from '../../components/base/ThemeScope';
 import {IconButton} from '../../components/buttons/IconButton';
 import {CloseGlyph} from '../../components/icons/glyphs';
+import {ScreenFooter} from '../../components/layout/ScreenFooter';
 import {useLayoutSize} from '../../hooks/device/useLayoutSize';
 import type {ScreenProps} from '../screenProps';
 import {PhotoPager} from './components/PhotoPager';
@@ -47,9 +48,7 @@ export function PhotoViewerScreen({
   return (
     <ThemeScope colorScheme="dark" className="flex-1">
       <StatusBar barStyle="light-content" />
-      <View
-        className="flex-1 bg-overlay"
-        style={{paddingTop: insets.top, paddingBottom: insets.bottom}}>
+      <View className="flex-1 bg-overlay" style={{paddingTop: insets.top}}>
         <View className="h-14 justify-center px-4">
           <IconButton
             icon={CloseGlyph}
@@ -85,13 +84,13 @@ export function PhotoViewerScreen({
             />
           )}
         </View>
-        <View className="h-16 justify-center">
+        <ScreenFooter hasDivider={false}>
           <PhotoPager
             index={activeIndex}
             count={photos.length}
             onChange={showPhoto}
           />
-        </View>
+        </ScreenFooter>
       </View>
     </ThemeScope>
   );

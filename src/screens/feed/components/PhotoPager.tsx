@@ -22,7 +22,7 @@ export function PhotoPager({
 }: PhotoPagerProps): ReactNode {
   const {t} = useTranslation();
   if (count < 2) {
-    return null;
+    return <View className="h-11" />;
   }
   return (
     <View className="flex-row items-center justify-center gap-5">

@@ -1,6 +1,8 @@
 import {randomUUID} from 'node:crypto';
 import {expect, it} from 'vitest';
+import {runTransaction} from '../../src/database/transaction.js';
 import {createPigeon} from '../factories/pigeons.js';
+import {createRaceDay, createRingNumber} from '../factories/raceDay.js';
 import {createUpload} from '../factories/uploads.js';
 import {createUser} from '../factories/users.js';
 import {startTestServer} from '../support/testServer.js';
@@ -51,6 +53,18 @@ it("refuses another user's upload as the photo", async () => {
   expect(response.body.fieldErrors).toMatchObject([
     {field: 'photoUrl', code: 'invalidUpload'},
   ]);
+});
+
+it("saves a pigeon while its ring's result is being deleted", async () => {
+  const {user, addResult} = await createRaceDay(server);
+  const {id, ringNumber} = await addResult(createRingNumber());
+
+  const response = await runTransaction(server.database, async transaction => {
+    await transaction.query('DELETE FROM result_entries WHERE id = $1', [id]);
+    return user.api.put(`/me/pigeons/${randomUUID()}`).send({ringNumber});
+  });
+
+  expect(response.status).toBe(200);
 });
 
 it('accepts a repeated deletion', async () => {

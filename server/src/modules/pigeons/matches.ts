@@ -14,7 +14,11 @@ export async function recordExistingMatches(
        SELECT pigeons.id, races.id, ring_rows.result_id
        FROM pigeons
        CROSS JOIN LATERAL (
-         SELECT race_id, id AS result_id FROM result_entries WHERE ring_key = pigeons.ring_key
+         SELECT * FROM (
+           -- A locked result can be deleted before this commits, and its writer can be waiting for the pigeon.
+           SELECT race_id, id AS result_id FROM result_entries WHERE ring_key = pigeons.ring_key
+           FOR KEY SHARE SKIP LOCKED
+         ) AS results
          UNION ALL
          SELECT race_id, NULL FROM race_entries WHERE ring_key = pigeons.ring_key
        ) AS ring_rows

@@ -7,7 +7,7 @@ import {
 } from '../../src/store/venueNavigation/navigationController';
 import {
   dismissOutcome,
-  useNavigationStore,
+  useVenueNavigationStore,
 } from '../../src/store/venueNavigation/navigationStore';
 import {api, platform} from '../support/environment';
 import {createPoint, ROUTE, VENUE} from './testRoute';
@@ -27,7 +27,7 @@ afterEach(async () => {
 });
 
 export function getSession() {
-  const {session} = useNavigationStore.getState();
+  const {session} = useVenueNavigationStore.getState();
   if (!session) {
     throw new Error('no navigation session is running');
   }
@@ -35,7 +35,7 @@ export function getSession() {
 }
 
 export function getEnding() {
-  return useNavigationStore.getState().outcome?.ending;
+  return useVenueNavigationStore.getState().outcome?.ending;
 }
 
 export function getNotifications() {
@@ -62,7 +62,9 @@ export function moveTo(
 
 export async function waitForRouteResponse() {
   await waitFor(() =>
-    expect(useNavigationStore.getState().session?.isRoutePending).toBeFalsy(),
+    expect(
+      useVenueNavigationStore.getState().session?.isRoutePending,
+    ).toBeFalsy(),
   );
 }
 

@@ -1,4 +1,4 @@
-import {useNavigationStore} from '../../src/store/venueNavigation/navigationStore';
+import {useVenueNavigationStore} from '../../src/store/venueNavigation/navigationStore';
 import {getPathPosition} from '../../src/utils/routePath';
 import type {FakeLocationService} from '../fakes/fakeLocation';
 
@@ -14,7 +14,7 @@ export function startSimulatedDrive(
   speedMps: number,
 ): () => void {
   const timer = setInterval(() => {
-    const guidance = useNavigationStore.getState().session?.guidance;
+    const guidance = useVenueNavigationStore.getState().session?.guidance;
     if (guidance) {
       const {point, segment} = getPathPosition(
         guidance.segments,

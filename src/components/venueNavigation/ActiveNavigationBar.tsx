@@ -5,7 +5,7 @@ import {View} from 'react-native';
 import {stopNavigation} from '../../store/venueNavigation/navigationController';
 import {
   dismissOutcome,
-  useNavigationStore,
+  useVenueNavigationStore,
 } from '../../store/venueNavigation/navigationStore';
 import {describeGuidance} from '../../store/venueNavigation/navigationText';
 import {AppText, COMPACT_FONT_SCALE} from '../base/AppText';
@@ -68,7 +68,7 @@ function NavigationBar({
 /** Leads back to a running navigation, or to one that ended without the user stopping it. */
 export function ActiveNavigationBar(): ReactNode {
   const {t} = useTranslation();
-  const {session, outcome} = useNavigationStore();
+  const {session, outcome} = useVenueNavigationStore();
   if (session) {
     const {title, detail} = describeGuidance(session);
     return (

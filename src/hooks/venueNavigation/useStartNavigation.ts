@@ -7,7 +7,7 @@ import {
   type PermissionFailure,
 } from '../../store/venueNavigation/navigationPermissions';
 import type {Venue} from '../../store/venueNavigation/navigationSession';
-import {useNavigationStore} from '../../store/venueNavigation/navigationStore';
+import {useVenueNavigationStore} from '../../store/venueNavigation/navigationStore';
 
 interface NavigationStarter {
   /** Opens the Navigation screen, after starting a session unless one to the venue is running. */
@@ -19,7 +19,7 @@ interface NavigationStarter {
 
 export function useStartNavigation(venue: Venue): NavigationStarter {
   const navigation = useNavigation();
-  const isNavigating = useNavigationStore(
+  const isNavigating = useVenueNavigationStore(
     state => state.session?.venue.id === venue.id,
   );
   const {mutate, isPending, data} = useMutation({

@@ -1,14 +1,14 @@
 import {useEffect, type ReactNode} from 'react';
 import {
   dismissOutcome,
-  useNavigationStore,
+  useVenueNavigationStore,
 } from '../../store/venueNavigation/navigationStore';
 import {GuidanceView} from './components/GuidanceView';
 import {NoSessionView} from './components/NoSessionView';
 import {OutcomeView} from './components/OutcomeView';
 
 export function VenueNavigationScreen(): ReactNode {
-  const {session, outcome} = useNavigationStore();
+  const {session, outcome} = useVenueNavigationStore();
   // The user has seen the outcome once they leave this screen.
   useEffect(() => dismissOutcome, []);
 

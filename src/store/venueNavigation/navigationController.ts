@@ -23,7 +23,7 @@ import {
   type SessionUpdate,
   type Venue,
 } from './navigationSession';
-import {sessionRecordStore, useNavigationStore} from './navigationStore';
+import {sessionRecordStore, useVenueNavigationStore} from './navigationStore';
 import {createPositionWatch} from './positionWatch';
 import {fetchRoute} from './routeRequest';
 
@@ -44,7 +44,7 @@ function reportError(error: unknown): void {
 function updateSession(
   createUpdate?: (session: NavigationSession) => SessionUpdate,
 ): void {
-  const previous = useNavigationStore.getState().session;
+  const previous = useVenueNavigationStore.getState().session;
   if (!previous) {
     return;
   }
@@ -55,7 +55,7 @@ function updateSession(
     void endNavigation(ending);
     return;
   }
-  useNavigationStore.setState({session});
+  useVenueNavigationStore.setState({session});
   positionWatch.setEnabled(!isPaused(session));
   updateNotifications(session, previous).catch(reportError);
   if (session.fix && shouldRequestRoute(session)) {
@@ -72,7 +72,7 @@ async function requestRoute(from: PositionFix, venue: Venue): Promise<void> {
     return;
   }
   const hasRoute =
-    useNavigationStore.getState().session?.guidance !== undefined;
+    useVenueNavigationStore.getState().session?.guidance !== undefined;
   if ('route' in result) {
     updateSession(({fix = from, nowMs}) => ({
       ...applyRoute(result.route, fix),
@@ -142,13 +142,13 @@ async function clearNotificationsAndRecord(): Promise<void> {
 }
 
 async function endNavigation(ending: NavigationEnding): Promise<void> {
-  const {session} = useNavigationStore.getState();
+  const {session} = useVenueNavigationStore.getState();
   if (!session) {
     return;
   }
   const outcome = {venue: session.venue, ending};
   releaseResources();
-  useNavigationStore.setState({session: undefined, outcome});
+  useVenueNavigationStore.setState({session: undefined, outcome});
   await clearNotificationsAndRecord();
   const isUnexpected = ending === 'timedOut' || ending === 'noRoute';
   if (isUnexpected && !getPlatform().appState.isForeground()) {
@@ -164,7 +164,7 @@ export function startNavigation(
   releaseResources();
   const startedAtMs = getPlatform().clock.getTimeMs();
   const session = createSession(venue, startedAtMs, isBackgroundAllowed);
-  useNavigationStore.setState({session, outcome: undefined});
+  useVenueNavigationStore.setState({session, outcome: undefined});
   sessionRecordStore
     .saveState({record: {venue, startedAtMs}})
     .catch(reportError);
@@ -185,12 +185,12 @@ export function continueNavigation(): void {
 /** Removes what a killed process left behind. It never restarts location without the user. */
 export async function cleanUpInterruptedSession(): Promise<void> {
   const {record} = sessionRecordStore.getState();
-  if (!record || useNavigationStore.getState().session) {
+  if (!record || useVenueNavigationStore.getState().session) {
     return;
   }
   const ageMs = getPlatform().clock.getTimeMs() - record.startedAtMs;
   if (ageMs < SESSION_TIMEOUT_MS) {
-    useNavigationStore.setState({
+    useVenueNavigationStore.setState({
       outcome: {venue: record.venue, ending: 'interrupted'},
     });
   }

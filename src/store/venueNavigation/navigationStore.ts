@@ -8,13 +8,13 @@ export interface NavigationOutcome {
   ending: NavigationEnding;
 }
 
-interface NavigationState {
+interface VenueNavigationState {
   session?: NavigationSession;
   /** How the last session ended, until the user has seen it. */
   outcome?: NavigationOutcome;
 }
 
-export const useNavigationStore = create<NavigationState>(() => ({}));
+export const useVenueNavigationStore = create<VenueNavigationState>(() => ({}));
 
 /** Set while a session runs, so that a launch can detect a killed one. It holds no position of the user. */
 export const sessionRecordStore = createPersistedStore<{
@@ -22,5 +22,5 @@ export const sessionRecordStore = createPersistedStore<{
 }>('navigationSession', {record: null});
 
 export function dismissOutcome(): void {
-  useNavigationStore.setState({outcome: undefined});
+  useVenueNavigationStore.setState({outcome: undefined});
 }

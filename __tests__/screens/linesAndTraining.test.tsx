@@ -2,7 +2,7 @@ import {screen, waitFor} from '@testing-library/react-native';
 import {createSavedLine, createTrainingRelease} from '../../dev/api/lineApi';
 import {createRace} from '../../dev/api/raceApi';
 import type {Race, TrainingRelease} from '../../src/services/api/generated';
-import {api, setClock, storeSession} from '../support/environment';
+import {api, platform, setClock, storeSession} from '../support/environment';
 import {
   fillField,
   pressControl,
@@ -57,6 +57,19 @@ describe('lines', () => {
         name: 'Release: 39.745° N, 116.765° E',
       }),
     ).toBeOnTheScreen();
+  });
+
+  it('removes the location message when a point is set another way', async () => {
+    platform.location.store.setState({foregroundPermission: 'denied'});
+    await openDrawMyLine();
+    await pressControl('Release at my position');
+    const message = await screen.findByText(/^Allow location/);
+
+    await pressControl(/^Release:/);
+    await fillField('Latitude', '38');
+    await pressControl('Use this point');
+
+    await waitFor(() => expect(message).not.toBeOnTheScreen());
   });
 
   it('takes the release point from a coordinate pair in one field', async () => {

@@ -20,6 +20,7 @@ export interface LineEditorState {
   framedPoints: DraftPoints;
   hasChanges: boolean;
   isLocating: boolean;
+  /** Cleared by the next change to the points. */
   positionFailure: PositionFailure | undefined;
   dispatch: (action: DraftAction) => void;
   frameLine: () => void;
@@ -40,6 +41,8 @@ export function useLineEditor({start, end}: DraftPoints): LineEditorState {
   const chooseLoft = useChooseLoft();
   const pickPoint = usePickPoint();
   const {requestPosition, isLocating, failure} = useCurrentPosition();
+  const [pointsAtPositionRequest, setPointsAtPositionRequest] =
+    useState<DraftPoints>();
 
   function setEnd(lineEnd: LineEnd, point: GeoPoint | undefined): void {
     if (point) {
@@ -53,7 +56,7 @@ export function useLineEditor({start, end}: DraftPoints): LineEditorState {
     framedPoints,
     hasChanges: history.length > 0,
     isLocating,
-    positionFailure: failure,
+    positionFailure: points === pointsAtPositionRequest ? failure : undefined,
     dispatch,
     frameLine: () => setFramedPoints({...points}),
     pickEnd: async lineEnd =>
@@ -64,7 +67,10 @@ export function useLineEditor({start, end}: DraftPoints): LineEditorState {
           points[lineEnd],
         ),
       ),
-    startAtPosition: async () => setEnd('start', await requestPosition()),
+    async startAtPosition() {
+      setPointsAtPositionRequest(points);
+      setEnd('start', await requestPosition());
+    },
     endAtLoft: async () => setEnd('end', loft ?? (await chooseLoft())),
   };
 }

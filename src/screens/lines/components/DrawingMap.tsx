@@ -3,7 +3,7 @@ import Home2 from 'iconsax-react-nativejs/dist/esm/Home2';
 import Maximize4 from 'iconsax-react-nativejs/dist/esm/Maximize4';
 import {useMemo, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View, type LayoutChangeEvent} from 'react-native';
+import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {IconButton} from '../../../components/buttons/IconButton';
 import {createLinePolylines} from '../../../components/map/linePolylines';
@@ -31,23 +31,29 @@ export function DrawingMap({editor}: {editor: LineEditorState}): ReactNode {
   const [initialLoft] = useState(profile?.loft);
   const headerBottom = useSafeAreaInsets().top + MAP_HEADER_HEIGHT;
   const [size, handleLayout] = useLayoutSize();
-  // The camera uses the first layout, so a banner that resizes the map does not move it during a drag.
-  const [initialSize, handleInitialLayout] = useLayoutSize();
   const line = getCompleteLine(points);
   const unsetEnd = points.start ? 'end' : 'start';
 
+  // A resize refits the line only until a pin is moved, so a banner that appears during a drag does not move the map.
+  const [framedSize, setFramedSize] = useState(size);
+  const isFramed =
+    points.start === framedPoints.start && points.end === framedPoints.end;
+  if (line && isFramed && framedSize !== size) {
+    setFramedSize(size);
+  }
+
   const camera = useMemo(() => {
     const {start, end} = framedPoints;
-    if (!start || !end || !initialSize) {
+    if (!start || !end || !framedSize) {
       return getOverviewCamera(start ?? end ?? initialLoft);
     }
-    return fitCamera([start, end], initialSize, {
+    return fitCamera([start, end], framedSize, {
       top: headerBottom + INSTRUCTION_HEIGHT + PIN_PADDING,
       right: SIDE_PADDING,
       bottom: MAP_PANEL_OVERLAP + PIN_PADDING,
       left: SIDE_PADDING,
     });
-  }, [framedPoints, initialSize, initialLoft, headerBottom]);
+  }, [framedPoints, framedSize, initialLoft, headerBottom]);
   const [visibleCamera, handleCameraChange] = useVisibleCamera(camera);
   const markers = useDrawingMarkers(
     editor,
@@ -62,15 +68,8 @@ export function DrawingMap({editor}: {editor: LineEditorState}): ReactNode {
     },
   );
 
-  function measureMap(event: LayoutChangeEvent): void {
-    handleLayout(event);
-    if (!initialSize) {
-      handleInitialLayout(event);
-    }
-  }
-
   return (
-    <View onLayout={measureMap} className="min-h-[300px] flex-1">
+    <View onLayout={handleLayout} className="min-h-[344px] flex-1">
       <SatelliteMap
         viewport={camera}
         polylines={line ? createLinePolylines(line) : []}

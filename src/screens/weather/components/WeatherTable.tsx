@@ -25,11 +25,11 @@ const MIN_WIDTH_FOR_SKY_NAME = 375;
 const MAX_FONT_SCALE = 1.25;
 /** Widths are proportional, so the space that the sky's name leaves goes to larger text. */
 const COLUMN_CLASS_NAMES = {
-  distance: 'flex-[34] text-right',
+  distance: 'flex-[40] text-right',
   skyIcon: 'ml-2.5 flex-[28]',
   skyWithName: 'ml-2.5 flex-[92]',
   temperature: 'flex-[38] text-right',
-  wind: 'ml-2 flex-[96]',
+  wind: 'ml-2 flex-[92]',
   tailwind: 'flex-[48]',
 };
 

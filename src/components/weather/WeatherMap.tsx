@@ -107,7 +107,7 @@ export function WeatherMap({
       )}
       <View
         onLayout={handleControlsLayout}
-        className="absolute right-0 pb-3 pr-4"
+        className="absolute right-0 pb-2.5 pr-4"
         style={{bottom}}>
         {action}
       </View>

@@ -5,7 +5,6 @@ import type {MapInsets} from '../map/lineCallouts';
 
 const TOP_PADDING = 24;
 const PIN_PADDING = 38;
-const STEEP_BOTTOM_PADDING = 35;
 const CHIP_COLUMN_WIDTH = 186;
 /** A line within about 53° of the meridian. */
 const MIN_STEEP_COSINE = 0.6;
@@ -21,7 +20,7 @@ export function fitLineCamera(
   return fitCamera([start, end], size, {
     top: top + TOP_PADDING,
     right: isSteep ? CHIP_COLUMN_WIDTH : PIN_PADDING,
-    bottom: bottom + (isSteep ? STEEP_BOTTOM_PADDING : 2 * PIN_PADDING),
+    bottom: bottom + (isSteep ? PIN_PADDING : 2 * PIN_PADDING),
     left: PIN_PADDING,
   });
 }

@@ -29,7 +29,7 @@ const COLUMN_CLASS_NAMES = {
   skyIcon: 'ml-2.5 flex-[28]',
   skyWithName: 'ml-2.5 flex-[92]',
   temperature: 'flex-[38] text-right',
-  wind: 'ml-2 flex-[92]',
+  wind: 'mx-1 flex-[92]',
   tailwind: 'flex-[48]',
 };
 

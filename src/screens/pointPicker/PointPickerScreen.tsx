@@ -94,7 +94,7 @@ export function PointPickerScreen({
       <MapPanel>
         <ScrollView
           keyboardShouldPersistTaps="handled"
-          contentContainerClassName="gap-2.5 px-4 pb-2.5 pt-5">
+          contentContainerClassName="gap-2.5 px-4 pb-1 pt-5">
           <AppText color="textSecondary">
             {t(
               purpose === 'myLoft'
@@ -128,7 +128,7 @@ export function PointPickerScreen({
             onPress={() => void selectCurrentPosition()}
           />
         </ScrollView>
-        <ScreenFooter>
+        <ScreenFooter hasDivider={false}>
           <Button
             label={t('pointPicker.confirm')}
             onPress={() => void confirmPoint()}

@@ -78,7 +78,7 @@ export function LineEditor({
         }
       />
       <MapPanel>
-        <ScrollView contentContainerClassName="px-4 pb-2.5 pt-5">
+        <ScrollView contentContainerClassName="px-4 pb-1 pt-5">
           <StatusBars />
           <View className="gap-2">
             <LineMeasurements line={line} />
@@ -95,7 +95,7 @@ export function LineEditor({
             />
           </View>
         </ScrollView>
-        <ScreenFooter>
+        <ScreenFooter hasDivider={false}>
           <View className="flex-row gap-2">
             <Button
               label={t('weather.open')}

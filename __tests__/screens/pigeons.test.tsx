@@ -1,4 +1,5 @@
 import {screen, waitFor} from '@testing-library/react-native';
+import {AccessibilityInfo} from 'react-native';
 import {createProblemResponse, handleOperation} from '../../dev/api/handler';
 import {createCareerRace, createPigeon} from '../../dev/api/pigeonApi';
 import {createRace, createResult} from '../../dev/api/raceApi';
@@ -66,6 +67,22 @@ it("shows the server's refusal in the form", async () => {
   expect(
     await screen.findByText(/^A ring number looks like/),
   ).toBeOnTheScreen();
+});
+
+it("announces a field's error to the screen reader", async () => {
+  const announce = jest
+    .mocked(AccessibilityInfo)
+    .announceForAccessibility.mockClear();
+  refuseRingNumber();
+  await renderApp('pigeons');
+
+  await addPigeon('24-000965');
+
+  await waitFor(() =>
+    expect(announce).toHaveBeenCalledWith(
+      expect.stringMatching(/^A ring number looks like/),
+    ),
+  );
 });
 
 it('offers a keyboard that can type the letters of a foreign ring', async () => {

@@ -2,6 +2,7 @@ import {clsx} from 'clsx';
 import InfoCircle from 'iconsax-react-nativejs/dist/esm/InfoCircle';
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
+import {useAnnouncement} from '../../hooks/device/useAnnouncement';
 import {useIsNarrowScreen} from '../../hooks/device/useIsNarrowScreen';
 import {AppText} from '../base/AppText';
 import {TONES, type Tone} from '../base/tones';
@@ -23,6 +24,7 @@ export function Banner({
   link,
 }: BannerProps): ReactNode {
   const isNarrowScreen = useIsNarrowScreen();
+  useAnnouncement(tone === 'danger' ? message : undefined);
   if (!message) {
     return null;
   }
@@ -43,7 +45,6 @@ export function Banner({
         )}>
         <AppText
           role="alert"
-          aria-live="polite"
           variant="bodyMedium"
           color={color}
           className="shrink py-3">

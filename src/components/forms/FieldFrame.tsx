@@ -1,6 +1,7 @@
 import {clsx} from 'clsx';
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
+import {useAnnouncement} from '../../hooks/device/useAnnouncement';
 import {AppText} from '../base/AppText';
 
 export interface FieldFrameProps {
@@ -18,6 +19,7 @@ export function FieldFrame({
   className,
   children,
 }: FieldFrameProps & {children: ReactNode}): ReactNode {
+  useAnnouncement(errorMessage);
   return (
     <View className={clsx('gap-1', className)}>
       {label !== undefined && (
@@ -27,11 +29,7 @@ export function FieldFrame({
       )}
       {children}
       {errorMessage !== undefined && (
-        <AppText
-          role="alert"
-          aria-live="polite"
-          variant="label"
-          color="textDanger">
+        <AppText role="alert" variant="label" color="textDanger">
           {errorMessage}
         </AppText>
       )}

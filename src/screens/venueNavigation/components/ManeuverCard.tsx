@@ -1,13 +1,14 @@
 import {clsx} from 'clsx';
-import {useEffect, type ReactNode} from 'react';
+import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {AccessibilityInfo, View} from 'react-native';
+import {View} from 'react-native';
 import {AppText, COMPACT_FONT_SCALE} from '../../../components/base/AppText';
 import {ThemeScope} from '../../../components/base/ThemeScope';
 import {TONES} from '../../../components/base/tones';
 import {Icon} from '../../../components/icons/Icon';
 import {MANEUVER_GLYPHS} from '../../../components/venueNavigation/navigationGlyphs';
 import {getGuidanceIcon} from '../../../components/venueNavigation/navigationIcons';
+import {useAnnouncement} from '../../../hooks/device/useAnnouncement';
 import {useIsNarrowScreen} from '../../../hooks/device/useIsNarrowScreen';
 import type {NavigationSession} from '../../../store/venueNavigation/navigationSession';
 import {describeGuidance} from '../../../store/venueNavigation/navigationText';
@@ -23,10 +24,7 @@ export function ManeuverCard({
   const tileSize = isNarrow ? 56 : 72;
   const tone = TONES[nextStep ? 'primary' : 'accent'];
 
-  const announcement = nextStep ? detail : title;
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(announcement);
-  }, [announcement]);
+  useAnnouncement(nextStep ? detail : title);
 
   return (
     <ThemeScope

@@ -47,3 +47,11 @@ it('omits the arrival estimate of a cancelled race', () => {
 
   expect(steps.map(({label}) => label)).toEqual(['Release at Hebi']);
 });
+
+it("names a UTC offset that differs from the phone's at the release", () => {
+  const race = createRace({utcOffset: '+07:20'});
+
+  const [releaseStep] = listScheduleSteps(race, undefined, NOW_MS);
+
+  expect(releaseStep.note).toBe('Times in UTC+7:20');
+});

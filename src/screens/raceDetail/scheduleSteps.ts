@@ -1,7 +1,11 @@
 import {t} from 'i18next';
 import type {ArrivalEstimate, Race} from '../../services/api/generated';
 import {isRaceReleased} from '../../services/raceState';
-import {formatDay, formatInstant} from '../../services/timeFormat';
+import {
+  formatDay,
+  formatForeignOffset,
+  formatInstant,
+} from '../../services/timeFormat';
 import {formatArrivalWindow} from '../../services/weatherFormat';
 import {getRaceOffset} from '../../utils/raceOffset';
 
@@ -40,12 +44,14 @@ function formatEstimate(
 function createReleaseStep(race: Race): ScheduleStep {
   const {firstArrivalAt, releaseSiteName} = race;
   const isDone = isRaceReleased(race) || firstArrivalAt !== null;
+  const offset = formatForeignOffset(race.releaseAt, race.utcOffset);
   const labelKey = isDone ? 'released' : 'release';
   return {
     ...formatStepTime(race.releaseAt, race.utcOffset),
     label: releaseSiteName
       ? t(`raceDetail.${labelKey}At`, {site: releaseSiteName})
       : t(`raceDetail.${labelKey}`),
+    note: offset && t('raceDetail.timesIn', {offset}),
     isDone,
   };
 }

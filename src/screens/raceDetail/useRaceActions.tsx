@@ -12,7 +12,7 @@ import {
 } from './components/raceButtons';
 
 /** On a shorter screen, a second row of buttons would cover the schedule. */
-const MIN_TWO_ROW_HEIGHT = 760;
+const MIN_TWO_ROW_HEIGHT = 820;
 
 interface RaceActions {
   footerButtons: ReactNode;

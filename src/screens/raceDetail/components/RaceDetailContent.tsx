@@ -19,8 +19,8 @@ import {formatKilometers} from '../../../utils/numberFormat';
 import {listScheduleSteps} from '../scheduleSteps';
 import {useRaceActions} from '../useRaceActions';
 import {RaceDetailLayout} from './RaceDetailLayout';
-import {RaceFacts} from './RaceFacts';
 import {RaceHeading} from './RaceHeading';
+import {RaceRulesCard} from './RaceRulesCard';
 import {RaceSchedule} from './RaceSchedule';
 import {RaceStats} from './RaceStats';
 
@@ -66,7 +66,7 @@ export function RaceDetailContent({
       }>
       <ScrollView
         refreshControl={refreshControl}
-        contentContainerClassName="px-4 pt-5">
+        contentContainerClassName="px-4 pb-2.5 pt-5">
         <StatusBars />
         <RaceHeading race={race} />
         <View className="gap-2.5">
@@ -87,9 +87,9 @@ export function RaceDetailContent({
               steps={listScheduleSteps(race, arrivalEstimate?.window, nowMs)}
             />
           </Card>
+          <RaceRulesCard race={race} />
+          {overflowButtons}
         </View>
-        <RaceFacts race={race} />
-        {overflowButtons && <View className="pt-2.5">{overflowButtons}</View>}
         {'weather' in weatherState && <ForecastCredit />}
       </ScrollView>
       <ScreenFooter>{footerButtons}</ScreenFooter>

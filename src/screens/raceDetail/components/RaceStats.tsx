@@ -1,12 +1,16 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
+import {useWindowDimensions} from 'react-native';
 import {StatGroup, type Stat} from '../../../components/base/StatGroup';
 import {useIsNarrowScreen} from '../../../hooks/device/useIsNarrowScreen';
 import type {Race} from '../../../services/api/generated';
 import {isRaceReleased} from '../../../services/raceState';
 import {formatDuration} from '../../../services/timeFormat';
 import {formatCount, formatKilometers} from '../../../utils/numberFormat';
+
+/** The screen width, divided by the font scale, that fits the countdown as a third column. */
+const MIN_COUNTDOWN_WIDTH = 390;
 
 export function RaceStats({
   race,
@@ -18,10 +22,15 @@ export function RaceStats({
   const {t} = useTranslation();
   const navigation = useNavigation();
   const isNarrowScreen = useIsNarrowScreen();
+  const {width, fontScale} = useWindowDimensions();
+  const hasArrivalCount = isRaceReleased(race) || race.arrivalCount > 0;
   const stats: Stat[] = [
     {
       label: t('raceDetail.distance'),
-      value: formatKilometers(race.distanceM, isNarrowScreen ? 0 : 3),
+      value: formatKilometers(
+        race.distanceM,
+        isNarrowScreen && hasArrivalCount ? 0 : 3,
+      ),
       unit: t('units.km'),
     },
     {
@@ -32,12 +41,15 @@ export function RaceStats({
         : undefined,
     },
   ];
-  if (isRaceReleased(race) || race.arrivalCount > 0) {
+  if (hasArrivalCount) {
     stats.push({
       label: t('raceDetail.birdsHome'),
       value: formatCount(race.arrivalCount),
     });
-  } else if (race.status === 'upcoming' && !isNarrowScreen) {
+  } else if (
+    race.status === 'upcoming' &&
+    width / fontScale >= MIN_COUNTDOWN_WIDTH
+  ) {
     stats.push({
       label: t('myRaces.releaseIn'),
       value: formatDuration(Date.parse(race.releaseAt) - nowMs),

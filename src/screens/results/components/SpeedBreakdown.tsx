@@ -5,6 +5,7 @@ import {View} from 'react-native';
 import {AppText} from '../../../components/base/AppText';
 import {Card} from '../../../components/base/Card';
 import {Divider} from '../../../components/base/Divider';
+import {DetailRow} from '../../../components/races/DetailRow';
 import type {Race, ResultEntry} from '../../../services/api/generated';
 import {formatExactDuration} from '../../../services/arrivalFormat';
 import {formatDistance} from '../../../services/distanceFormat';
@@ -15,26 +16,6 @@ import {
 } from '../../../services/timeFormat';
 import {formatCount, formatSpeed} from '../../../utils/numberFormat';
 import {getRaceOffset} from '../../../utils/raceOffset';
-
-function BreakdownRow({
-  label,
-  value,
-}: {
-  label: string;
-  value: string;
-}): ReactNode {
-  return (
-    <View
-      accessible
-      aria-label={`${label}: ${value}`}
-      className="flex-row flex-wrap gap-x-3 py-1">
-      <AppText color="textSecondary">{label}</AppText>
-      <AppText variant="bodyStrong" className="grow text-right">
-        {value}
-      </AppText>
-    </View>
-  );
-}
 
 export function SpeedBreakdown({
   race,
@@ -82,7 +63,7 @@ export function SpeedBreakdown({
             })}
       </AppText>
       <Divider className="mb-2 mt-3" />
-      <BreakdownRow
+      <DetailRow
         label={t(
           entry.distanceM === null
             ? 'raceDetail.distance'
@@ -90,21 +71,21 @@ export function SpeedBreakdown({
         )}
         value={formatDistance(distanceM, 3)}
       />
-      <BreakdownRow
+      <DetailRow
         label={t('results.breakdown.released')}
         value={formatTime(race.releaseAt)}
       />
-      <BreakdownRow
+      <DetailRow
         label={t('results.breakdown.arrived')}
         value={formatTime(entry.arrivalAt)}
       />
       {neutralizedMs > 0 && (
-        <BreakdownRow
+        <DetailRow
           label={t('raceDetail.nightHours')}
           value={`− ${formatExactDuration(neutralizedMs)}`}
         />
       )}
-      <BreakdownRow
+      <DetailRow
         label={t(
           entry.isSpeedPublished
             ? 'results.breakdown.elapsedTime'

@@ -1,7 +1,7 @@
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
 import {useIsNarrowScreen} from '../../hooks/device/useIsNarrowScreen';
-import {AppText} from '../base/AppText';
+import {AppText, COMPACT_FONT_SCALE} from '../base/AppText';
 import {Card} from '../base/Card';
 import type {Tone} from '../base/tones';
 import {Button, type ButtonProps} from '../buttons/Button';
@@ -29,8 +29,13 @@ export function ActionCard({
     <Card className="flex-row items-center gap-2.5 px-3.5 py-2.5">
       {!isNarrowScreen && <IconCircle icon={icon} tone={tone} size={44} />}
       <View className="flex-1">
-        <AppText variant="headline">{title}</AppText>
-        <AppText variant="label" color="textSecondary">
+        <AppText variant="headline" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
+          {title}
+        </AppText>
+        <AppText
+          variant="label"
+          color="textSecondary"
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
           {description}
         </AppText>
       </View>

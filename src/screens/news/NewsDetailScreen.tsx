@@ -5,7 +5,7 @@ import {Screen} from '../../components/layout/Screen';
 import {ScrollContent} from '../../components/layout/ScrollContent';
 import {StackHeader} from '../../components/layout/StackHeader';
 import {useNewsItem} from '../../hooks/news/useNews';
-import {getProblem} from '../../services/api/problem';
+import {isNotFoundError} from '../../services/api/problem';
 import type {ScreenProps} from '../screenProps';
 import {Article} from './components/Article';
 import {ArticleSkeleton} from './components/ArticleSkeleton';
@@ -19,7 +19,7 @@ export function NewsDetailScreen({
   const navigation = useNavigation();
   const query = useNewsItem(route.params.newsId);
   // A failed refetch keeps the cached item, which must not outlive its removal.
-  const item = getProblem(query.error)?.status === 404 ? undefined : query.data;
+  const item = isNotFoundError(query.error) ? undefined : query.data;
   return (
     <Screen
       header={<StackHeader action={item && <NewsActions item={item} />} />}>

@@ -4,6 +4,7 @@ import {View} from 'react-native';
 import {AppText} from '../../../components/base/AppText';
 import {Card} from '../../../components/base/Card';
 import {Divider} from '../../../components/base/Divider';
+import {DetailRow} from '../../../components/races/DetailRow';
 import {LineThumbnail} from '../../../components/races/LineThumbnail';
 import type {Race} from '../../../services/api/generated';
 import {formatDistance} from '../../../services/distanceFormat';
@@ -11,28 +12,6 @@ import {formatDayAndTime} from '../../../services/timeFormat';
 import {formatPoint} from '../../../utils/coordinates';
 import {getRaceLine} from '../../../utils/greatCircle';
 import {formatCount} from '../../../utils/numberFormat';
-
-/** Renders nothing for a null `value`. */
-function DetailRow({
-  label,
-  value,
-}: {
-  label: string;
-  value: string | null;
-}): ReactNode {
-  return (
-    value !== null && (
-      <View accessible className="flex-row flex-wrap items-center gap-x-3">
-        <AppText variant="label" color="textSecondary">
-          {label}
-        </AppText>
-        <AppText variant="bodyStrong" className="grow text-right">
-          {value}
-        </AppText>
-      </View>
-    )
-  );
-}
 
 /** The settings that decide the race's schedule and speeds, for the organizer to check. */
 export function ReleaseCard({race}: {race: Race}): ReactNode {
@@ -60,7 +39,7 @@ export function ReleaseCard({race}: {race: Race}): ReactNode {
         </View>
       </View>
       <Divider />
-      <View className="gap-2">
+      <View>
         <DetailRow
           label={t('raceForm.basketingAt')}
           value={basketingAt && formatDayAndTime(basketingAt, utcOffset)}

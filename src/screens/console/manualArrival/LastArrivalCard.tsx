@@ -9,7 +9,7 @@ import {Icon} from '../../../components/icons/Icon';
 import {RingText} from '../../../components/pigeons/RingText';
 import {useManagedResult} from '../../../hooks/arrivals/useManagedResults';
 import type {Race, ResultEntry} from '../../../services/api/generated';
-import {getProblem} from '../../../services/api/problem';
+import {isNotFoundError} from '../../../services/api/problem';
 import {formatArrivalTime} from '../../../services/arrivalFormat';
 
 /** Confirms the last saved arrival and opens it for correction. It follows later edits and the row's deletion. */
@@ -24,7 +24,7 @@ export function LastArrivalCard({
   const navigation = useNavigation();
   const query = useManagedResult(savedResult.id);
   const {id, rank, ringNumber, arrivalAt} = query.data ?? savedResult;
-  if (getProblem(query.error)?.status === 404) {
+  if (isNotFoundError(query.error)) {
     return null;
   }
   return (

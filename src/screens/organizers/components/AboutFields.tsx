@@ -45,13 +45,12 @@ export function AboutFields({
           render={({field}) => (
             <View role="radiogroup" className="flex-row flex-wrap gap-2">
               {zOrganizerType.options.map(type => (
-                <View key={type} className="grow">
-                  <FilterChip
-                    label={t(`organizers.types.${type}`)}
-                    isSelected={type === field.value}
-                    onPress={() => field.onChange(type)}
-                  />
-                </View>
+                <FilterChip
+                  key={type}
+                  label={t(`organizers.types.${type}`)}
+                  isSelected={type === field.value}
+                  onPress={() => field.onChange(type)}
+                />
               ))}
             </View>
           )}

@@ -2,7 +2,7 @@ import Verify from 'iconsax-react-nativejs/dist/esm/Verify';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {AppText} from '../../../components/base/AppText';
+import {AppText, COMPACT_FONT_SCALE} from '../../../components/base/AppText';
 import {Banner} from '../../../components/feedback/Banner';
 import {FollowButton} from '../../../components/follows/FollowButton';
 import {Icon} from '../../../components/icons/Icon';
@@ -21,25 +21,37 @@ function OrganizerIdentity({organizer}: {organizer: Organizer}): ReactNode {
   const {t} = useTranslation();
   const followerCount = useFollowerCount(organizer);
   return (
-    <View className="flex-row items-center gap-3 px-1">
-      <OrganizerLogo name={organizer.name} logo={organizer.logoUrl} size={56} />
+    <View className="flex-row items-center gap-3.5 px-1">
+      <View>
+        <OrganizerLogo
+          name={organizer.name}
+          logo={organizer.logoUrl}
+          size={56}
+        />
+        {organizer.status === 'approved' && (
+          <View
+            accessible
+            role="img"
+            aria-label={t('organizers.approved')}
+            className="absolute -bottom-1 -right-1.5 rounded-full bg-surfaceRaised p-0.5">
+            <Icon icon={Verify} variant="Bold" size={18} color="secondary" />
+          </View>
+        )}
+      </View>
       <View className="flex-1 gap-0.5">
         <AppText role="heading" variant="titleMedium">
           {organizer.name}
-          {organizer.status === 'approved' && (
-            <View
-              accessible
-              role="img"
-              aria-label={t('organizers.approved')}
-              className="top-1 h-5 w-[26px] pl-1.5">
-              <Icon icon={Verify} variant="Bold" size={20} color="secondary" />
-            </View>
-          )}
         </AppText>
-        <AppText variant="label" color="textSecondary">
+        <AppText
+          variant="label"
+          color="textSecondary"
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
           {t(`organizers.types.${organizer.type}`)} ·{' '}
-          <AppText variant="labelStrong">{formatCount(followerCount)}</AppText>
-          {'\u00a0'}
+          <AppText
+            variant="labelStrong"
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
+            {formatCount(followerCount)}
+          </AppText>{' '}
           {t('organizers.followerUnit', {count: followerCount})}
         </AppText>
       </View>

@@ -3,16 +3,22 @@ CREATE FUNCTION separate_han_characters(input text) RETURNS text
 LANGUAGE sql IMMUTABLE PARALLEL SAFE
 RETURN regexp_replace(input, '[\u3400-\u9fff]', ' \& ', 'g');
 
+-- Also keeps the name as it is written, because three characters together are far rarer than each alone.
+-- Applied to a pattern that starts and ends with %, it gives the pattern for the expanded name.
+CREATE FUNCTION expand_owner_name(input text) RETURNS text
+LANGUAGE sql IMMUTABLE PARALLEL SAFE
+RETURN separate_han_characters(input) || input;
+
 -- Every search reads the whole pending list, so at its default size of 4 MB the planner avoids the index after an import.
 CREATE INDEX result_entries_search ON result_entries USING gin (
   race_id,
   separate_han_characters(ring_key) gin_trgm_ops,
-  separate_han_characters(owner_name) gin_trgm_ops
+  expand_owner_name(owner_name) gin_trgm_ops
 ) WITH (gin_pending_list_limit = 512);
 CREATE INDEX race_entries_search ON race_entries USING gin (
   race_id,
   separate_han_characters(ring_key) gin_trgm_ops,
-  separate_han_characters(owner_name) gin_trgm_ops
+  expand_owner_name(owner_name) gin_trgm_ops
 ) WITH (gin_pending_list_limit = 512);
 
 -- Arrivals per minute, so the cost of the arrival curve does not depend on the number of results.

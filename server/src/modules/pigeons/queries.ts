@@ -84,7 +84,7 @@ export async function insertOwnerPigeons(
      SELECT gen_random_uuid(), $1, ring_number FROM race_entries
      WHERE race_id = $2 AND owner_name = $3
        -- Redundant, but the search index serves it.
-       AND separate_han_characters(owner_name) = separate_han_characters($3)
+       AND expand_owner_name(owner_name) = expand_owner_name($3)
      ON CONFLICT (user_id, ring_key) DO NOTHING
      RETURNING ${PIGEON_COLUMNS}`,
     [userId, raceId, ownerName],

@@ -28,5 +28,5 @@ export function createSearchCondition(
 ): string {
   return `(${ownerPlaceholder}::text IS NULL
     OR separate_han_characters(ring_key) LIKE separate_han_characters(${ringPlaceholder})
-    OR separate_han_characters(owner_name) ILIKE separate_han_characters(${ownerPlaceholder}))`;
+    OR expand_owner_name(owner_name) ILIKE expand_owner_name(${ownerPlaceholder}))`;
 }

@@ -1,4 +1,4 @@
-import {screen} from '@testing-library/react-native';
+import {screen, waitFor} from '@testing-library/react-native';
 import {createProblemResponse, handleOperation} from '../../dev/api/handler';
 import {createMyRace} from '../../dev/api/myRaceApi';
 import {createNewsItem} from '../../dev/api/organizerApi';
@@ -120,6 +120,23 @@ it('loads the upcoming races again after a failure', async () => {
   await pressControl('Try again');
 
   expect(await screen.findByText('Club Classic')).toBeOnTheScreen();
+});
+
+it('reloads every section with one button when none has loaded', async () => {
+  storeHomeContent();
+  const refuseRequest = () => createProblemResponse(429, 'rateLimited');
+  apiServer.use(
+    handleOperation('get', '/races', refuseRequest),
+    handleOperation('get', '/news', refuseRequest),
+  );
+  await renderApp('');
+  await waitFor(() => expect(screen.queryByText('News')).not.toBeOnTheScreen());
+  apiServer.resetHandlers();
+
+  await pressControl('Try again');
+
+  await waitForHomeContent();
+  expect(screen.queryByText('This did not load')).not.toBeOnTheScreen();
 });
 
 describe('the live card', () => {

@@ -8,8 +8,8 @@ import {describeError} from '../../services/errorMessages';
 import {OfflineGlyph, SearchGlyph} from '../icons/glyphs';
 import {CompactState, EmptyState} from './EmptyState';
 
-export type QueryStatus = Pick<
-  UseQueryResult,
+export type QueryStatus<Data = unknown> = Pick<
+  UseQueryResult<Data>,
   'data' | 'error' | 'fetchStatus'
 > & {refetch: () => Promise<unknown>};
 

@@ -30,30 +30,44 @@ function CardSkeleton(): ReactNode {
   );
 }
 
-interface CardContentProps {
+interface LiveRaceCardProps {
+  /** False while Home shows one error for all of its sections. */
+  hasFallback: boolean;
+}
+
+interface CardContentProps extends LiveRaceCardProps {
   query: QueryStatus;
   myRace: MyRace | undefined;
 }
 
-function CardContent({query, myRace}: CardContentProps): ReactNode {
+function CardContent({
+  query,
+  myRace,
+  hasFallback,
+}: CardContentProps): ReactNode {
   if (myRace) {
     return <FeaturedRaceCard myRace={myRace} />;
   }
   if (query.data !== undefined) {
     return <InvitationCard />;
   }
-  return <QueryFallback isCompact query={query} skeleton={<CardSkeleton />} />;
+  return (
+    hasFallback && (
+      <QueryFallback isCompact query={query} skeleton={<CardSkeleton />} />
+    )
+  );
 }
 
-function UserCard(): ReactNode {
+function UserCard(props: LiveRaceCardProps): ReactNode {
   const {featuredRace, query} = useMyRaces();
-  return <CardContent query={query} myRace={featuredRace} />;
+  return <CardContent {...props} query={query} myRace={featuredRace} />;
 }
 
-function VisitorCard(): ReactNode {
+function VisitorCard(props: LiveRaceCardProps): ReactNode {
   const {latestLiveRace, query} = useLatestLiveRace();
   return (
     <CardContent
+      {...props}
       query={query}
       myRace={latestLiveRace && createEmptyMyRace(latestLiveRace)}
     />
@@ -61,6 +75,6 @@ function VisitorCard(): ReactNode {
 }
 
 /** Home's top card. It makes one request. */
-export function LiveRaceCard(): ReactNode {
-  return useIsSignedIn() ? <UserCard /> : <VisitorCard />;
+export function LiveRaceCard(props: LiveRaceCardProps): ReactNode {
+  return useIsSignedIn() ? <UserCard {...props} /> : <VisitorCard {...props} />;
 }

@@ -3,18 +3,22 @@ import Flag from 'iconsax-react-nativejs/dist/esm/Flag';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {CompactState} from '../../../components/feedback/EmptyState';
-import {QueryFallback} from '../../../components/feedback/QueryFallback';
+import {
+  QueryFallback,
+  type QueryStatus,
+} from '../../../components/feedback/QueryFallback';
 import {SectionHeader} from '../../../components/layout/SectionHeader';
-import {useRaces} from '../../../hooks/races/useRaces';
+import type {Race} from '../../../services/api/generated';
 import {RaceCarousel} from './RaceCarousel';
 import {UpcomingRaceSkeleton} from './UpcomingRaceCard';
 
-const RACE_COUNT = 10;
-
-export function UpcomingRaces(): ReactNode {
+export function UpcomingRaces({
+  query,
+}: {
+  query: QueryStatus<Race[]>;
+}): ReactNode {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const query = useRaces({status: 'upcoming', limit: RACE_COUNT});
   const races = query.data;
   return (
     <>

@@ -3,19 +3,22 @@ import DocumentText from 'iconsax-react-nativejs/dist/esm/DocumentText';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {useLatestNews} from '../../hooks/news/useNews';
-import {CompactState} from '../feedback/EmptyState';
-import {QueryFallback} from '../feedback/QueryFallback';
-import {SectionHeader} from '../layout/SectionHeader';
-import {NewsCard, NewsCardSkeleton} from './NewsCard';
+import {CompactState} from '../../../components/feedback/EmptyState';
+import {
+  QueryFallback,
+  type QueryStatus,
+} from '../../../components/feedback/QueryFallback';
+import {SectionHeader} from '../../../components/layout/SectionHeader';
+import {NewsCard, NewsCardSkeleton} from '../../../components/news/NewsCard';
+import type {NewsSummary} from '../../../services/api/generated';
 
-const ITEM_COUNT = 4;
-
-/** Home's news section. */
-export function LatestNews(): ReactNode {
+export function LatestNews({
+  query,
+}: {
+  query: QueryStatus<NewsSummary[]>;
+}): ReactNode {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const query = useLatestNews(ITEM_COUNT);
   return (
     <View>
       <SectionHeader

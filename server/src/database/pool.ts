@@ -36,6 +36,10 @@ export function createPool(
   };
   // An unhandled 'error' event exits the process, and the pool's event covers idle clients only.
   pool.on('error', logConnectionError);
-  pool.on('connect', client => client.on('error', logConnectionError));
+  pool.on('connect', client => {
+    client.on('error', logConnectionError);
+    // After a cost overestimate, compiling a query takes far longer than executing it.
+    client.query('SET jit = off').catch(logConnectionError);
+  });
   return pool;
 }

@@ -8,7 +8,11 @@ import {predeclareProperties} from './http/predeclareProperties.js';
 import {createRateLimiter} from './http/rateLimits.js';
 import {createResultPageCache} from './modules/results/pageCache.js';
 import {createForecastCache} from './modules/weather/forecastCache.js';
-import {ADAPTER_CONNECTION_COUNT, createRealtime} from './realtime/server.js';
+import {
+  ADAPTER_CONNECTION_COUNT,
+  closeRealtime,
+  createRealtime,
+} from './realtime/server.js';
 import {startJobs, type Job} from './scheduler.js';
 
 // Longer than a reverse proxy's usual 60 s, so the proxy never reuses a connection that is closing.
@@ -78,8 +82,8 @@ export async function startServer(
     context,
     async close() {
       await stopJobs();
-      await realtime.close();
-      await Promise.all([database.end(), adapterPool.end()]);
+      await closeRealtime(realtime, adapterPool);
+      await database.end();
     },
   };
 }

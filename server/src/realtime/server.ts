@@ -11,6 +11,7 @@ import type {Realtime} from './types.js';
 
 /** One connection listens and one publishes; a larger pool reorders events. */
 export const ADAPTER_CONNECTION_COUNT = 2;
+const CLOSE_RETRY_INTERVAL_MS = 250;
 
 interface RealtimeOptions {
   database: Database;
@@ -66,4 +67,19 @@ export function createRealtime({
   });
   reconnectClientsAfterAdapterLoss(realtime, adapterPool);
   return realtime;
+}
+
+/** Also closes the attached HTTP server, and awaits its running requests. */
+export async function closeRealtime(
+  realtime: Realtime,
+  adapterPool: pg.Pool,
+): Promise<void> {
+  await realtime.close();
+  // An adapter that is closed while it connects keeps that connection, so the pool would never end.
+  const timer = setInterval(
+    () => void realtime.sockets.adapter.close(),
+    CLOSE_RETRY_INTERVAL_MS,
+  );
+  await adapterPool.end();
+  clearInterval(timer);
 }

@@ -4,6 +4,7 @@ import {
   Carousel,
   type CarouselPanGesture,
 } from 'react-native-reanimated-carousel';
+import {MAX_FONT_SCALE} from '../../../components/base/AppText';
 import {useLayoutSize} from '../../../hooks/device/useLayoutSize';
 import type {Race} from '../../../services/api/generated';
 import {UpcomingRaceCard} from './UpcomingRaceCard';
@@ -14,7 +15,6 @@ const MIN_REMAINING_WIDTH = 34;
 /** With the 5 points beside each card, this gives the screen margin. */
 const EDGE_PADDING = 11;
 const CARD_HEIGHT = 102;
-const MAX_FONT_SCALE = 2;
 const PAN_THRESHOLD = 10;
 
 const styles = StyleSheet.create({unclipped: {overflow: 'visible'}});

@@ -22,7 +22,7 @@ import type {PointSample} from '../../../services/weatherHours';
 
 /** Below this window width, divided by the system text scale, the sky is shown by its icon only. */
 const MIN_WIDTH_FOR_SKY_NAME = 375;
-const MAX_FONT_SCALE = 1.25;
+const CELL_FONT_SCALE = 1.25;
 /** Widths are proportional, so the space that the sky's name leaves goes to larger text. */
 const COLUMN_CLASS_NAMES = {
   distance: 'flex-[40] text-right',
@@ -43,7 +43,7 @@ function CellText(textProps: AppTextProps): ReactNode {
       variant="bodyMedium"
       numberOfLines={1}
       adjustsFontSizeToFit
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={CELL_FONT_SCALE}
       {...textProps}
     />
   );
